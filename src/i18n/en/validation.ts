@@ -1,0 +1,6 @@
+/** A domain schema reports an issue as `key` or `key:argument`, with a key of this catalog. */
+export const validation = {
+  invalid: 'Check this entry',
+  required: "This can't be empty",
+  tooLong: 'Use {{argument}} characters or fewer',
+} as const;

@@ -1,0 +1,41 @@
+import type { JapaneseCatalog } from '../catalog';
+import type { englishCatalog } from '../en';
+import { assignments } from './assignments';
+import { attendance } from './attendance';
+import { backup } from './backup';
+import { calendarImport } from './calendarImport';
+import { common } from './common';
+import { courses } from './courses';
+import { format } from './format';
+import { grid } from './grid';
+import { home } from './home';
+import { navigation } from './navigation';
+import { plans } from './plans';
+import { recovery } from './recovery';
+import { reminders } from './reminders';
+import { search } from './search';
+import { sessions } from './sessions';
+import { settings } from './settings';
+import { timetables } from './timetables';
+import { validation } from './validation';
+
+export const japaneseCatalog: JapaneseCatalog<typeof englishCatalog> = {
+  assignments,
+  attendance,
+  backup,
+  calendarImport,
+  common,
+  courses,
+  format,
+  grid,
+  home,
+  navigation,
+  plans,
+  recovery,
+  reminders,
+  search,
+  sessions,
+  settings,
+  timetables,
+  validation,
+};

@@ -1,0 +1,4 @@
+import type { timetables as english } from '../en/timetables';
+import type { JapaneseCatalog } from '../catalog';
+
+export const timetables: JapaneseCatalog<typeof english> = {};

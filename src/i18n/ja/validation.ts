@@ -1,0 +1,8 @@
+import type { JapaneseCatalog } from '../catalog';
+import type { validation as english } from '../en/validation';
+
+export const validation: JapaneseCatalog<typeof english> = {
+  invalid: '入力内容を確認してください',
+  required: '入力してください',
+  tooLong: '{{argument}}文字以内で入力してください',
+};

@@ -16,6 +16,8 @@ const UNTRANSPILED_PACKAGES = [
   '@shopify/flash-list',
   '@marceloterreiro/flash-calendar',
   'burnt',
+  'fast-check',
+  'pure-rand',
   'lucide-react-native',
   'uuid',
 ];

@@ -1,0 +1,26 @@
+import { listCalendarSessions, selectCalendarTimetables, type Agenda } from '../domain/agenda';
+import type { DateRange } from '../domain/dates';
+import type { Timetable } from '../domain/model';
+import { listAssignmentsInRange } from './assignments';
+import type { Database } from './database';
+import { listPlansInRange } from './plans';
+import { findTimetable, listTimetableSummaries } from './timetables';
+
+/** Newest first. */
+export function listCalendarTimetables(database: Database, range: DateRange): Timetable[] {
+  return selectCalendarTimetables(listTimetableSummaries(database), range).flatMap(
+    ({ id }) => findTimetable(database, id) ?? [],
+  );
+}
+
+export function loadAgenda(database: Database, range: DateRange): Agenda {
+  const timetables = listCalendarTimetables(database, range);
+  return {
+    sessions: listCalendarSessions(timetables, range),
+    holidays: timetables
+      .flatMap(({ holidays }) => holidays)
+      .filter(({ startDate, endDate }) => startDate <= range.to && endDate >= range.from),
+    assignments: listAssignmentsInRange(database, range),
+    plans: listPlansInRange(database, range),
+  };
+}

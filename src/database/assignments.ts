@@ -1,0 +1,60 @@
+import { and, eq, getTableColumns, gte, isNull, lt, type SQL } from 'drizzle-orm';
+
+import type { DateRange } from '../domain/dates';
+import type { Assignment, AssignmentWithCourse } from '../domain/model';
+import { buildSearchText } from '../domain/text';
+import { toInstantRange, type Instant } from '../domain/times';
+import type { Database } from './database';
+import { assignments, courses } from './schema';
+import { upsertRows } from './upsertRows';
+
+const { searchText: _searchText, ...assignmentColumns } = getTableColumns(assignments);
+
+/** Ordered by deadline. */
+function selectAssignments(database: Database, condition: SQL | undefined): AssignmentWithCourse[] {
+  return database
+    .select({ ...assignmentColumns, course: { name: courses.name, color: courses.color } })
+    .from(assignments)
+    .leftJoin(courses, eq(courses.id, assignments.courseId))
+    .where(condition)
+    .orderBy(assignments.deadline)
+    .all();
+}
+
+export function findAssignment(database: Database, assignmentId: string): AssignmentWithCourse | null {
+  return selectAssignments(database, eq(assignments.id, assignmentId))[0] ?? null;
+}
+
+export function listAssignmentsInRange(database: Database, range: DateRange): AssignmentWithCourse[] {
+  const { start, end } = toInstantRange(range);
+  return selectAssignments(database, and(gte(assignments.deadline, start), lt(assignments.deadline, end)));
+}
+
+export function listIncompleteAssignmentsDueBefore(database: Database, end: Instant): AssignmentWithCourse[] {
+  return selectAssignments(database, and(isNull(assignments.doneAt), lt(assignments.deadline, end)));
+}
+
+export function listCourseAssignments(database: Database, courseId: string): AssignmentWithCourse[] {
+  return selectAssignments(database, eq(assignments.courseId, courseId));
+}
+
+export function upsertAssignments(database: Database, records: readonly Assignment[]): void {
+  const rows = records.map((assignment) => ({
+    ...assignment,
+    searchText: buildSearchText([assignment.title, assignment.memo]),
+  }));
+  upsertRows(database, assignments, rows);
+}
+
+/** Keeps the first `doneAt` when the assignment is already done. */
+export function completeAssignment(database: Database, assignmentId: string, now: Instant): void {
+  database
+    .update(assignments)
+    .set({ doneAt: now })
+    .where(and(eq(assignments.id, assignmentId), isNull(assignments.doneAt)))
+    .run();
+}
+
+export function reopenAssignment(database: Database, assignmentId: string): void {
+  database.update(assignments).set({ doneAt: null }).where(eq(assignments.id, assignmentId)).run();
+}

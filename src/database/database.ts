@@ -1,0 +1,19 @@
+import type { BaseSQLiteDatabase } from 'drizzle-orm/sqlite-core';
+
+export type Database = BaseSQLiteDatabase<'sync', unknown>;
+
+/** Runs `write` in one synchronous transaction. Any throw rolls it back. */
+export function runTransaction<Result>(database: Database, write: (database: Database) => Result): Result {
+  // The driver has a single connection, so `database` is inside the transaction and keeps its prepared queries.
+  return database.transaction(() => write(database));
+}
+
+/** Returns a getter that calls `prepare` once per database. Building SQL costs more than running a small query. */
+export function definePreparedQuery<Query>(prepare: (database: Database) => Query): (database: Database) => Query {
+  const queryByDatabase = new WeakMap<Database, Query>();
+  return (database) => {
+    const query = queryByDatabase.get(database) ?? prepare(database);
+    queryByDatabase.set(database, query);
+    return query;
+  };
+}

@@ -1,0 +1,51 @@
+import type { NavigatorScreenParams } from '@react-navigation/native';
+import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+
+import type { LocalDate, Weekday } from './domain/dates';
+import type { SessionKey } from './domain/model';
+
+/** Every tab has its own stack, which registers the tab's first screen and all detail screens. */
+export type TabStackParamList = {
+  Home: undefined;
+  Timetable: undefined;
+  Tasks: undefined;
+  Plans: undefined;
+  Settings: undefined;
+  CourseDetail: { courseId: string };
+  AttendanceOverview: undefined;
+  AttendanceBackfill: { courseId?: string } | undefined;
+  Search: undefined;
+  DefaultReminders: undefined;
+  UpcomingReminders: undefined;
+  Backup: undefined;
+};
+
+export type TabParamList = {
+  HomeTab: NavigatorScreenParams<TabStackParamList> | undefined;
+  TimetableTab: NavigatorScreenParams<TabStackParamList> | undefined;
+  TasksTab: NavigatorScreenParams<TabStackParamList> | undefined;
+  PlansTab: NavigatorScreenParams<TabStackParamList> | undefined;
+  SettingsTab: NavigatorScreenParams<TabStackParamList> | undefined;
+};
+
+/** Forms are modals above the tabs, because pressing the focused tab would pop a form in its stack. */
+export type RootStackParamList = {
+  Tabs: NavigatorScreenParams<TabParamList> | undefined;
+  TimetableEdit: { kind: 'create' } | { kind: 'edit'; timetableId: string } | { kind: 'nextTerm'; timetableId: string };
+  CourseEdit: { kind: 'create'; weekday?: Weekday; period?: number } | { kind: 'edit'; courseId: string };
+  SessionEdit: SessionKey;
+  AssignmentEdit: { kind: 'create'; courseId?: string; date?: LocalDate } | { kind: 'edit'; assignmentId: string };
+  PlanEdit: { kind: 'create'; date?: LocalDate } | { kind: 'edit'; planId: string };
+};
+
+type AppParamList = RootStackParamList & TabStackParamList;
+
+export type ScreenProps<RouteName extends keyof AppParamList> = NativeStackScreenProps<AppParamList, RouteName>;
+
+declare global {
+  // eslint-disable-next-line @typescript-eslint/no-namespace -- React Navigation types useNavigation through this namespace.
+  namespace ReactNavigation {
+    // eslint-disable-next-line @typescript-eslint/no-empty-object-type -- declaration merging requires an interface.
+    interface RootParamList extends AppParamList {}
+  }
+}

@@ -77,6 +77,28 @@ export function findSession(timetable: Timetable, key: SessionKey): Session | un
   return listSessions(timetable, { from: date, to: date }).find((session) => getSessionId(session) === sessionId);
 }
 
+/** Returns `timetable` with only the course `courseId`, so that listSessions yields that course's sessions. */
+export function selectCourse(timetable: Timetable, courseId: string): Timetable {
+  const courses = timetable.courses.filter((course) => course.id === courseId);
+  const slotIds = new Set(courses.flatMap((course) => course.slots.map((slot) => slot.id)));
+  const belongsToCourse = ({ slotId }: SessionKey): boolean => slotIds.has(slotId);
+  return {
+    ...timetable,
+    courses,
+    overrides: timetable.overrides.filter(belongsToCourse),
+    attendanceRecords: timetable.attendanceRecords.filter(belongsToCourse),
+  };
+}
+
+/** Returns the dates of one-date slots and moved sessions: the only sessions that can fall outside the term. */
+export function listExceptionDates({ courses, overrides }: Timetable): LocalDate[] {
+  const slots = courses.flatMap((course) => course.slots);
+  return [
+    ...slots.flatMap(({ recurrence }) => (recurrence.kind === 'oneDate' ? recurrence.date : [])),
+    ...overrides.flatMap(({ newDate }) => newDate ?? []),
+  ];
+}
+
 /** Also builds the history entry of an attendance record whose slot no longer meets on `scheduledDate`. */
 export function buildSession(
   timetable: Pick<Timetable, 'periods'>,

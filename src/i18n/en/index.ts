@@ -12,6 +12,7 @@ import { plans } from './plans';
 import { recovery } from './recovery';
 import { reminders } from './reminders';
 import { search } from './search';
+import { series } from './series';
 import { sessions } from './sessions';
 import { settings } from './settings';
 import { timetables } from './timetables';
@@ -32,6 +33,7 @@ export const englishCatalog = {
   recovery,
   reminders,
   search,
+  series,
   sessions,
   settings,
   timetables,

@@ -3,4 +3,6 @@ export const validation = {
   invalid: 'Check this entry',
   required: "This can't be empty",
   tooLong: 'Use {{argument}} characters or fewer',
+  repeatEndsBeforeStart: 'Choose a date on or after the first one',
+  repeatTooLong: 'It can repeat for up to one year',
 } as const;

@@ -14,6 +14,7 @@ import { plans } from './plans';
 import { recovery } from './recovery';
 import { reminders } from './reminders';
 import { search } from './search';
+import { series } from './series';
 import { sessions } from './sessions';
 import { settings } from './settings';
 import { timetables } from './timetables';
@@ -34,6 +35,7 @@ export const japaneseCatalog: JapaneseCatalog<typeof englishCatalog> = {
   recovery,
   reminders,
   search,
+  series,
   sessions,
   settings,
   timetables,

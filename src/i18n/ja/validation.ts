@@ -5,4 +5,6 @@ export const validation: JapaneseCatalog<typeof english> = {
   invalid: '入力内容を確認してください',
   required: '入力してください',
   tooLong: '{{argument}}文字以内で入力してください',
+  repeatEndsBeforeStart: '初回以降の日付を選んでください',
+  repeatTooLong: '繰り返しは最長1年までです',
 };

@@ -11,7 +11,7 @@ import { upsertRows } from './upsertRows';
 const { searchText: _searchText, ...assignmentColumns } = getTableColumns(assignments);
 
 /** Ordered by deadline. */
-function selectAssignments(database: Database, condition: SQL | undefined): AssignmentWithCourse[] {
+export function selectAssignments(database: Database, condition: SQL | undefined): AssignmentWithCourse[] {
   return database
     .select({ ...assignmentColumns, course: { name: courses.name, color: courses.color } })
     .from(assignments)

@@ -11,7 +11,7 @@ import { upsertRows } from './upsertRows';
 
 type PlanRow = typeof plans.$inferSelect;
 
-function selectPlans(database: Database, condition: SQL | undefined): Plan[] {
+export function selectPlans(database: Database, condition: SQL | undefined): Plan[] {
   return database.select().from(plans).where(condition).orderBy(plans.startAt, plans.startDate).all().map(toPlan);
 }
 

@@ -209,6 +209,9 @@ export const assignments = sqliteTable(
     index('assignments_incomplete')
       .on(table.deadline)
       .where(sql`done_at IS NULL`),
+    index('assignments_custom_reminder')
+      .on(table.customReminderAt)
+      .where(sql`custom_reminder_at IS NOT NULL`),
     index('assignments_course').on(table.courseId, table.deadline),
     index('assignments_series')
       .on(table.seriesId)

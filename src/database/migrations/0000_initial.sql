@@ -17,6 +17,7 @@ CREATE TABLE `assignments` (
 --> statement-breakpoint
 CREATE INDEX `assignments_deadline` ON `assignments` (`deadline`);--> statement-breakpoint
 CREATE INDEX `assignments_incomplete` ON `assignments` (`deadline`) WHERE done_at IS NULL;--> statement-breakpoint
+CREATE INDEX `assignments_custom_reminder` ON `assignments` (`custom_reminder_at`) WHERE custom_reminder_at IS NOT NULL;--> statement-breakpoint
 CREATE INDEX `assignments_course` ON `assignments` (`course_id`,`deadline`);--> statement-breakpoint
 CREATE INDEX `assignments_series` ON `assignments` (`series_id`) WHERE series_id IS NOT NULL;--> statement-breakpoint
 CREATE INDEX `assignments_import_key` ON `assignments` (`import_key`) WHERE import_key IS NOT NULL;--> statement-breakpoint

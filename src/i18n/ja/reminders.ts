@@ -1,4 +1,78 @@
-import type { reminders as english } from '../en/reminders';
 import type { JapaneseCatalog } from '../catalog';
+import type { reminders as english } from '../en/reminders';
 
-export const reminders: JapaneseCatalog<typeof english> = {};
+export const reminders: JapaneseCatalog<typeof english> = {
+  ownerTypes: { course: '授業', assignment: '課題', plan: '予定' },
+  actions: { attended: '出席', absent: '欠席', done: '完了' },
+  notification: {
+    classStarts: '{{time}}開始',
+    examStarts: '{{time}}から試験',
+    due: '締切：{{when}}',
+    planStarts: '{{when}}から',
+    todayAt: '今日 {{time}}',
+    tomorrowAt: '明日 {{time}}',
+    coverageTitle: 'リマインダーを続けるにはアプリを開いてください',
+    coverageBody: '近づいている予定があります。タップすると、この先のリマインダーが設定されます。',
+    testTitle: '通知は正常に届いています',
+    testBody: 'リマインダーはこのように届きます。',
+  },
+  response: {
+    attended: '出席を記録しました',
+    absent: '欠席を記録しました',
+    done: '完了にしました',
+    tooEarly: '出欠は授業の当日から記録できます',
+    sessionMissing: 'この日の授業はなくなりました',
+    missing: {
+      course: 'この授業は削除されています',
+      assignment: 'この課題は削除されています',
+      plan: 'この予定は削除されています',
+    },
+  },
+  permission: {
+    offTitle: '通知がオフです',
+    offMessage: 'リマインダーは保存されています。',
+    mutedTitle: '{{channels}}の通知がオフです',
+    lateTitle: '通知が遅れることがあります',
+    lateMessage: '1時間以上遅れて届く場合があります。',
+    allow: '許可',
+    openSettings: '設定を開く',
+    requestFailed: '通知の設定を開けませんでした',
+    exactAlarmsTitle: '時間どおりに通知しますか？',
+    exactAlarmsMessage:
+      '次の画面で「アラームとリマインダー」をオンにしてください。オフのままだと、通知が1時間ほど遅れることがあります。',
+    exactAlarmsConfirm: '続ける',
+    exactAlarmsCancel: 'あとで',
+  },
+  settings: {
+    title: '通知',
+    permission: '通知の許可',
+    exactAlarms: '時間どおりの通知',
+    allowed: '許可済み',
+    partlyOff: '一部オフ',
+    failed: '一部未設定',
+  },
+  defaults: {
+    title: '通知の初期設定',
+    description: '新しく追加する授業・課題・予定に使われます。登録済みのものは変わりません。',
+    course: '授業の前',
+    assignment: '締切の前',
+    plan: '予定の前',
+    assignmentFooter: '複数選べます。',
+    planFooter: '終日の予定は{{time}}を基準にします。',
+  },
+  upcoming: {
+    title: '今後の通知',
+    allCovered: 'すべての通知を設定済み',
+    allCoveredMessage: 'アプリを閉じていても届きます。',
+    coveredUntil: '{{when}}まで設定済み',
+    coveredUntilMessage: 'その先の通知は、アプリを開くたびに追加されます。なくなるときはお知らせします。',
+    failedTitle: '一部の通知を設定できませんでした',
+    failedMessage: 'リマインダーは保存されています。',
+    everyWeek: '毎週',
+    sendTest: 'テスト通知を送る',
+    testFailed: 'テスト通知を送れませんでした',
+    emptyTitle: '今後の通知はありません',
+    emptyMessage: '授業・課題・予定でリマインダーをオンにすると、ここに表示されます。',
+    emptyAction: '通知の初期設定を選ぶ',
+  },
+};

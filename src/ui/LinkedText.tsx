@@ -1,0 +1,43 @@
+import ExternalLink from 'lucide-react-native/icons/external-link';
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { useTranslation } from '../i18n/I18nProvider';
+import { useServices } from '../services/ServicesProvider';
+import { ListRow } from './ListRow';
+import { listLinks, splitLinks } from './splitLinks';
+import { Text } from './Text';
+
+function useOpenLink(): (url: string) => void {
+  const { t } = useTranslation();
+  const { system, toast } = useServices();
+  return (url) => {
+    system.openUrl(url).catch(() => toast.showError(t('common.linkFailed')));
+  };
+}
+
+export function LinkedText({ text }: { text: string }): ReactElement {
+  const openLink = useOpenLink();
+  return (
+    <Text>
+      {splitLinks(text).map((segment, index) =>
+        segment.kind === 'link' ? (
+          <Text key={index} role="link" tone="accent" onPress={() => openLink(segment.text)} style={styles.link}>
+            {segment.text}
+          </Text>
+        ) : (
+          segment.text
+        ),
+      )}
+    </Text>
+  );
+}
+
+/** One row per link in `text`, for a text input, whose own text cannot be pressed. */
+export function LinkRows({ text }: { text: string }): ReactElement[] {
+  const openLink = useOpenLink();
+  return listLinks(text).map((url) => (
+    <ListRow key={url} title={url} tone="accent" icon={ExternalLink} onPress={() => openLink(url)} />
+  ));
+}
+
+const styles = StyleSheet.create({ link: { textDecorationLine: 'underline' } });

@@ -1,0 +1,81 @@
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import { PressableOpacity } from './PressableOpacity';
+import { Text } from './Text';
+import { MIN_TOUCH_SIZE, spacing } from './theme/metrics';
+
+type SectionHeaderProps = {
+  title: string;
+  /** A count or a short summary, at the trailing edge. */
+  detail?: string | number;
+  action?: { label: string; onPress: () => void };
+  tone?: 'primary' | 'danger';
+};
+
+/** Includes the space above and below it, so it can be an item of a virtualized list. */
+export function SectionHeader({
+  title,
+  detail,
+  action,
+  tone = 'primary',
+  style,
+}: SectionHeaderProps & { style?: StyleProp<ViewStyle> }): ReactElement {
+  return (
+    <View style={[styles.header, style]}>
+      <Text role="heading" variant="headline" tone={tone} style={styles.title}>
+        {title}
+      </Text>
+      {detail !== undefined && (
+        <Text
+          variant="footnote"
+          weight="medium"
+          tone={tone === 'danger' ? 'danger' : 'secondary'}
+          style={styles.detail}
+        >
+          {detail}
+        </Text>
+      )}
+      {action && (
+        <PressableOpacity onPress={action.onPress} style={styles.action}>
+          <Text variant="label" tone="accent">
+            {action.label}
+          </Text>
+        </PressableOpacity>
+      )}
+    </View>
+  );
+}
+
+/** A heading above its content, as a child of a scrollable `Screen`. */
+export function Section({ children, ...headerProps }: SectionHeaderProps & { children: ReactNode }): ReactElement {
+  return (
+    <View style={styles.section}>
+      <SectionHeader {...headerProps} style={styles.nestedHeader} />
+      <View style={styles.content}>{children}</View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: {
+    minHeight: MIN_TOUCH_SIZE,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    marginTop: spacing.sm,
+    paddingHorizontal: spacing.xs,
+  },
+  title: { flexGrow: 1, flexShrink: 1 },
+  detail: { flexShrink: 1, textAlign: 'right' },
+  action: {
+    flexShrink: 1,
+    minWidth: MIN_TOUCH_SIZE,
+    minHeight: MIN_TOUCH_SIZE,
+    alignItems: 'flex-end',
+    justifyContent: 'center',
+  },
+  // The header's touch height already provides half of the screen's gap.
+  section: { marginTop: -spacing.sm },
+  nestedHeader: { marginTop: 0 },
+  content: { gap: spacing.sm },
+});

@@ -1,0 +1,65 @@
+import { createContext, useContext, useEffect, useMemo, useState, type ReactElement, type ReactNode } from 'react';
+import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import { Snackbar } from './Snackbar';
+
+type SnackbarContent = { message: string; actionLabel?: string; onAction?: () => void };
+
+/** `show` replaces the visible snackbar. */
+type SnackbarControls = { show: (content: SnackbarContent) => void };
+
+const SNACKBAR_TIMEOUT_MS = 7000;
+
+const SnackbarContext = createContext<SnackbarControls | null>(null);
+const SnackbarHeightContext = createContext(0);
+
+/** Draws the snackbar above the tab bar. A native modal covers it, so show it for actions that close the modal. */
+export function SnackbarProvider({ children }: { children: ReactNode }): ReactElement {
+  const [content, setContent] = useState<SnackbarContent | null>(null);
+  const [height, setHeight] = useState(0);
+  const controls = useMemo(() => ({ show: setContent }), []);
+
+  useEffect(() => {
+    if (content === null) {
+      return undefined;
+    }
+    AccessibilityInfo.announceForAccessibility(content.message);
+    const timer = setTimeout(() => setContent(null), SNACKBAR_TIMEOUT_MS);
+    return () => clearTimeout(timer);
+  }, [content]);
+
+  function handleAction(): void {
+    setContent(null);
+    content?.onAction?.();
+  }
+
+  return (
+    <SnackbarContext value={controls}>
+      <View style={styles.container}>
+        <SnackbarHeightContext value={content === null ? 0 : height}>{children}</SnackbarHeightContext>
+        {content !== null && (
+          <Snackbar
+            message={content.message}
+            actionLabel={content.actionLabel}
+            onAction={handleAction}
+            onLayout={(event) => setHeight(event.nativeEvent.layout.height)}
+          />
+        )}
+      </View>
+    </SnackbarContext>
+  );
+}
+
+export function useSnackbar(): SnackbarControls {
+  const controls = useContext(SnackbarContext);
+  if (controls === null) {
+    throw new Error('useSnackbar must be called inside SnackbarProvider');
+  }
+  return controls;
+}
+
+/** Returns 0 while no snackbar is visible. */
+export function useSnackbarHeight(): number {
+  return useContext(SnackbarHeightContext);
+}
+
+const styles = StyleSheet.create({ container: { flex: 1 } });

@@ -1,0 +1,29 @@
+import type { ReactElement } from 'react';
+import { Switch } from 'react-native';
+import { ListRow, type ListRowProps } from './ListRow';
+import { useTheme } from './theme/ThemeProvider';
+
+export type SwitchRowProps = Pick<ListRowProps, 'icon' | 'iconTint' | 'subtitle'> & {
+  label: string;
+  value: boolean;
+  onChange: (value: boolean) => void;
+};
+
+export function SwitchRow({ label, value, onChange, ...rowProps }: SwitchRowProps): ReactElement {
+  const { colors } = useTheme();
+  return (
+    <ListRow
+      {...rowProps}
+      title={label}
+      trailingControl={
+        <Switch
+          aria-label={label}
+          value={value}
+          onValueChange={onChange}
+          trackColor={{ true: colors.accent, false: colors.control }}
+          thumbColor={colors.onSolid}
+        />
+      }
+    />
+  );
+}

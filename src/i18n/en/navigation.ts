@@ -1,1 +1,7 @@
-export const navigation = {} as const;
+export const navigation = {
+  home: 'Home',
+  timetable: 'Timetable',
+  tasks: 'Tasks',
+  plans: 'Plans',
+  settings: 'Settings',
+} as const;

@@ -1,0 +1,9 @@
+import type { ReactElement } from 'react';
+
+import { useTranslation } from '../../i18n/I18nProvider';
+import { Screen } from '../../ui/Screen';
+
+export function SettingsScreen(): ReactElement {
+  const { t } = useTranslation();
+  return <Screen title={t('navigation.settings')}>{null}</Screen>;
+}

@@ -1,0 +1,55 @@
+import type { DateRange, LocalDate } from '../../domain/dates';
+import type { CourseSlot, SlotTime, Timetable } from '../../domain/model';
+import { resolveSlotTime } from '../../domain/periods';
+import { getWeekPattern, groupConsecutiveNumbers } from '../../domain/slots';
+import type { Localization } from '../../i18n/createLocalization';
+
+type TextTools = Pick<Localization, 't' | 'format'>;
+
+/** Joins the parts that are present with a middle dot. */
+export function joinDetails(parts: readonly (string | null | undefined | false)[]): string {
+  return parts.filter(Boolean).join(' · ');
+}
+
+/** "Period 2" or "Periods 3–4"; null for a custom time. */
+export function describePeriods({ t }: TextTools, time: SlotTime): string | null {
+  if (time.kind === 'customTime') return null;
+  return time.periodFrom === time.periodTo
+    ? t('courses.slot.period', { period: time.periodFrom })
+    : t('courses.slot.periodRange', { from: time.periodFrom, to: time.periodTo });
+}
+
+/** "every week", "odd weeks" or "weeks 1–5, 7". */
+export function describeWeeks({ t, format }: TextTools, weekNumbers: number[] | null, term: DateRange | null): string {
+  const pattern = getWeekPattern(weekNumbers, term);
+  if (pattern !== 'chosen') return t(`courses.slot.weekDescriptions.${pattern}`);
+  const runs = groupConsecutiveNumbers(weekNumbers ?? []).map((run) =>
+    run.from === run.to ? String(run.from) : t('format.compactRange', run),
+  );
+  return t('courses.slot.chosenWeeks', { count: weekNumbers?.length ?? 0, weeks: format.compactList(runs) });
+}
+
+/** The slot's label, otherwise "Exam" for an exam. */
+export function describeSlotKind({ t }: TextTools, slot: CourseSlot): string | null {
+  return slot.label ?? (slot.isExam ? t('courses.slot.exam') : null);
+}
+
+/** One line, such as "Mon · Period 2 · 10:40", "Lab · Tue · 13:15–15:00 · odd weeks" or "Exam · Fri 25 Jul · 9:00–11:00". */
+export function describeSlot(
+  tools: TextTools,
+  slot: CourseSlot,
+  timetable: Pick<Timetable, 'periods' | 'term'>,
+  today?: LocalDate,
+): string {
+  const { format } = tools;
+  const { recurrence, time } = slot;
+  const range = resolveSlotTime(time, timetable.periods);
+  const isWeekly = recurrence.kind === 'weekly';
+  return joinDetails([
+    describeSlotKind(tools, slot),
+    isWeekly ? format.weekday(recurrence.weekday, 'short') : format.weekdayDate(recurrence.date, today),
+    describePeriods(tools, time),
+    time.kind === 'periods' ? format.time(range.startTime) : format.timeRange(range),
+    isWeekly && recurrence.weekNumbers !== null && describeWeeks(tools, recurrence.weekNumbers, timetable.term),
+  ]);
+}

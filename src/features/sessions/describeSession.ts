@@ -1,0 +1,18 @@
+import type { Session } from '../../domain/sessions';
+import type { Localization } from '../../i18n/createLocalization';
+import { describeSlotKind, joinDetails } from '../courses/describeSlot';
+
+/** The label, the room and every change of `session`, such as "Lab · Room changed to C3 · Moved from Mon 12 May". */
+export function describeSession(tools: Pick<Localization, 't' | 'format'>, session: Session): string {
+  const { t, format } = tools;
+  const { override, room } = session;
+  const kind = describeSlotKind(tools, session.slot);
+  if (session.isCancelled) return joinDetails([kind, t('sessions.cancelled')]);
+  return joinDetails([
+    kind,
+    override?.room ? t('sessions.roomChanged', { room: override.room }) : room,
+    override?.newDate
+      ? t('sessions.movedFrom', { date: format.weekdayDate(session.scheduledDate) })
+      : override?.time && t('sessions.timeChanged'),
+  ]);
+}

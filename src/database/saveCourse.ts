@@ -14,8 +14,7 @@ import { courseSlots } from './schema';
 import { deleteSessionOverride, upsertSessionOverrides } from './sessionOverrides';
 import { findTimetable } from './timetables';
 
-export type SaveCourseResult =
-  { kind: 'saved' } | { kind: 'notFound' } | { kind: 'slotRequired' } | { kind: 'slotConflict'; courseName: string };
+export type SaveCourseResult = { kind: 'saved' } | { kind: 'notFound' } | { kind: 'slotConflict'; courseName: string };
 
 /**
  * `course.slots` holds the current slots only; retired ones are kept as they are stored.
@@ -30,7 +29,6 @@ export function saveCourse(
   const timetable = findTimetable(database, course.timetableId);
   const storedCourse = timetable?.courses.find(({ id }) => id === course.id);
   if (timetable === null || (mode === 'update' && storedCourse === undefined)) return { kind: 'notFound' };
-  if (course.slots.length === 0) return { kind: 'slotRequired' };
 
   const revision = reviseSlots({ timetable, course, today: toLocalDate(now), createSlotId: () => createId() });
   const revisedCourse = { ...course, slots: revision.slots };

@@ -12,7 +12,12 @@ export type SlotRevision = {
   attendanceRecords: AttendanceRecord[];
 };
 
-type RevisionContext = { timetable: Timetable; course: Course; today: LocalDate; createSlotId: (slot: CourseSlot) => string };
+type RevisionContext = {
+  timetable: Timetable;
+  course: Course;
+  today: LocalDate;
+  createSlotId: (slot: CourseSlot) => string;
+};
 
 /** A stored slot with its overrides and attendance records. */
 type SlotHistory = Omit<SlotRevision, 'slots'> & { slot: CourseSlot };
@@ -55,7 +60,8 @@ function reviseStoredSlot(context: RevisionContext, history: SlotHistory): SlotR
   const editedSlot = context.course.slots.find(({ id }) => id === slot.id);
   if (editedSlot === undefined) return hasRecords ? retireSlot(history, context.today).revision : EMPTY_REVISION;
   if (hasSameDay(slot, editedSlot)) return { slots: [editedSlot], overrides, attendanceRecords };
-  if (!hasRecords || isPastDateCorrection(slot, editedSlot, context.today)) return moveSlot(context, history, editedSlot);
+  if (!hasRecords || isPastDateCorrection(slot, editedSlot, context.today))
+    return moveSlot(context, history, editedSlot);
   return replaceSlot(context, history, editedSlot);
 }
 

@@ -8,4 +8,9 @@ export const validation = {
   tooLong: 'Use {{argument}} characters or fewer',
   repeatEndsBeforeStart: 'Choose a date on or after the first one',
   repeatTooLong: 'It can repeat for up to one year',
+  slotRequired: 'Add at least one day and time',
+  slotWeekdayRequired: 'Choose at least one day',
+  slotWeekRequired: 'Choose at least one week',
+  weeksRequireTerm: 'Weeks are counted from the start of term. Set the term dates in the timetable first.',
+  examHasAttendance: 'This class has an attendance mark, and exams take none. Clear the mark first.',
 } as const;

@@ -10,4 +10,9 @@ export const validation: JapaneseCatalog<typeof english> = {
   tooLong: '{{argument}}文字以内で入力してください',
   repeatEndsBeforeStart: '初回以降の日付を選んでください',
   repeatTooLong: '繰り返しは最長1年までです',
+  slotRequired: '曜日・時限を1つ以上追加してください',
+  slotWeekdayRequired: '曜日を1つ以上選んでください',
+  slotWeekRequired: '週を1つ以上選んでください',
+  weeksRequireTerm: '週は学期の開始日から数えます。先に時間割で学期の期間を設定してください。',
+  examHasAttendance: 'この回には出欠の記録があります。試験にするには、先に記録を消してください。',
 };

@@ -1,6 +1,6 @@
 export type IncomingFile = {
   name: string;
-  /** In bytes. Check it before `readBytes`, which loads the whole file. */
+  /** In bytes, or 0 when an Android provider does not report it. `readBytes` loads the whole file. */
   size: number;
   readBytes(): Promise<Uint8Array>;
 };

@@ -1,0 +1,63 @@
+import { Directory, File, Paths } from 'expo-file-system';
+import { shareAsync } from 'expo-sharing';
+import { Linking } from 'react-native';
+import type { Files, IncomingFile, OutgoingFile } from '../services/files';
+import { DATABASE_FILE_NAME } from './database';
+
+/** expo-sqlite's default directory, inside the document directory on both systems. */
+const DATABASE_DIRECTORY_NAME = 'SQLite';
+const FILE_URL_PATTERN = /^(file|content):/;
+
+function toIncomingFile(file: File): IncomingFile {
+  return { name: file.name, size: file.size, readBytes: () => file.bytes() };
+}
+
+async function pickFile(): Promise<IncomingFile | null> {
+  const { result } = await File.pickFileAsync({ mimeTypes: '*/*' });
+  return result === null ? null : toIncomingFile(result);
+}
+
+async function shareFile({ name, text, mimeType, uniformTypeIdentifier }: OutgoingFile): Promise<void> {
+  // A name can come from a timetable's title, and a path separator in it would leave the cache directory.
+  const file = new File(Paths.cache, name.replace(/[/\\]/g, '-'));
+  await file.write(text);
+  await shareAsync(file.uri, { mimeType, UTI: uniformTypeIdentifier });
+}
+
+/** SQLite leaves a write-ahead log beside a database that it did not close cleanly, and the log holds commits. */
+async function shareDatabaseFile(): Promise<void> {
+  const shareOptions = { mimeType: 'application/octet-stream', UTI: 'public.data' };
+  const databaseFile = new File(Paths.document, DATABASE_DIRECTORY_NAME, DATABASE_FILE_NAME);
+  const logFile = new File(Paths.document, DATABASE_DIRECTORY_NAME, `${DATABASE_FILE_NAME}-wal`);
+  await shareAsync(databaseFile.uri, shareOptions);
+  if (logFile.exists && logFile.size !== 0) {
+    await shareAsync(logFile.uri, shareOptions);
+  }
+}
+
+/** One rename of the directory keeps the database and its write-ahead log together. */
+async function archiveDatabaseFile(): Promise<void> {
+  new Directory(Paths.document, DATABASE_DIRECTORY_NAME).rename(`${DATABASE_DIRECTORY_NAME}-archive-${Date.now()}`);
+}
+
+export function createDeviceFiles(): Files {
+  let hasReadInitialUrl = false;
+
+  function subscribeToOpenedFiles(listener: (file: IncomingFile) => void): () => void {
+    function handleUrl(url: string | null | undefined): void {
+      if (url && FILE_URL_PATTERN.test(url)) {
+        listener(toIncomingFile(new File(url)));
+      }
+    }
+
+    // getInitialURL returns the same URL for the life of the process.
+    if (!hasReadInitialUrl) {
+      hasReadInitialUrl = true;
+      void Linking.getInitialURL().then(handleUrl);
+    }
+    const subscription = Linking.addEventListener('url', ({ url }) => handleUrl(url));
+    return () => subscription.remove();
+  }
+
+  return { pickFile, shareFile, subscribeToOpenedFiles, shareDatabaseFile, archiveDatabaseFile };
+}

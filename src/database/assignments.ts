@@ -10,15 +10,18 @@ import { upsertRows } from './upsertRows';
 
 const { searchText: _searchText, ...assignmentColumns } = getTableColumns(assignments);
 
-/** Ordered by deadline. */
-export function selectAssignments(database: Database, condition: SQL | undefined): AssignmentWithCourse[] {
+/** Returns a builder whose rows are `AssignmentWithCourse`. */
+// eslint-disable-next-line @typescript-eslint/explicit-function-return-type -- drizzle infers the builder's type from the selection.
+export function buildAssignmentQuery(database: Database) {
   return database
     .select({ ...assignmentColumns, course: { name: courses.name, color: courses.color } })
     .from(assignments)
-    .leftJoin(courses, eq(courses.id, assignments.courseId))
-    .where(condition)
-    .orderBy(assignments.deadline)
-    .all();
+    .leftJoin(courses, eq(courses.id, assignments.courseId));
+}
+
+/** Ordered by deadline. */
+export function selectAssignments(database: Database, condition: SQL | undefined): AssignmentWithCourse[] {
+  return buildAssignmentQuery(database).where(condition).orderBy(assignments.deadline).all();
 }
 
 export function findAssignment(database: Database, assignmentId: string): AssignmentWithCourse | null {

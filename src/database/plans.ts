@@ -42,7 +42,7 @@ function toPlanRow({ timing, ...plan }: Plan): PlanRow {
   };
 }
 
-function toPlan(row: PlanRow): Plan {
+export function toPlan(row: PlanRow): Plan {
   const { id, title, category, location, memo, reminderOffsetMinutes, seriesId, importKey, isUserEdited } = row;
   return {
     id,

@@ -1,0 +1,71 @@
+/** The queries of the Tasks tab. They read past assignments by pages, so their cost does not grow with the history. */
+import { and, count, desc, eq, gte, isNotNull, isNull, lt, type SQL } from 'drizzle-orm';
+
+import type { AssignmentStatusFilter } from '../domain/assignments/groups';
+import type { LocalDate } from '../domain/dates';
+import type { AssignmentWithCourse } from '../domain/model';
+import { toInstantRange } from '../domain/times';
+import { buildAssignmentQuery, selectAssignments } from './assignments';
+import type { Database } from './database';
+import { assignments } from './schema';
+
+export type AssignmentListQuery = {
+  status: AssignmentStatusFilter;
+  /** Null matches every assignment. */
+  courseId: string | null;
+  today: LocalDate;
+  /** The maximum number of incomplete assignments due before `today`. */
+  overdueLimit: number;
+  /** The maximum number of completed assignments due before `today`. */
+  earlierLimit: number;
+};
+
+export type AssignmentList = {
+  /** By ascending deadline, followed by the completed ones due before today, by descending deadline. */
+  assignments: AssignmentWithCourse[];
+  omittedOverdueCount: number;
+  hasMoreEarlier: boolean;
+};
+
+const isIncomplete = isNull(assignments.doneAt);
+const isDone = isNotNull(assignments.doneAt);
+const CONDITION_BY_STATUS = { incomplete: isIncomplete, done: isDone, all: undefined };
+
+function countAssignments(database: Database, condition: SQL | undefined): number {
+  return database.select({ rowCount: count() }).from(assignments).where(condition).get()?.rowCount ?? 0;
+}
+
+function selectLatest(database: Database, condition: SQL | undefined, limit: number): AssignmentWithCourse[] {
+  return buildAssignmentQuery(database).where(condition).orderBy(desc(assignments.deadline)).limit(limit).all();
+}
+
+export function loadAssignmentList(database: Database, query: AssignmentListQuery): AssignmentList {
+  const { status, courseId, today, overdueLimit, earlierLimit } = query;
+  const { start } = toInstantRange({ from: today, to: today });
+  const isInCourse = courseId === null ? undefined : eq(assignments.courseId, courseId);
+  const isPast = and(isInCourse, lt(assignments.deadline, start));
+  const isOverdue = and(isPast, isIncomplete);
+
+  const overdue = status === 'done' ? [] : selectLatest(database, isOverdue, overdueLimit).reverse();
+  const upcoming = selectAssignments(
+    database,
+    and(isInCourse, gte(assignments.deadline, start), CONDITION_BY_STATUS[status]),
+  );
+  const earlier = status === 'incomplete' ? [] : selectLatest(database, and(isPast, isDone), earlierLimit + 1);
+
+  return {
+    assignments: [...overdue, ...upcoming, ...earlier.slice(0, earlierLimit)],
+    omittedOverdueCount: overdue.length < overdueLimit ? 0 : countAssignments(database, isOverdue) - overdueLimit,
+    hasMoreEarlier: earlier.length > earlierLimit,
+  };
+}
+
+/** Counts the incomplete assignments that are overdue or due on `today`. */
+export function countDueAssignments(database: Database, today: LocalDate): number {
+  const { end } = toInstantRange({ from: today, to: today });
+  return countAssignments(database, and(isIncomplete, lt(assignments.deadline, end)));
+}
+
+export function hasAssignments(database: Database): boolean {
+  return database.select({ id: assignments.id }).from(assignments).limit(1).all().length > 0;
+}

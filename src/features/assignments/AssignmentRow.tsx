@@ -1,0 +1,90 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { isOverdue } from '../../domain/assignments/deadlines';
+import type { AssignmentWithCourse } from '../../domain/model';
+import { useLocalization } from '../../i18n/I18nProvider';
+import { useNow } from '../../services/NowProvider';
+import { CheckCircle } from '../../ui/CheckCircle';
+import { Row } from '../../ui/Row';
+import { RowText } from '../../ui/RowText';
+import { Text } from '../../ui/Text';
+import { MAX_COMPACT_FONT_SCALE, spacing } from '../../ui/theme/metrics';
+import { useTheme } from '../../ui/theme/ThemeProvider';
+import { describeDeadline } from './describeDeadline';
+import { KIND_ICONS } from './kindIcons';
+import { useAssignmentActions } from './useAssignmentActions';
+
+type AssignmentRowProps = {
+  assignment: AssignmentWithCourse;
+  /** `course` falls back to the kind when the assignment has no course. */
+  subtitle?: 'course' | 'kind';
+};
+
+export function AssignmentRow({ assignment, subtitle = 'course' }: AssignmentRowProps): ReactElement {
+  const localization = useLocalization();
+  const { t, format } = localization;
+  const { tints } = useTheme();
+  const navigation = useNavigation();
+  const now = useNow();
+  const { toggleDone } = useAssignmentActions();
+
+  const { id, title, kind, course } = assignment;
+  const isDone = assignment.doneAt !== null;
+  const isLate = isOverdue(assignment, now);
+  const KindIcon = KIND_ICONS[kind];
+  const kindLabel = t(`assignments.kinds.${kind}`);
+  const subtitleColor = tints[course?.color ?? 'neutral'].text;
+  const deadlineText = describeDeadline(assignment, now, localization);
+  const labelParts = [
+    title,
+    kindLabel,
+    course?.name,
+    isLate ? t('assignments.groups.overdue') : undefined,
+    t('assignments.deadline.due', { deadline: deadlineText }),
+  ];
+
+  return (
+    <Row
+      accessibilityLabel={format.compactList(labelParts.filter((part) => part !== undefined))}
+      onPress={() => navigation.navigate('AssignmentEdit', { kind: 'edit', assignmentId: id })}
+      leadingControl={
+        <CheckCircle
+          label={t('assignments.actions.toggleDone', { title })}
+          isChecked={isDone}
+          outlineColor={isLate ? 'danger' : 'control'}
+          onToggle={() => toggleDone(assignment)}
+        />
+      }
+    >
+      <RowText
+        title={title}
+        tone={isLate ? 'danger' : 'primary'}
+        isStruckThrough={isDone}
+        subtitle={
+          <View style={styles.subtitle}>
+            <KindIcon size={13} color={subtitleColor} />
+            <Text variant="footnote" color={subtitleColor} numberOfLines={1} style={styles.subtitleText}>
+              {subtitle === 'course' && course !== null ? course.name : kindLabel}
+            </Text>
+          </View>
+        }
+      />
+      <Text
+        variant="footnote"
+        tone={isLate ? 'danger' : 'secondary'}
+        maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
+        style={styles.deadline}
+      >
+        {deadlineText}
+      </Text>
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  subtitle: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
+  subtitleText: { flex: 1 },
+  deadline: { maxWidth: '40%', textAlign: 'right' },
+});

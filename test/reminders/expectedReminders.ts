@@ -1,0 +1,66 @@
+/** The oracle of the simulation. It reads every record and uses `Date` directly, with no code from domain/reminders. */
+import { selectAssignments } from '../../src/database/assignments';
+import type { Database } from '../../src/database/database';
+import { selectPlans } from '../../src/database/plans';
+import { findActiveTimetable } from '../../src/database/timetables';
+import { addDays } from '../../src/domain/dates';
+import { listSessions } from '../../src/domain/sessions';
+import { toLocalDate } from '../../src/domain/times';
+import type { FakeDelivery } from '../fakes/FakeNotificationScheduler';
+
+/** `room` is null for anything but a session whose text names a room. */
+type Delivery = { time: number; title: string; room: string | null };
+
+function getTimeBefore(time: number | string, offsetMinutes: number) {
+  const date = new Date(time);
+  return offsetMinutes === 1440 ? date.setDate(date.getDate() - 1) : date.getTime() - offsetMinutes * 60_000;
+}
+
+function listSessionDeliveries(database: Database, after: number, until: number): Delivery[] {
+  const timetable = findActiveTimetable(database);
+  if (timetable === null) return [];
+  return listSessions(timetable, { from: toLocalDate(after), to: addDays(toLocalDate(until), 1) })
+    .filter(({ course, slot, isCancelled }) => course.notifyEnabled && slot.notify && !isCancelled)
+    .map(({ course, date, startTime, room }) => ({
+      time: getTimeBefore(`${date}T${startTime}`, course.notifyMinutesBefore),
+      title: course.name,
+      room: course.notifyIncludeRoom ? room : null,
+    }));
+}
+
+function listAssignmentDeliveries(database: Database): Delivery[] {
+  return selectAssignments(database, undefined)
+    .filter(({ doneAt }) => doneAt === null)
+    .flatMap(({ title, deadline, reminderOffsetsMinutes, customReminderAt }) => {
+      const times = new Set([...reminderOffsetsMinutes.map((offset) => getTimeBefore(deadline, offset)), customReminderAt]);
+      return [...times].filter((time) => time !== null).map((time) => ({ time, title, room: null }));
+    });
+}
+
+function listPlanDeliveries(database: Database): Delivery[] {
+  return selectPlans(database, undefined).flatMap(({ title, timing, reminderOffsetMinutes }) => {
+    const start = timing.kind === 'timed' ? timing.start : `${timing.startDate}T09:00`;
+    return reminderOffsetMinutes === null ? [] : [{ time: getTimeBefore(start, reminderOffsetMinutes), title, room: null }];
+  });
+}
+
+function formatDeliveries(deliveries: Delivery[], after: number, until: number) {
+  return deliveries
+    .filter(({ time }) => time > after && time <= until)
+    .map(({ time, title, room }) => `${new Date(time).toISOString()} ${title} (${room ?? 'no room'})`)
+    .sort();
+}
+
+export function listExpectedDeliveries(database: Database, after: number, until: number) {
+  const deliveries = [...listSessionDeliveries(database, after, until), ...listAssignmentDeliveries(database), ...listPlanDeliveries(database)];
+  return formatDeliveries(deliveries, after, until);
+}
+
+export function listActualDeliveries(deliveries: FakeDelivery[], after: number, until: number) {
+  const parsedDeliveries = deliveries.map(({ deliveredAt, title, body, channel }) => ({
+    time: deliveredAt,
+    title,
+    room: channel === 'course' ? (body.split(' · ')[1] ?? null) : null,
+  }));
+  return formatDeliveries(parsedDeliveries, after, until);
+}

@@ -1,7 +1,8 @@
-import { NavigationContainer } from '@react-navigation/native';
+import { NavigationContainer, useNavigationContainerRef } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 
+import { NotificationResponseHandler } from '../features/reminders/NotificationResponseHandler';
 import type { RootStackParamList } from '../routes';
 import { useServices } from '../services/ServicesProvider';
 import { useNavigationTheme } from '../ui/theme/useNavigationTheme';
@@ -11,11 +12,20 @@ const Stack = createNativeStackNavigator<RootStackParamList>();
 
 export function RootNavigator(): ReactElement {
   const { system } = useServices();
+  const navigationRef = useNavigationContainerRef();
+  const [isReady, setIsReady] = useState(false);
+
+  function handleReady(): void {
+    setIsReady(true);
+    system.hideSplashScreen();
+  }
+
   return (
-    <NavigationContainer theme={useNavigationTheme()} onReady={() => system.hideSplashScreen()}>
+    <NavigationContainer ref={navigationRef} theme={useNavigationTheme()} onReady={handleReady}>
       <Stack.Navigator screenOptions={{ presentation: 'modal' }}>
         <Stack.Screen name="Tabs" component={TabNavigator} options={{ headerShown: false, presentation: 'card' }} />
       </Stack.Navigator>
+      {isReady && <NotificationResponseHandler navigation={navigationRef} />}
     </NavigationContainer>
   );
 }

@@ -32,7 +32,10 @@ function listAssignmentDeliveries(database: Database): Delivery[] {
   return selectAssignments(database, undefined)
     .filter(({ doneAt }) => doneAt === null)
     .flatMap(({ title, deadline, reminderOffsetsMinutes, customReminderAt }) => {
-      const times = new Set([...reminderOffsetsMinutes.map((offset) => getTimeBefore(deadline, offset)), customReminderAt]);
+      const times = new Set([
+        ...reminderOffsetsMinutes.map((offset) => getTimeBefore(deadline, offset)),
+        customReminderAt,
+      ]);
       return [...times].filter((time) => time !== null).map((time) => ({ time, title, room: null }));
     });
 }
@@ -40,7 +43,9 @@ function listAssignmentDeliveries(database: Database): Delivery[] {
 function listPlanDeliveries(database: Database): Delivery[] {
   return selectPlans(database, undefined).flatMap(({ title, timing, reminderOffsetMinutes }) => {
     const start = timing.kind === 'timed' ? timing.start : `${timing.startDate}T09:00`;
-    return reminderOffsetMinutes === null ? [] : [{ time: getTimeBefore(start, reminderOffsetMinutes), title, room: null }];
+    return reminderOffsetMinutes === null
+      ? []
+      : [{ time: getTimeBefore(start, reminderOffsetMinutes), title, room: null }];
   });
 }
 
@@ -52,7 +57,11 @@ function formatDeliveries(deliveries: Delivery[], after: number, until: number) 
 }
 
 export function listExpectedDeliveries(database: Database, after: number, until: number) {
-  const deliveries = [...listSessionDeliveries(database, after, until), ...listAssignmentDeliveries(database), ...listPlanDeliveries(database)];
+  const deliveries = [
+    ...listSessionDeliveries(database, after, until),
+    ...listAssignmentDeliveries(database),
+    ...listPlanDeliveries(database),
+  ];
   return formatDeliveries(deliveries, after, until);
 }
 

@@ -1,6 +1,11 @@
 import { eq } from 'drizzle-orm';
 
-import { completeAssignment, reopenAssignment, selectAssignments, upsertAssignments } from '../../src/database/assignments';
+import {
+  completeAssignment,
+  reopenAssignment,
+  selectAssignments,
+  upsertAssignments,
+} from '../../src/database/assignments';
 import { upsertCourse } from '../../src/database/courses';
 import type { Database } from '../../src/database/database';
 import { selectPlans, upsertPlans } from '../../src/database/plans';
@@ -9,11 +14,23 @@ import * as schema from '../../src/database/schema';
 import { deleteSessionOverride, upsertSessionOverrides } from '../../src/database/sessionOverrides';
 import { findActiveTimetable, upsertTimetableSettings } from '../../src/database/timetables';
 import { addDays, toWeekday } from '../../src/domain/dates';
-import { ASSIGNMENT_OFFSET_OPTIONS_MINUTES, COURSE_OFFSET_OPTIONS_MINUTES, PLAN_OFFSET_OPTIONS_MINUTES } from '../../src/domain/limits';
+import {
+  ASSIGNMENT_OFFSET_OPTIONS_MINUTES,
+  COURSE_OFFSET_OPTIONS_MINUTES,
+  PLAN_OFFSET_OPTIONS_MINUTES,
+} from '../../src/domain/limits';
 import { ATTENDANCE_STATUSES, type PlanTiming, type Timetable } from '../../src/domain/model';
 import { listSessions } from '../../src/domain/sessions';
 import { fromMinuteOfDay, toInstant, toLocalDate } from '../../src/domain/times';
-import { buildAssignment, buildCourse, buildHoliday, buildOverride, buildPlan, buildSlot, buildWeeklyRecurrence } from '../builders';
+import {
+  buildAssignment,
+  buildCourse,
+  buildHoliday,
+  buildOverride,
+  buildPlan,
+  buildSlot,
+  buildWeeklyRecurrence,
+} from '../builders';
 import type { SeededRandom } from '../SeededRandom';
 
 type EditContext = { database: Database; now: number; random: SeededRandom; timetable: Timetable; id: string };
@@ -43,7 +60,15 @@ function addAssignment(context: EditContext) {
   const { database, random, id } = context;
   const reminderOffsetsMinutes = ASSIGNMENT_OFFSET_OPTIONS_MINUTES.filter(() => random.getBoolean());
   const customReminderAt = random.getBoolean(0.3) ? pickInstant(context) : null;
-  upsertAssignments(database, [buildAssignment({ id, title: `Assignment ${id}`, deadline: pickInstant(context), reminderOffsetsMinutes, customReminderAt })]);
+  upsertAssignments(database, [
+    buildAssignment({
+      id,
+      title: `Assignment ${id}`,
+      deadline: pickInstant(context),
+      reminderOffsetsMinutes,
+      customReminderAt,
+    }),
+  ]);
 }
 
 function changeAssignment(context: EditContext) {
@@ -62,7 +87,9 @@ function addPlan(context: EditContext) {
   const { database, random, id } = context;
   const start = pickInstant(context);
   const date = toLocalDate(start);
-  const timing: PlanTiming = random.getBoolean(0.3) ? { kind: 'allDay', startDate: date, endDate: date } : { kind: 'timed', start, end: start };
+  const timing: PlanTiming = random.getBoolean(0.3)
+    ? { kind: 'allDay', startDate: date, endDate: date }
+    : { kind: 'timed', start, end: start };
   const reminderOffsetMinutes = random.pickItem(PLAN_OFFSET_OPTIONS_MINUTES);
   upsertPlans(database, [buildPlan({ id, title: `Plan ${id}`, timing, reminderOffsetMinutes })]);
 }
@@ -91,17 +118,39 @@ function replaceCourse(context: EditContext) {
   if (course) database.delete(schema.courses).where(eq(schema.courses.id, course.id)).run();
   const time = { kind: 'customTime', ...pickTimeRange(context) } as const;
   const slots = [
-    buildSlot({ id: `${id}-weekly`, time, recurrence: buildWeeklyRecurrence(toWeekday(random.getInteger(1, 5))), effectiveFrom: random.getBoolean() ? pickDate(context) : null }),
+    buildSlot({
+      id: `${id}-weekly`,
+      time,
+      recurrence: buildWeeklyRecurrence(toWeekday(random.getInteger(1, 5))),
+      effectiveFrom: random.getBoolean() ? pickDate(context) : null,
+    }),
     buildSlot({ id: `${id}-exam`, time, isExam: true, recurrence: { kind: 'oneDate', date: pickDate(context) } }),
   ];
-  upsertCourse(database, buildCourse({ id, timetableId: timetable.id, name: `Course ${id}`, notifyEnabled: true, notifyMinutesBefore: 30, slots }));
+  upsertCourse(
+    database,
+    buildCourse({
+      id,
+      timetableId: timetable.id,
+      name: `Course ${id}`,
+      notifyEnabled: true,
+      notifyMinutesBefore: 30,
+      slots,
+    }),
+  );
 }
 
 function overrideSession(context: EditContext) {
   const session = pickSession(context, 14);
   if (session === undefined) return;
-  const change = context.random.pickItem([{ isCancelled: true }, { room: `Room ${context.id}` }, { time: pickTimeRange(context) }, { newDate: pickDate(context) }]);
-  upsertSessionOverrides(context.database, [buildOverride({ slotId: session.slotId, scheduledDate: session.scheduledDate, ...change })]);
+  const change = context.random.pickItem([
+    { isCancelled: true },
+    { room: `Room ${context.id}` },
+    { time: pickTimeRange(context) },
+    { newDate: pickDate(context) },
+  ]);
+  upsertSessionOverrides(context.database, [
+    buildOverride({ slotId: session.slotId, scheduledDate: session.scheduledDate, ...change }),
+  ]);
 }
 
 function restoreSession({ database, random, timetable }: EditContext) {
@@ -111,7 +160,8 @@ function restoreSession({ database, random, timetable }: EditContext) {
 
 function recordTodayAttendance(context: EditContext) {
   const session = pickSession(context, 0);
-  if (session) recordAttendance(context.database, session, context.random.pickItem(ATTENDANCE_STATUSES) ?? null, context.now);
+  if (session)
+    recordAttendance(context.database, session, context.random.pickItem(ATTENDANCE_STATUSES) ?? null, context.now);
 }
 
 function addHolidayOrSubstituteDay(context: EditContext) {

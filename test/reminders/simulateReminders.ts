@@ -10,12 +10,22 @@ const DAY = 1440 * MINUTE;
 const TIME_ZONES = ['Europe/Berlin', 'Asia/Tokyo', 'America/Santiago', 'America/Chicago', 'Australia/Lord_Howe'];
 
 /** The deliveries cover only the intervals that follow a reconciliation with no failed call. */
-export type SimulationResult = { expectedDeliveries: string[]; actualDeliveries: string[]; failedCallCount: number; zoneChangeCount: number };
+export type SimulationResult = {
+  expectedDeliveries: string[];
+  actualDeliveries: string[];
+  failedCallCount: number;
+  zoneChangeCount: number;
+};
 
 /** Runs day by day from the harness's current time until `endTime`. The app is opened at least every 7 days. */
 export async function simulateReminders(harness: ReminderHarness, random: SeededRandom, endTime: number) {
   const { clock, database, scheduler, permissions } = harness;
-  const result: SimulationResult = { expectedDeliveries: [], actualDeliveries: [], failedCallCount: 0, zoneChangeCount: 0 };
+  const result: SimulationResult = {
+    expectedDeliveries: [],
+    actualDeliveries: [],
+    failedCallCount: 0,
+    zoneChangeCount: 0,
+  };
   let isReconciled = true;
   let isGranted = true;
   let isRunning = true;

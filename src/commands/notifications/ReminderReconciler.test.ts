@@ -1,5 +1,12 @@
 /** @jest-environment ./test/timeZone/timeZoneEnvironment.js */
-import { buildAssignment, buildCourse, buildOverride, buildPlan, buildSlot, buildTimetable } from '../../../test/builders';
+import {
+  buildAssignment,
+  buildCourse,
+  buildOverride,
+  buildPlan,
+  buildSlot,
+  buildTimetable,
+} from '../../../test/builders';
 import { launchReminderHarness, type ReminderHarness } from '../../../test/reminders/ReminderHarness';
 import { setTimeZone } from '../../../test/timeZone/setTimeZone';
 import { completeAssignment, reopenAssignment, upsertAssignments } from '../../database/assignments';
@@ -26,11 +33,18 @@ function launchWithCourse(term: DateRange | null = ONE_WEEK_TERM) {
 }
 
 function buildEssay(overrides: Partial<Assignment> = {}) {
-  return buildAssignment({ id: 'essay', deadline: toInstant('2025-05-14', '23:59'), reminderOffsetsMinutes: [60], ...overrides });
+  return buildAssignment({
+    id: 'essay',
+    deadline: toInstant('2025-05-14', '23:59'),
+    reminderOffsetsMinutes: [60],
+    ...overrides,
+  });
 }
 
 function launchWithEssay(overrides: Partial<Assignment> = {}) {
-  return launchReminderHarness(toInstant('2025-05-12', '08:00'), (database) => upsertAssignments(database, [buildEssay(overrides)]));
+  return launchReminderHarness(toInstant('2025-05-12', '08:00'), (database) =>
+    upsertAssignments(database, [buildEssay(overrides)]),
+  );
 }
 
 function listPendingTimes({ scheduler }: ReminderHarness) {
@@ -126,7 +140,10 @@ describe('an assignment', () => {
   });
 
   test('keeps a custom reminder after its deadline has passed', async () => {
-    const harness = await launchWithEssay({ deadline: toInstant('2025-05-01', '12:00'), customReminderAt: toInstant('2025-05-13', '12:00') });
+    const harness = await launchWithEssay({
+      deadline: toInstant('2025-05-01', '12:00'),
+      customReminderAt: toInstant('2025-05-13', '12:00'),
+    });
 
     expect(listPendingTimes(harness)).toEqual(['2025-05-13 12:00']);
   });
@@ -134,13 +151,19 @@ describe('an assignment', () => {
   test('due in Chicago on 2025-11-02 23:59 has its 1-day reminder on 11-01 23:59', async () => {
     setTimeZone('America/Chicago');
 
-    const harness = await launchWithEssay({ deadline: Date.parse('2025-11-02T23:59-06:00'), reminderOffsetsMinutes: [1440] });
+    const harness = await launchWithEssay({
+      deadline: Date.parse('2025-11-02T23:59-06:00'),
+      reminderOffsetsMinutes: [1440],
+    });
 
     expect(harness.scheduler.pending[0]?.fireAt).toBe(Date.parse('2025-11-01T23:59-05:00'));
   });
 
   test('reopened 2 hours before its deadline, with offsets of 1 day and 1 hour, has one pending reminder', async () => {
-    const harness = await launchWithEssay({ reminderOffsetsMinutes: [1440, 60], doneAt: toInstant('2025-05-11', '12:00') });
+    const harness = await launchWithEssay({
+      reminderOffsetsMinutes: [1440, 60],
+      doneAt: toInstant('2025-05-11', '12:00'),
+    });
     harness.clock.now = toInstant('2025-05-14', '21:59');
 
     await harness.commit((database) => reopenAssignment(database, 'essay'));
@@ -191,7 +214,11 @@ describe('OS calls', () => {
   test('concurrent triggers submit a request once', async () => {
     const harness = await launchWithEssay({ reminderOffsetsMinutes: [] });
 
-    await Promise.all([harness.enterForeground(), harness.commit((database) => upsertAssignments(database, [buildEssay()])), harness.enterForeground()]);
+    await Promise.all([
+      harness.enterForeground(),
+      harness.commit((database) => upsertAssignments(database, [buildEssay()])),
+      harness.enterForeground(),
+    ]);
 
     expect(harness.scheduler.calls.filter((method) => method === 'schedule')).toHaveLength(1);
   });
@@ -224,17 +251,20 @@ describe('repair', () => {
     expect(harness.scheduler.pending).toEqual([]);
   });
 
-  test.each(['beforeEffect', 'afterStoring'] as const)('the next foreground arms a request whose call failed (%s)', async (failure) => {
-    jest.spyOn(console, 'warn').mockImplementation(() => {});
-    const harness = await launchWithEssay({ reminderOffsetsMinutes: [] });
-    harness.scheduler.getCallFailure = (method) => (method === 'schedule' ? failure : 'none');
-    await harness.commit((database) => upsertAssignments(database, [buildEssay()]));
-    harness.scheduler.getCallFailure = () => 'none';
+  test.each(['beforeEffect', 'afterStoring'] as const)(
+    'the next foreground arms a request whose call failed (%s)',
+    async (failure) => {
+      jest.spyOn(console, 'warn').mockImplementation(() => {});
+      const harness = await launchWithEssay({ reminderOffsetsMinutes: [] });
+      harness.scheduler.getCallFailure = (method) => (method === 'schedule' ? failure : 'none');
+      await harness.commit((database) => upsertAssignments(database, [buildEssay()]));
+      harness.scheduler.getCallFailure = () => 'none';
 
-    await harness.enterForeground();
+      await harness.enterForeground();
 
-    expect(harness.scheduler.pending).toMatchObject([{ isArmed: true }]);
-  });
+      expect(harness.scheduler.pending).toMatchObject([{ isArmed: true }]);
+    },
+  );
 
   test('granting exact alarms submits every request again', async () => {
     const harness = await launchWithEssay();
@@ -249,7 +279,9 @@ describe('repair', () => {
   test('a language change rewrites the pending text', async () => {
     const harness = await launchWithCourse();
 
-    await harness.reconciler.resubmitAll(createLocalization({ languageTag: 'ja-JP', regionCode: 'JP', uses24HourClock: true }));
+    await harness.reconciler.resubmitAll(
+      createLocalization({ languageTag: 'ja-JP', regionCode: 'JP', uses24HourClock: true }),
+    );
 
     expect(harness.scheduler.pending.map(({ body }) => body)).toEqual(['10:00開始 · B201']);
   });
@@ -260,7 +292,12 @@ describe('reminder rows', () => {
     const harness = await launchWithEssay();
 
     expect(listReminderRows(harness.database)).toMatchObject([
-      { ownerType: 'assignment', ownerId: 'essay', fireAt: toInstant('2025-05-14', '22:59'), osNotificationId: harness.scheduler.pending[0]?.id },
+      {
+        ownerType: 'assignment',
+        ownerId: 'essay',
+        fireAt: toInstant('2025-05-14', '22:59'),
+        osNotificationId: harness.scheduler.pending[0]?.id,
+      },
     ]);
   });
 

@@ -6,12 +6,17 @@ import { toInstant } from '../../domain/times';
 import { buildNotificationRequests } from './notificationRequests';
 
 function getFirstContent(sources: Partial<ReminderSources>) {
-  const selection = selectReminders({ timetable: null, assignments: [], plans: [], ...sources }, toInstant('2025-05-05', '08:00'));
+  const selection = selectReminders(
+    { timetable: null, assignments: [], plans: [], ...sources },
+    toInstant('2025-05-05', '08:00'),
+  );
   return buildNotificationRequests(selection, ENGLISH)[0]?.content;
 }
 
 function getCourseContent(overrides: Partial<Course> = {}) {
-  return getFirstContent({ timetable: buildTimetable({ courses: [buildCourse({ notifyEnabled: true, ...overrides })] }) });
+  return getFirstContent({
+    timetable: buildTimetable({ courses: [buildCourse({ notifyEnabled: true, ...overrides })] }),
+  });
 }
 
 function getAssignmentContent(overrides: Partial<AssignmentWithCourse>) {
@@ -23,7 +28,12 @@ function getPlanContent(overrides: Partial<Plan>) {
 }
 
 test('a class reminder names the class, start and room, and offers attendance', () => {
-  expect(getCourseContent()).toMatchObject({ title: 'Statistics', body: 'Starts at 10:40 · B201', channel: 'course', category: 'attendance' });
+  expect(getCourseContent()).toMatchObject({
+    title: 'Statistics',
+    body: 'Starts at 10:40 · B201',
+    channel: 'course',
+    category: 'attendance',
+  });
 });
 
 test('a class reminder omits the room on request', () => {
@@ -43,7 +53,10 @@ test('an exam reminder has no attendance buttons', () => {
 test('markup and template syntax in user text stay literal', () => {
   const text = '<b>{{time}}</b> $t(common.save) & "𠮷"';
 
-  expect(getCourseContent({ name: text, room: text })).toMatchObject({ title: text, body: `Starts at 10:40 · ${text}` });
+  expect(getCourseContent({ name: text, room: text })).toMatchObject({
+    title: text,
+    body: `Starts at 10:40 · ${text}`,
+  });
 });
 
 test.each([
@@ -55,13 +68,23 @@ test.each([
 });
 
 test('an assignment reminder names its class and offers Done', () => {
-  const content = getAssignmentContent({ reminderOffsetsMinutes: [60], course: { name: 'Statistics', color: 'indigo' } });
+  const content = getAssignmentContent({
+    reminderOffsetsMinutes: [60],
+    course: { name: 'Statistics', color: 'indigo' },
+  });
 
-  expect(content).toMatchObject({ body: 'Due today at 23:59 · Statistics', channel: 'assignment', category: 'assignment' });
+  expect(content).toMatchObject({
+    body: 'Due today at 23:59 · Statistics',
+    channel: 'assignment',
+    category: 'assignment',
+  });
 });
 
 test('a plan reminder names the start and the location', () => {
-  expect(getPlanContent({ reminderOffsetMinutes: 30, location: 'Café' })).toMatchObject({ body: 'Starts today at 18:00 · Café', channel: 'plan' });
+  expect(getPlanContent({ reminderOffsetMinutes: 30, location: 'Café' })).toMatchObject({
+    body: 'Starts today at 18:00 · Café',
+    channel: 'plan',
+  });
 });
 
 test('an all-day plan reminder names no time', () => {

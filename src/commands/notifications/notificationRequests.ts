@@ -19,14 +19,18 @@ export function buildNotificationRequests(
 ): NotificationRequest[] {
   const requests = reminders.map((reminder) => ({
     trigger: reminder.trigger,
-    content: buildReminderContent(reminder, localization),
+    content: buildReminderContent(reminder, toLocalDate(reminder.fireAt), localization),
   }));
   return coverageNotice === null ? requests : [...requests, buildNoticeRequest(coverageNotice, localization)];
 }
 
-export function buildReminderContent(reminder: Reminder, localization: Localization): NotificationContent {
+/** "Today" and "tomorrow" in the text are relative to `today`, the date on which it is read. */
+export function buildReminderContent(
+  reminder: Reminder,
+  today: LocalDate,
+  localization: Localization,
+): NotificationContent {
   const identity = { id: reminder.id, channel: reminder.ownerType };
-  const fireDate = toLocalDate(reminder.fireAt);
   switch (reminder.ownerType) {
     case 'course':
       return {
@@ -40,7 +44,7 @@ export function buildReminderContent(reminder: Reminder, localization: Localizat
       return {
         ...identity,
         title: reminder.assignment.title,
-        body: describeAssignment(reminder.assignment, fireDate, localization),
+        body: describeAssignment(reminder.assignment, today, localization),
         category: 'assignment',
         payload: { kind: 'assignment', assignmentId: reminder.assignment.id },
       };
@@ -48,7 +52,7 @@ export function buildReminderContent(reminder: Reminder, localization: Localizat
       return {
         ...identity,
         title: reminder.plan.title,
-        body: describePlan(reminder.plan, fireDate, localization),
+        body: describePlan(reminder.plan, today, localization),
         category: null,
         payload: { kind: 'plan', planId: reminder.plan.id },
       };
@@ -118,30 +122,30 @@ function describeSession({ course, slot, startTime, room }: Session, { t, format
 
 function describeAssignment(
   { deadline, course }: AssignmentWithCourse,
-  fireDate: LocalDate,
+  today: LocalDate,
   localization: Localization,
 ): string {
-  const when = describeInstant(deadline, fireDate, localization);
+  const when = describeInstant(deadline, today, localization);
   return joinDetails([localization.t('reminders.notification.due', { when }), course?.name ?? null]);
 }
 
-function describePlan({ timing, location }: Plan, fireDate: LocalDate, localization: Localization): string {
+function describePlan({ timing, location }: Plan, today: LocalDate, localization: Localization): string {
   const { t, format } = localization;
   if (timing.kind === 'allDay') {
-    return joinDetails([format.relativeDay(timing.startDate, fireDate), t('common.allDay'), location]);
+    return joinDetails([format.relativeDay(timing.startDate, today), t('common.allDay'), location]);
   }
-  const when = describeInstant(timing.start, fireDate, localization);
+  const when = describeInstant(timing.start, today, localization);
   return joinDetails([t('reminders.notification.planStarts', { when }), location]);
 }
 
-function describeInstant(instant: Instant, fireDate: LocalDate, { t, format }: Localization): string {
+function describeInstant(instant: Instant, today: LocalDate, { t, format }: Localization): string {
   const time = format.time(toTimeOfDay(instant));
-  switch (countDaysBetween(fireDate, toLocalDate(instant))) {
+  switch (countDaysBetween(today, toLocalDate(instant))) {
     case 0:
       return t('reminders.notification.todayAt', { time });
     case 1:
       return t('reminders.notification.tomorrowAt', { time });
     default:
-      return format.dateTime(instant, fireDate);
+      return format.dateTime(instant, today);
   }
 }

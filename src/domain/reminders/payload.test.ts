@@ -1,7 +1,13 @@
 import { toInstant } from '../times';
 import { getRemindedSessionKey, type SessionPayload } from './payload';
 
-const mondayPayload: SessionPayload = { kind: 'weeklySession', courseId: 'course', slotId: 'slot', weekday: 1, offsetMinutes: 30 };
+const mondayPayload: SessionPayload = {
+  kind: 'weeklySession',
+  courseId: 'course',
+  slotId: 'slot',
+  weekday: 1,
+  offsetMinutes: 30,
+};
 
 test('a dated reminder names its own date, whenever it was delivered', () => {
   const payload: SessionPayload = { kind: 'session', courseId: 'course', slotId: 'slot', scheduledDate: '2025-05-12' };

@@ -1,4 +1,13 @@
-import { buildAssignment, buildCourse, buildHoliday, buildOverride, buildPlan, buildSlot, buildTimetable, buildWeeklyRecurrence } from '../../../test/builders';
+import {
+  buildAssignment,
+  buildCourse,
+  buildHoliday,
+  buildOverride,
+  buildPlan,
+  buildSlot,
+  buildTimetable,
+  buildWeeklyRecurrence,
+} from '../../../test/builders';
 import { addDays } from '../dates';
 import type { Assignment, Course, CourseSlot, Plan, Timetable } from '../model';
 import { MILLISECONDS_PER_MINUTE, toInstant, toLocalDate, toTimeOfDay } from '../times';
@@ -36,7 +45,9 @@ function listTriggerKinds({ reminders }: ReminderSelection) {
 
 describe('a weekly slot without term dates', () => {
   test('takes one weekly trigger', () => {
-    expect(selectForCourse().reminders.map(({ trigger }) => trigger)).toEqual([{ kind: 'weekly', weekday: 1, time: '10:30' }]);
+    expect(selectForCourse().reminders.map(({ trigger }) => trigger)).toEqual([
+      { kind: 'weekly', weekday: 1, time: '10:30' },
+    ]);
   });
 
   test('Monday 00:10 with a 30-minute offset fires on Sunday at 23:40', () => {
@@ -49,12 +60,27 @@ describe('a weekly slot without term dates', () => {
   });
 
   test.each<[string, CourseOptions]>([
-    ['an upcoming holiday on its weekday', { holidays: [buildHoliday({ startDate: '2025-05-17', endDate: '2025-05-19' })] }],
+    [
+      'an upcoming holiday on its weekday',
+      { holidays: [buildHoliday({ startDate: '2025-05-17', endDate: '2025-05-19' })] },
+    ],
     ['a substitute day on its weekday', { substituteDays: [{ date: '2025-05-19', sourceDate: '2025-05-20' }] }],
-    ['a substitute day that follows its weekday', { substituteDays: [{ date: '2025-05-20', sourceDate: '2025-05-19' }] }],
-    ['an upcoming override', { overrides: [buildOverride({ slotId: SLOT_ID, scheduledDate: '2025-05-19', room: 'C1' })] }],
-    ['a past session moved to the future', { overrides: [buildOverride({ slotId: SLOT_ID, scheduledDate: '2025-05-05', newDate: '2025-05-15' })] }],
-    ['a session of today recorded as cancelled', { attendanceRecords: [{ slotId: SLOT_ID, scheduledDate: '2025-05-12', status: 'cancelled' }] }],
+    [
+      'a substitute day that follows its weekday',
+      { substituteDays: [{ date: '2025-05-20', sourceDate: '2025-05-19' }] },
+    ],
+    [
+      'an upcoming override',
+      { overrides: [buildOverride({ slotId: SLOT_ID, scheduledDate: '2025-05-19', room: 'C1' })] },
+    ],
+    [
+      'a past session moved to the future',
+      { overrides: [buildOverride({ slotId: SLOT_ID, scheduledDate: '2025-05-05', newDate: '2025-05-15' })] },
+    ],
+    [
+      'a session of today recorded as cancelled',
+      { attendanceRecords: [{ slotId: SLOT_ID, scheduledDate: '2025-05-12', status: 'cancelled' }] },
+    ],
     ['an effective end', { slot: { effectiveUntil: '2025-05-26' } }],
     ['an effective start after its next weekday', { slot: { effectiveFrom: '2025-05-13' } }],
   ])('takes date triggers with %s', (_description, options) => {
@@ -65,7 +91,10 @@ describe('a weekly slot without term dates', () => {
     ['a past holiday', { holidays: [buildHoliday({ startDate: '2025-05-05', endDate: '2025-05-11' })] }],
     ['a holiday on other weekdays', { holidays: [buildHoliday({ startDate: '2025-05-13', endDate: '2025-05-18' })] }],
     ['a substitute day between other weekdays', { substituteDays: [{ date: '2025-05-20', sourceDate: '2025-05-21' }] }],
-    ['a past override', { overrides: [buildOverride({ slotId: SLOT_ID, scheduledDate: '2025-05-05', isCancelled: true })] }],
+    [
+      'a past override',
+      { overrides: [buildOverride({ slotId: SLOT_ID, scheduledDate: '2025-05-05', isCancelled: true })] },
+    ],
     ['an effective start on its next weekday', { slot: { effectiveFrom: '2025-05-12' } }],
   ])('keeps its weekly trigger with %s', (_description, options) => {
     expect(listTriggerKinds(selectForCourse(options))).toEqual(['weekly']);
@@ -82,13 +111,20 @@ describe('a slot in a term', () => {
   const term = THREE_WEEK_TERM;
 
   test('has one reminder per session', () => {
-    expect(listFireTimes(selectForCourse({ term }))).toEqual(['2025-05-12 10:30', '2025-05-19 10:30', '2025-05-26 10:30']);
+    expect(listFireTimes(selectForCourse({ term }))).toEqual([
+      '2025-05-12 10:30',
+      '2025-05-19 10:30',
+      '2025-05-26 10:30',
+    ]);
   });
 
   test.each<[string, CourseOptions]>([
     ['a holiday', { holidays: [buildHoliday({ startDate: '2025-05-19' })] }],
     ['an off week', { slot: { recurrence: buildWeeklyRecurrence(1, [1, 3]) } }],
-    ['a cancelled session', { overrides: [buildOverride({ slotId: SLOT_ID, scheduledDate: '2025-05-19', isCancelled: true })] }],
+    [
+      'a cancelled session',
+      { overrides: [buildOverride({ slotId: SLOT_ID, scheduledDate: '2025-05-19', isCancelled: true })] },
+    ],
   ])('has no reminder for %s', (_description, options) => {
     expect(listFireTimes(selectForCourse({ term, ...options }))).toEqual(['2025-05-12 10:30', '2025-05-26 10:30']);
   });
@@ -106,7 +142,9 @@ describe('a slot in a term', () => {
   });
 
   test('keeps a reminder one millisecond ahead', () => {
-    expect(listFireTimes(selectForCourse({ term, now: toInstant('2025-05-26', '10:30') - 1 }))).toEqual(['2025-05-26 10:30']);
+    expect(listFireTimes(selectForCourse({ term, now: toInstant('2025-05-26', '10:30') - 1 }))).toEqual([
+      '2025-05-26 10:30',
+    ]);
   });
 
   test('follows a session that was moved past the term end', () => {
@@ -124,11 +162,17 @@ describe('a slot in a term', () => {
 
 describe('an assignment', () => {
   test('has one reminder per offset', () => {
-    expect(listFireTimes(selectForAssignment({ reminderOffsetsMinutes: [60, 1440] }))).toEqual(['2025-05-13 23:59', '2025-05-14 22:59']);
+    expect(listFireTimes(selectForAssignment({ reminderOffsetsMinutes: [60, 1440] }))).toEqual([
+      '2025-05-13 23:59',
+      '2025-05-14 22:59',
+    ]);
   });
 
   test('has one reminder when the custom time equals an offset', () => {
-    const selection = selectForAssignment({ reminderOffsetsMinutes: [60], customReminderAt: toInstant('2025-05-14', '22:59') });
+    const selection = selectForAssignment({
+      reminderOffsetsMinutes: [60],
+      customReminderAt: toInstant('2025-05-14', '22:59'),
+    });
 
     expect(selection.reminders).toHaveLength(1);
   });
@@ -144,7 +188,10 @@ describe('a plan', () => {
   });
 
   test('counts from 09:00 when it is all-day', () => {
-    const plan = buildPlan({ timing: { kind: 'allDay', startDate: '2025-05-14', endDate: '2025-05-15' }, reminderOffsetMinutes: 60 });
+    const plan = buildPlan({
+      timing: { kind: 'allDay', startDate: '2025-05-14', endDate: '2025-05-15' },
+      reminderOffsetMinutes: 60,
+    });
 
     expect(listFireTimes(selectForPlans([plan]))).toEqual(['2025-05-14 08:00']);
   });
@@ -162,7 +209,9 @@ describe('the cap', () => {
   /** The plans are in reverse order, one per minute. */
   function selectForPlanCount(planCount: number) {
     const starts = Array.from({ length: planCount }, (_value, index) => getMinuteFromNow(planCount - index));
-    return selectForPlans(starts.map((start) => buildPlan({ timing: { kind: 'timed', start, end: start }, reminderOffsetMinutes: 0 })));
+    return selectForPlans(
+      starts.map((start) => buildPlan({ timing: { kind: 'timed', start, end: start }, reminderOffsetMinutes: 0 })),
+    );
   }
 
   test('60 reminders are all selected', () => {

@@ -16,7 +16,7 @@ import {
 export type WeeklyTrigger = { kind: 'weekly'; weekday: Weekday; time: TimeOfDay };
 export type ReminderTrigger = { kind: 'date'; fireAt: Instant } | WeeklyTrigger;
 
-const ALL_DAY_PLAN_REFERENCE_TIME: TimeOfDay = '09:00';
+export const ALL_DAY_PLAN_REFERENCE_TIME: TimeOfDay = '09:00';
 
 /** An offset of whole days counts calendar days, so it keeps the wall-clock time across a DST change. */
 export function subtractOffset(instant: Instant, offsetMinutes: number): Instant {

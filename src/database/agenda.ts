@@ -1,5 +1,5 @@
 import { listCalendarSessions, selectCalendarTimetables, type Agenda } from '../domain/agenda';
-import type { DateRange } from '../domain/dates';
+import { isDateInRange, type DateRange } from '../domain/dates';
 import type { Timetable } from '../domain/model';
 import { listAssignmentsInRange } from './assignments';
 import type { Database } from './database';
@@ -20,6 +20,9 @@ export function loadAgenda(database: Database, range: DateRange): Agenda {
     holidays: timetables
       .flatMap(({ holidays }) => holidays)
       .filter(({ startDate, endDate }) => startDate <= range.to && endDate >= range.from),
+    substituteDays: timetables
+      .flatMap(({ substituteDays }) => substituteDays)
+      .filter(({ date }) => isDateInRange(date, range)),
     assignments: listAssignmentsInRange(database, range),
     plans: listPlansInRange(database, range),
   };

@@ -1,10 +1,16 @@
 import { listDates, type DateRange } from './dates';
-import type { AssignmentWithCourse, Holiday, Plan, Timetable, TimetableSummary } from './model';
+import type { AssignmentWithCourse, Holiday, Plan, SubstituteDay, Timetable, TimetableSummary } from './model';
 import { compareSessions, listSessions, type Session } from './sessions';
 import { findCoveringTimetable } from './terms';
 
 /** Everything that the calendar shows in a date range. */
-export type Agenda = { sessions: Session[]; holidays: Holiday[]; assignments: AssignmentWithCourse[]; plans: Plan[] };
+export type Agenda = {
+  sessions: Session[];
+  holidays: Holiday[];
+  substituteDays: SubstituteDay[];
+  assignments: AssignmentWithCourse[];
+  plans: Plan[];
+};
 
 /** Returns the active timetable and each timetable that covers a date of `range`. `timetables` must be ordered newest first. */
 export function selectCalendarTimetables(

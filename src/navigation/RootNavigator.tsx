@@ -3,6 +3,7 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useState, type ReactElement } from 'react';
 
 import { NotificationResponseHandler } from '../features/reminders/NotificationResponseHandler';
+import { PlanEditScreen } from '../features/plans/PlanEditScreen';
 import type { RootStackParamList } from '../routes';
 import { useServices } from '../services/ServicesProvider';
 import { useNavigationTheme } from '../ui/theme/useNavigationTheme';
@@ -24,6 +25,7 @@ export function RootNavigator(): ReactElement {
     <NavigationContainer ref={navigationRef} theme={useNavigationTheme()} onReady={handleReady}>
       <Stack.Navigator screenOptions={{ presentation: 'modal' }}>
         <Stack.Screen name="Tabs" component={TabNavigator} options={{ headerShown: false, presentation: 'card' }} />
+        <Stack.Screen name="PlanEdit" component={PlanEditScreen} />
       </Stack.Navigator>
       {isReady && <NotificationResponseHandler navigation={navigationRef} />}
     </NavigationContainer>

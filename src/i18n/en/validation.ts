@@ -13,4 +13,6 @@ export const validation = {
   slotWeekRequired: 'Choose at least one week',
   weeksRequireTerm: 'Weeks are counted from the start of term. Set the term dates in the timetable first.',
   examHasAttendance: 'This class has an attendance mark, and exams take none. Clear the mark first.',
+  planEndsBeforeStart: "The end can't be before the start",
+  repeatWithoutWeekday: 'Choose at least one day',
 } as const;

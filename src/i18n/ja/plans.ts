@@ -1,4 +1,57 @@
-import type { plans as english } from '../en/plans';
 import type { JapaneseCatalog } from '../catalog';
+import type { plans as english } from '../en/plans';
 
-export const plans: JapaneseCatalog<typeof english> = {};
+export const plans: JapaneseCatalog<typeof english> = {
+  add: '予定を追加',
+  categories: { partTimeWork: 'バイト', club: 'サークル', friends: '友だち', other: 'その他' },
+  calendar: {
+    months: 'カレンダー',
+    goToDate: '日付に移動',
+    nextMonth: '次の月',
+    previousMonth: '前の月',
+    markers: {
+      session: '授業あり',
+      deadline: '締切あり',
+      plan: '予定あり',
+      holiday: '休み',
+      substituteDay: '振替授業日',
+    },
+  },
+  day: {
+    sessionCount: '授業{{count}}',
+    deadlineCount: '締切{{count}}',
+    planCount: '予定{{count}}',
+    menu: '休み・振替授業日の設定',
+    emptyTitle: '予定はありません',
+    emptyAction: 'この日に予定を追加',
+    due: '締切',
+    done: '完了',
+    until: '終了',
+    position: '{{dayNumber}}日目／全{{dayCount}}日',
+  },
+  form: {
+    createTitle: '新しい予定',
+    editTitle: '予定を編集',
+    title: 'タイトル',
+    titlePlaceholder: '予定のタイトル',
+    templates: '最近の予定',
+    category: 'カテゴリ',
+    when: '日時',
+    starts: '開始',
+    ends: '終了',
+    everyTwoWeeks: '隔週',
+    weekdays: '繰り返す曜日',
+    occurrenceCount: '全{{count}}回（{{dates}}）',
+    followingCount: '{{date}}まで、あと{{count}}回繰り返します',
+    overlap: '「{{title}}」（{{time}}）と重なっています。このまま保存できます。',
+    overlapWithOthers: '「{{title}}」（{{time}}）ほか{{count}}件と重なっています。このまま保存できます。',
+    location: '場所',
+    reminder: '事前に通知',
+    reminderInPast: '{{time}}はすでに過ぎています',
+    memoPlaceholder: '持ち物、リンクなど',
+    delete: '予定を削除',
+    notFoundTitle: 'この予定は削除されました',
+    notFoundMessage: 'カレンダーには残っていません。',
+  },
+  deleted: '予定を{{count}}件削除しました',
+};

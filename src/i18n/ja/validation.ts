@@ -15,4 +15,6 @@ export const validation: JapaneseCatalog<typeof english> = {
   slotWeekRequired: '週を1つ以上選んでください',
   weeksRequireTerm: '週は学期の開始日から数えます。先に時間割で学期の期間を設定してください。',
   examHasAttendance: 'この回には出欠の記録があります。試験にするには、先に記録を消してください。',
+  planEndsBeforeStart: '終了は開始以降にしてください',
+  repeatWithoutWeekday: '曜日を1つ以上選んでください',
 };

@@ -1,0 +1,63 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import type { Agenda } from '../../domain/agenda';
+import type { LocalDate } from '../../domain/dates';
+import type { Translate } from '../../i18n/catalog';
+import { useLocalization } from '../../i18n/I18nProvider';
+import { useToday } from '../../services/NowProvider';
+import { Text } from '../../ui/Text';
+import { CARD_PADDING, MAX_COMPACT_FONT_SCALE, MIN_TOUCH_SIZE, spacing } from '../../ui/theme/metrics';
+
+function describeCounts({ sessions, assignments, plans }: Agenda, t: Translate): string {
+  const counts = [
+    ['sessionCount', sessions.filter((session) => !session.isCancelled).length],
+    ['deadlineCount', assignments.length],
+    ['planCount', plans.length],
+  ] as const;
+  return counts
+    .filter(([, count]) => count > 0)
+    .map(([key, count]) => t(`plans.day.${key}`, { count }))
+    .join(' · ');
+}
+
+export function DayHeader({ date, agenda }: { date: LocalDate; agenda: Agenda }): ReactElement {
+  const { t, format } = useLocalization();
+  const today = useToday();
+
+  return (
+    <View style={styles.header}>
+      <View style={styles.texts}>
+        <Text role="heading" variant="headline" maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}>
+          {format.longDate(date, today)}
+        </Text>
+        <Text variant="footnote" tone="secondary" maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}>
+          {describeCounts(agenda, t)}
+        </Text>
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: {
+    minHeight: MIN_TOUCH_SIZE + spacing.xs,
+    flexDirection: 'row',
+    alignItems: 'flex-start',
+    paddingLeft: CARD_PADDING,
+    paddingRight: spacing.xs,
+    paddingTop: spacing.xs,
+  },
+  texts: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'baseline',
+    justifyContent: 'space-between',
+    columnGap: spacing.sm,
+    paddingTop: 11,
+    paddingBottom: spacing.sm,
+    paddingRight: spacing.xs,
+  },
+  dayLabel: { width: '100%' },
+});

@@ -1,0 +1,58 @@
+import { useNavigation } from '@react-navigation/native';
+import CalendarX from 'lucide-react-native/icons/calendar-x';
+import { useState, type ReactElement } from 'react';
+
+import { useDatabaseQuery } from '../../commands/useDatabaseQuery';
+import { findPlan, listFollowingPlans } from '../../database/plans';
+import type { LocalDate } from '../../domain/dates';
+import { buildEmptyPlanForm, toPlanForm } from '../../domain/planForm';
+import { buildDefaultSchedule } from '../../domain/planSchedule';
+import { toLocalDate } from '../../domain/times';
+import { useTranslation } from '../../i18n/I18nProvider';
+import type { ScreenProps } from '../../routes';
+import { useServices } from '../../services/ServicesProvider';
+import { Button } from '../../ui/Button';
+import { EmptyState } from '../../ui/EmptyState';
+import { useModalHeader } from '../../ui/form/useModalHeader';
+import { Screen } from '../../ui/Screen';
+import { usePreferences } from '../preferences/usePreferences';
+import { PlanForm } from './form/PlanForm';
+
+export function PlanEditScreen({ route: { params } }: ScreenProps<'PlanEdit'>): ReactElement {
+  if (params.kind === 'create') return <NewPlan date={params.date} />;
+  return <StoredPlan key={params.planId} planId={params.planId} />;
+}
+
+function NewPlan({ date }: { date: LocalDate | undefined }): ReactElement {
+  const { clock } = useServices();
+  const { defaultPlanOffsetMinutes } = usePreferences();
+  const [now] = useState(() => clock.getNow());
+  const schedule = buildDefaultSchedule(date ?? toLocalDate(now), now);
+  return (
+    <PlanForm defaultValues={buildEmptyPlanForm(schedule, defaultPlanOffsetMinutes)} plan={null} followingPlans={[]} />
+  );
+}
+
+function StoredPlan({ planId }: { planId: string }): ReactElement {
+  const storedPlan = useDatabaseQuery(['plan', planId], (database) => {
+    const plan = findPlan(database, planId);
+    return plan && { plan, followingPlans: listFollowingPlans(database, plan) };
+  });
+  // The form keeps the plan that it opened with, so that a deletion cannot remove typed text.
+  const [openedPlan] = useState(storedPlan);
+  if (openedPlan === null) return <MissingPlan />;
+  return <PlanForm {...openedPlan} defaultValues={toPlanForm(openedPlan.plan)} />;
+}
+
+function MissingPlan(): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  useModalHeader({ title: t('plans.form.editTitle') });
+  return (
+    <Screen>
+      <EmptyState icon={CalendarX} title={t('plans.form.notFoundTitle')} message={t('plans.form.notFoundMessage')}>
+        <Button label={t('common.close')} onPress={() => navigation.goBack()} />
+      </EmptyState>
+    </Screen>
+  );
+}

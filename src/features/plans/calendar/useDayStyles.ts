@@ -1,0 +1,44 @@
+import { useMemo } from 'react';
+import { useWindowDimensions, type StyleProp, type TextStyle } from 'react-native';
+
+import { createThemedStyles } from '../../../ui/theme/createThemedStyles';
+import { MAX_COMPACT_FONT_SCALE, typography } from '../../../ui/theme/metrics';
+import { DAY_CIRCLE_SIZE, DAY_PADDING_TOP } from './monthGeometry';
+
+export type DayTone = 'weekday' | 'weekend' | 'holiday' | 'today' | 'selected';
+
+export type DayStyles = Record<DayTone, StyleProp<TextStyle>>;
+
+/** The font size follows the phone's setting while the line height stays fixed, so the number stays in its circle. */
+export function useDayStyles(): DayStyles {
+  const styles = useStyles();
+  const fontSize = typography.body.fontSize * Math.min(useWindowDimensions().fontScale, MAX_COMPACT_FONT_SCALE);
+
+  return useMemo(() => {
+    const buildStyle = (tone: DayTone): StyleProp<TextStyle> => [styles.day, styles[tone], { fontSize }];
+    return {
+      weekday: buildStyle('weekday'),
+      weekend: buildStyle('weekend'),
+      holiday: buildStyle('holiday'),
+      today: buildStyle('today'),
+      selected: buildStyle('selected'),
+    };
+  }, [styles, fontSize]);
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  day: {
+    // One seventh, rounded down so that the sum cannot wrap the last column.
+    width: '14.28%',
+    paddingTop: DAY_PADDING_TOP,
+    lineHeight: DAY_CIRCLE_SIZE,
+    textAlign: 'center',
+    fontWeight: '500',
+    position: 'relative',
+  },
+  weekday: { color: colors.text },
+  weekend: { color: colors.textSecondary },
+  holiday: { color: colors.warning },
+  today: { color: colors.accent, fontWeight: '700' },
+  selected: { color: colors.onAccent, fontWeight: '700' },
+}));

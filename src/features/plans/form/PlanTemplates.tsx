@@ -1,0 +1,52 @@
+import History from 'lucide-react-native/icons/history';
+import { useState, type ReactElement } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+
+import { useDatabaseQuery } from '../../../commands/useDatabaseQuery';
+import { listRecentPlans } from '../../../database/plans';
+import type { Plan } from '../../../domain/model';
+import { toSchedule } from '../../../domain/planSchedule';
+import { selectTemplates } from '../../../domain/planTemplates';
+import { useLocalization } from '../../../i18n/I18nProvider';
+import { Separator } from '../../../ui/Card';
+import { Chip } from '../../../ui/Chip';
+import { CARD_PADDING, spacing } from '../../../ui/theme/metrics';
+
+const RECENT_PLAN_COUNT = 40;
+const MAX_CHIP_WIDTH = 260;
+
+export function PlanTemplates({ onSelect }: { onSelect: (template: Plan) => void }): ReactElement | null {
+  const { t, format } = useLocalization();
+  const recentPlans = useDatabaseQuery(['recentPlans'], (database) => listRecentPlans(database, RECENT_PLAN_COUNT));
+  // Saving must not add a chip while the form closes.
+  const [templates] = useState(() => selectTemplates(recentPlans));
+
+  function describeTemplate({ title, timing }: Plan): string {
+    const schedule = toSchedule(timing);
+    return `${title} · ${schedule.isAllDay ? t('common.allDay') : format.timeRange(schedule)}`;
+  }
+
+  if (templates.length === 0) return null;
+  return (
+    <View role="group" aria-label={t('plans.form.templates')}>
+      <Separator />
+      <ScrollView
+        horizontal
+        keyboardShouldPersistTaps="handled"
+        showsHorizontalScrollIndicator={false}
+        contentContainerStyle={styles.chips}
+      >
+        {templates.map((template) => (
+          <View key={template.id} style={styles.chip}>
+            <Chip icon={History} label={describeTemplate(template)} onPress={() => onSelect(template)} />
+          </View>
+        ))}
+      </ScrollView>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  chips: { gap: 6, paddingHorizontal: CARD_PADDING, paddingVertical: spacing.sm },
+  chip: { maxWidth: MAX_CHIP_WIDTH },
+});

@@ -1,0 +1,5 @@
+import type { UseFormReturn } from 'react-hook-form';
+
+import type { PlanFormValues, PlanInput } from '../../../domain/planForm';
+
+export type PlanFormHandle = UseFormReturn<PlanFormValues, unknown, PlanInput>;

@@ -1,0 +1,49 @@
+import { useCommand } from '../../../commands/useCommand';
+import { upsertPlans } from '../../../database/plans';
+import type { Plan } from '../../../domain/model';
+import { getPlanEdit, isPlanEditEmpty } from '../../../domain/planEdits';
+import type { PlanInput } from '../../../domain/planForm';
+import { useTranslation } from '../../../i18n/I18nProvider';
+import { useSnackbar } from '../../../ui/SnackbarProvider';
+import { useRequestReminderPermission } from '../../reminders/useRequestReminderPermission';
+import { useSeriesScopeChoice } from '../../series/useSeriesScopeChoice';
+import { createPlans, deletePlansInScope, updatePlans } from '../planCommands';
+
+/** Each resolves to true when its command was committed. */
+type PlanActions = { savePlan(input: PlanInput): Promise<boolean>; deletePlan(planId: string): Promise<boolean> };
+
+/** `plan` is null for a new plan. Both actions ask for a scope only when `hasFollowingPlans` is true. */
+export function usePlanActions(plan: Plan | null, hasFollowingPlans: boolean): PlanActions {
+  const { t } = useTranslation();
+  const runCommand = useCommand();
+  const snackbar = useSnackbar();
+  const chooseScope = useSeriesScopeChoice();
+  const requestPermission = useRequestReminderPermission();
+
+  async function savePlan(input: PlanInput): Promise<boolean> {
+    const needsScope = plan !== null && hasFollowingPlans && !isPlanEditEmpty(getPlanEdit(plan, input));
+    const scope = needsScope ? await chooseScope('save') : 'single';
+    if (scope === null) return false;
+    const result = runCommand((database) =>
+      plan === null ? createPlans(database, input) : updatePlans(database, plan.id, input, scope),
+    );
+    if (result.kind === 'failed') return false;
+    if (input.reminderOffsetMinutes !== null) void requestPermission();
+    return true;
+  }
+
+  async function deletePlan(planId: string): Promise<boolean> {
+    const scope = hasFollowingPlans ? await chooseScope('delete') : 'single';
+    if (scope === null) return false;
+    const result = runCommand((database) => deletePlansInScope(database, planId, scope));
+    if (result.kind === 'failed') return false;
+    snackbar.show({
+      message: t('plans.deleted', { count: result.value.length }),
+      actionLabel: t('common.undo'),
+      onAction: () => runCommand((database) => upsertPlans(database, result.value)),
+    });
+    return true;
+  }
+
+  return { savePlan, deletePlan };
+}

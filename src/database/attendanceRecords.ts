@@ -1,6 +1,6 @@
 import { and, eq } from 'drizzle-orm';
 
-import type { AttendanceRecord, SessionKey } from '../domain/model';
+import type { AttendanceRecord, AttendanceStatus, SessionKey } from '../domain/model';
 import type { Instant } from '../domain/times';
 import { isCourseInTimetable } from './courses';
 import { definePreparedQuery, type Database } from './database';
@@ -33,9 +33,17 @@ export function upsertAttendanceRecords(database: Database, records: readonly At
   );
 }
 
-export function deleteAttendanceRecord(database: Database, { slotId, scheduledDate }: SessionKey): void {
+/** With `expectedStatus`, a record that has another status stays. */
+export function deleteAttendanceRecord(
+  database: Database,
+  { slotId, scheduledDate }: SessionKey,
+  expectedStatus?: AttendanceStatus,
+): void {
+  const hasExpectedStatus = expectedStatus === undefined ? undefined : eq(attendanceRecords.status, expectedStatus);
   database
     .delete(attendanceRecords)
-    .where(and(eq(attendanceRecords.slotId, slotId), eq(attendanceRecords.scheduledDate, scheduledDate)))
+    .where(
+      and(eq(attendanceRecords.slotId, slotId), eq(attendanceRecords.scheduledDate, scheduledDate), hasExpectedStatus),
+    )
     .run();
 }

@@ -1,6 +1,9 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ComponentType, ReactElement } from 'react';
 
+import { AttendanceBackfillScreen } from '../features/attendance/AttendanceBackfillScreen';
+import { AttendanceOverviewScreen } from '../features/attendance/AttendanceOverviewScreen';
+import { CourseDetailScreen } from '../features/course-detail/CourseDetailScreen';
 import { DefaultRemindersScreen } from '../features/reminders/DefaultRemindersScreen';
 import { UpcomingRemindersScreen } from '../features/reminders/UpcomingRemindersScreen';
 import { useTranslation } from '../i18n/I18nProvider';
@@ -16,6 +19,17 @@ export function TabStack({ name, component }: TabStackProps): ReactElement {
   return (
     <Stack.Navigator screenOptions={{ headerShadowVisible: false, headerBackButtonDisplayMode: 'minimal' }}>
       <Stack.Screen name={name} component={component} options={{ headerShown: false }} />
+      <Stack.Screen name="CourseDetail" component={CourseDetailScreen} options={{ title: '' }} />
+      <Stack.Screen
+        name="AttendanceOverview"
+        component={AttendanceOverviewScreen}
+        options={{ title: t('attendance.title') }}
+      />
+      <Stack.Screen
+        name="AttendanceBackfill"
+        component={AttendanceBackfillScreen}
+        options={{ title: t('attendance.backfill.title') }}
+      />
       <Stack.Screen
         name="DefaultReminders"
         component={DefaultRemindersScreen}

@@ -3,6 +3,7 @@ import { attendance } from './attendance';
 import { backup } from './backup';
 import { calendarImport } from './calendarImport';
 import { common } from './common';
+import { courseDetail } from './courseDetail';
 import { courses } from './courses';
 import { format } from './format';
 import { grid } from './grid';
@@ -24,6 +25,7 @@ export const englishCatalog = {
   backup,
   calendarImport,
   common,
+  courseDetail,
   courses,
   format,
   grid,

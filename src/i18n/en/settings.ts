@@ -1,1 +1,20 @@
-export const settings = {} as const;
+export const settings = {
+  calendar: 'Calendar',
+  weekStart: 'Week starts on',
+  showWeekend: 'Show Sat and Sun',
+  appearance: 'Appearance',
+  appearances: { system: 'System', light: 'Light', dark: 'Dark' },
+  data: 'Your data',
+  dataFootnote: 'No account, no server: the app sends your data nowhere.',
+  importCalendar: 'Import a calendar file',
+  exportCalendar: 'Export a calendar file',
+  backup: 'Back up and restore',
+  neverBackedUp: 'Never',
+  deleteAll: {
+    action: 'Delete all data',
+    title: 'Delete all data?',
+    message: "Every timetable, assignment, plan, attendance record and setting is deleted. You can't undo this.",
+    confirm: 'Delete everything',
+    done: 'All data deleted',
+  },
+} as const;

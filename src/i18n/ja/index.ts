@@ -5,6 +5,7 @@ import { attendance } from './attendance';
 import { backup } from './backup';
 import { calendarImport } from './calendarImport';
 import { common } from './common';
+import { courseDetail } from './courseDetail';
 import { courses } from './courses';
 import { format } from './format';
 import { grid } from './grid';
@@ -26,6 +27,7 @@ export const japaneseCatalog: JapaneseCatalog<typeof englishCatalog> = {
   backup,
   calendarImport,
   common,
+  courseDetail,
   courses,
   format,
   grid,

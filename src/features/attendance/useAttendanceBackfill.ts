@@ -1,0 +1,44 @@
+import { useState } from 'react';
+
+import { useCommand } from '../../commands/useCommand';
+import { backfillAttendance, revertAttendanceBackfill } from '../../database/backfillAttendance';
+import { listSessionHistory, listUnrecordedSessions } from '../../domain/sessionHistory';
+import { getSessionId, type Session } from '../../domain/sessions';
+import { useTranslation } from '../../i18n/I18nProvider';
+import { useToday } from '../../services/NowProvider';
+import { useServices } from '../../services/ServicesProvider';
+import { useSnackbar } from '../../ui/SnackbarProvider';
+import { useCourseTimetable } from './useCourseTimetable';
+
+type AttendanceBackfill = { sessions: Session[]; unrecordedCount: number; markAllAttended: () => void };
+
+/** `sessions` are those unrecorded when the screen opened. A marked one stays listed, so its status can cycle further. */
+export function useAttendanceBackfill(courseId: string | undefined): AttendanceBackfill {
+  const { t } = useTranslation();
+  const { haptics } = useServices();
+  const snackbar = useSnackbar();
+  const runCommand = useCommand();
+  const today = useToday();
+  const timetable = useCourseTimetable(courseId);
+  const unrecordedSessions = timetable === null ? [] : listUnrecordedSessions(timetable, today);
+  const [initialSessionIds] = useState(() => new Set(unrecordedSessions.map(getSessionId)));
+  const listedSessionIds = new Set([...initialSessionIds, ...unrecordedSessions.map(getSessionId)]);
+  const history = timetable === null ? [] : listSessionHistory(timetable, today);
+
+  function markAllAttended(): void {
+    const result = runCommand((database, now) => backfillAttendance(database, unrecordedSessions, now));
+    if (result.kind === 'failed') return;
+    haptics.playSuccess();
+    snackbar.show({
+      message: t('attendance.backfill.markedAll', { count: unrecordedSessions.length }),
+      actionLabel: t('common.undo'),
+      onAction: () => runCommand((database) => revertAttendanceBackfill(database, unrecordedSessions)),
+    });
+  }
+
+  return {
+    sessions: history.filter((session) => listedSessionIds.has(getSessionId(session))),
+    unrecordedCount: unrecordedSessions.length,
+    markAllAttended,
+  };
+}

@@ -1,0 +1,104 @@
+import { FlashList } from '@shopify/flash-list';
+import Trash from 'lucide-react-native/icons/trash';
+import { useLayoutEffect, useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import type { Course, Timetable } from '../../domain/model';
+import { listSessionHistory } from '../../domain/sessionHistory';
+import { getSessionId } from '../../domain/sessions';
+import { useTranslation } from '../../i18n/I18nProvider';
+import type { ScreenProps } from '../../routes';
+import { useToday } from '../../services/NowProvider';
+import { Button } from '../../ui/Button';
+import { CardSegment } from '../../ui/Card';
+import { EmptyState } from '../../ui/EmptyState';
+import { HeaderButton } from '../../ui/HeaderButton';
+import { Screen } from '../../ui/Screen';
+import { Section, SectionHeader } from '../../ui/Section';
+import { spacing } from '../../ui/theme/metrics';
+import { useContentStyle } from '../../ui/useContentStyle';
+import { AttendanceSummaryCard } from '../attendance/AttendanceSummaryCard';
+import { useCourseTimetable } from '../attendance/useCourseTimetable';
+import { CourseAssignmentsSection } from './CourseAssignmentsSection';
+import { CourseInfoCard } from './CourseInfoCard';
+import { CourseSessionRow } from './CourseSessionRow';
+import { NoteRow } from './NoteRow';
+import { UpcomingSessionsSection } from './UpcomingSessionsSection';
+
+export function CourseDetailScreen({ route, navigation }: ScreenProps<'CourseDetail'>): ReactElement {
+  const { t } = useTranslation();
+  const { courseId } = route.params;
+  const timetable = useCourseTimetable(courseId);
+  const course = timetable?.courses[0];
+  const isDeleted = course === undefined;
+
+  useLayoutEffect(() => {
+    navigation.setOptions({
+      headerRight: () =>
+        !isDeleted && (
+          <HeaderButton
+            label={t('common.edit')}
+            isPrimary
+            onPress={() => navigation.navigate('CourseEdit', { kind: 'edit', courseId })}
+          />
+        ),
+    });
+  }, [navigation, courseId, isDeleted, t]);
+
+  if (timetable === null || course === undefined) {
+    return (
+      <Screen>
+        <EmptyState icon={Trash} tint="neutral" title={t('courseDetail.deletedTitle')}>
+          <Button label={t('common.back')} variant="secondary" onPress={() => navigation.goBack()} />
+        </EmptyState>
+      </Screen>
+    );
+  }
+  return <CourseDetailList timetable={timetable} course={course} />;
+}
+
+/** `timetable` contains only `course`. */
+function CourseDetailList({ timetable, course }: { timetable: Timetable; course: Course }): ReactElement {
+  const { t } = useTranslation();
+  const contentStyle = useContentStyle();
+  const today = useToday();
+  const [pageCount, setPageCount] = useState(1);
+  const history = listSessionHistory(timetable, today, pageCount);
+
+  return (
+    <Screen isScrollable={false}>
+      <FlashList
+        data={history}
+        keyExtractor={getSessionId}
+        contentContainerStyle={contentStyle}
+        maintainVisibleContentPosition={{ disabled: true }}
+        onEndReached={timetable.term === null ? () => setPageCount(pageCount + 1) : undefined}
+        ListHeaderComponent={
+          <>
+            <View style={styles.sections}>
+              <CourseInfoCard timetable={timetable} course={course} />
+              <Section title={t('attendance.title')}>
+                <AttendanceSummaryCard timetable={timetable} course={course} />
+              </Section>
+              <CourseAssignmentsSection courseId={course.id} />
+              <UpcomingSessionsSection timetable={timetable} courseId={course.id} />
+            </View>
+            <SectionHeader title={t('courseDetail.sessions')} />
+          </>
+        }
+        ListEmptyComponent={
+          <CardSegment isFirst isLast>
+            <NoteRow text={t('courseDetail.noSessions')} />
+          </CardSegment>
+        }
+        renderItem={({ item, index }) => (
+          <CardSegment isFirst={index === 0} isLast={index === history.length - 1}>
+            <CourseSessionRow session={item} />
+          </CardSegment>
+        )}
+      />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({ sections: { gap: spacing.lg } });

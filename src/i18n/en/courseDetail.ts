@@ -1,0 +1,16 @@
+export const courseDetail = {
+  credits_one: '{{count}} credit',
+  credits_other: '{{count}} credits',
+  reminder: 'Reminder: {{offset}}',
+  assignments: 'Assignments',
+  addAssignment: 'Add assignment',
+  noAssignments: 'No assignments for this class',
+  upcoming: 'Upcoming',
+  noUpcoming: 'No more classes are scheduled',
+  addSession: 'Add exam or make-up',
+  showAll: 'Show all {{total}}',
+  showFewer: 'Show fewer',
+  sessions: 'Sessions',
+  noSessions: "This class hasn't met yet",
+  deletedTitle: 'This class was deleted',
+} as const;

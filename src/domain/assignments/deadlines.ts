@@ -1,8 +1,18 @@
 import { addDays, countDaysBetween, DAYS_PER_WEEK, type LocalDate } from '../dates';
 import type { Assignment, Timetable } from '../model';
 import { getSessionStart } from '../sessions';
-import { LAST_MINUTE_OF_DAY, toInstant, toLocalDate, type Instant } from '../times';
+import {
+  LAST_MINUTE_OF_DAY,
+  MILLISECONDS_PER_MINUTE,
+  MINUTES_PER_HOUR,
+  toInstant,
+  toLocalDate,
+  type Instant,
+  type TimeOfDay,
+} from '../times';
 import { findNextSession } from '../upcomingSessions';
+
+const DEFAULT_CUSTOM_REMINDER_TIME: TimeOfDay = '18:00';
 
 export type DeadlinePreset = { kind: 'nextSession' | 'tomorrow' | 'inOneWeek'; deadline: Instant };
 
@@ -41,4 +51,11 @@ export function listDeadlinePresets(nextSessionStart: Instant | null, today: Loc
   return nextSessionStart === null
     ? datePresets
     : [{ kind: 'nextSession', deadline: nextSessionStart }, ...datePresets];
+}
+
+/** Returns the evening before the deadline's date, or one hour after `now` when that evening has passed. */
+export function getDefaultCustomReminder(deadline: Instant, now: Instant): Instant {
+  const previousEvening = toInstant(addDays(toLocalDate(deadline), -1), DEFAULT_CUSTOM_REMINDER_TIME);
+  const startOfMinute = now - (now % MILLISECONDS_PER_MINUTE);
+  return previousEvening > now ? previousEvening : startOfMinute + MINUTES_PER_HOUR * MILLISECONDS_PER_MINUTE;
 }

@@ -46,6 +46,14 @@ export const assignmentFormSchema = v.pipe(
 export type AssignmentFormValues = v.InferInput<typeof assignmentFormSchema>;
 export type AssignmentInput = v.InferOutput<typeof assignmentFormSchema>;
 
+export function hasEnabledReminder({
+  isDone,
+  reminderOffsetsMinutes,
+  customReminderAt,
+}: Pick<AssignmentInput, 'isDone' | 'reminderOffsetsMinutes' | 'customReminderAt'>): boolean {
+  return !isDone && (reminderOffsetsMinutes.length > 0 || customReminderAt !== null);
+}
+
 type NewAssignmentOptions = {
   id: string;
   timetable: Timetable | null;

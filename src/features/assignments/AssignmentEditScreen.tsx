@@ -1,0 +1,43 @@
+import { useState, type ReactElement } from 'react';
+
+import { useStore } from '../../commands/StoreProvider';
+import { findAssignment } from '../../database/assignments';
+import { createId } from '../../database/createId';
+import type { Database } from '../../database/database';
+import { getPreferences } from '../../database/preferences';
+import { findActiveTimetable, findTimetableByCourseId } from '../../database/timetables';
+import { buildNewAssignment } from '../../domain/assignments/form';
+import type { Assignment } from '../../domain/model';
+import type { Instant } from '../../domain/times';
+import type { RootStackParamList, ScreenProps } from '../../routes';
+import { useServices } from '../../services/ServicesProvider';
+import { AssignmentForm } from './AssignmentForm';
+import { DeletedAssignment } from './DeletedAssignment';
+
+function loadOriginal(
+  database: Database,
+  params: RootStackParamList['AssignmentEdit'],
+  now: Instant,
+): Assignment | null {
+  if (params.kind === 'edit') return findAssignment(database, params.assignmentId);
+  const { courseId, date } = params;
+  const timetable =
+    courseId === undefined ? findActiveTimetable(database) : findTimetableByCourseId(database, courseId);
+  return buildNewAssignment({ id: createId(), timetable, preferences: getPreferences(database), now, courseId, date });
+}
+
+export function AssignmentEditScreen({ route: { params } }: ScreenProps<'AssignmentEdit'>): ReactElement {
+  const { database } = useStore();
+  const { clock } = useServices();
+  // It is read once, because a save writes the difference from the values that the form opened with.
+  const [original] = useState(() => loadOriginal(database, params, clock.getNow()));
+
+  if (original === null) return <DeletedAssignment />;
+  return (
+    <AssignmentForm
+      original={original}
+      isNew={params.kind === 'create'}
+      hasDefaultDeadline={params.kind === 'create' && params.date === undefined}
+    />
+  );
+}

@@ -44,7 +44,7 @@ export function TasksScreen(): ReactElement {
 
   return (
     <Screen
-      title={t('assignments.title')}
+      title={t('navigation.tasks')}
       isScrollable={false}
       actions={
         <>

@@ -1,5 +1,6 @@
 export const assignments = {
-  title: 'Tasks',
+  tabWithDueCount_one: 'Tasks, {{count}} due',
+  tabWithDueCount_other: 'Tasks, {{count}} due',
   add: 'Add assignment',
   kinds: { report: 'Report', submission: 'Submission', quiz: 'Quiz', presentation: 'Presentation', other: 'Other' },
   filters: {

@@ -2,7 +2,7 @@ import type { JapaneseCatalog } from '../catalog';
 import type { assignments as english } from '../en/assignments';
 
 export const assignments: JapaneseCatalog<typeof english> = {
-  title: '課題',
+  tabWithDueCount: '課題、今日までの期限{{count}}件',
   add: '課題を追加',
   kinds: { report: 'レポート', submission: '提出物', quiz: '小テスト', presentation: '発表', other: 'その他' },
   filters: {

@@ -2,6 +2,7 @@ import { NavigationContainer, useNavigationContainerRef } from '@react-navigatio
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useState, type ReactElement } from 'react';
 
+import { AssignmentEditScreen } from '../features/assignments/AssignmentEditScreen';
 import { NotificationResponseHandler } from '../features/reminders/NotificationResponseHandler';
 import { PlanEditScreen } from '../features/plans/PlanEditScreen';
 import type { RootStackParamList } from '../routes';
@@ -26,6 +27,7 @@ export function RootNavigator(): ReactElement {
       <Stack.Navigator screenOptions={{ presentation: 'modal' }}>
         <Stack.Screen name="Tabs" component={TabNavigator} options={{ headerShown: false, presentation: 'card' }} />
         <Stack.Screen name="PlanEdit" component={PlanEditScreen} />
+        <Stack.Screen name="AssignmentEdit" component={AssignmentEditScreen} />
       </Stack.Navigator>
       {isReady && <NotificationResponseHandler navigation={navigationRef} />}
     </NavigationContainer>

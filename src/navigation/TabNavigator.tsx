@@ -8,6 +8,7 @@ import type { ReactElement } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { TasksScreen } from '../features/assignments/TasksScreen';
+import { useDueAssignmentCount } from '../features/assignments/useDueAssignmentCount';
 import { GridScreen } from '../features/grid/GridScreen';
 import { HomeScreen } from '../features/home/HomeScreen';
 import { PlansScreen } from '../features/plans/PlansScreen';
@@ -18,6 +19,8 @@ import type { IconComponent } from '../ui/icon';
 import { TAB_BAR_HEIGHT, typography } from '../ui/theme/metrics';
 import { useTheme } from '../ui/theme/ThemeProvider';
 import { TabStack } from './TabStack';
+
+const MAX_BADGE_COUNT = 99;
 
 const Tab = createBottomTabNavigator<TabParamList>();
 
@@ -33,6 +36,12 @@ export function TabNavigator(): ReactElement {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
+  const dueCount = useDueAssignmentCount();
+  const dueCountOptions = dueCount > 0 && {
+    tabBarAccessibilityLabel: t('assignments.tabWithDueCount', { count: dueCount }),
+    tabBarBadge: dueCount > MAX_BADGE_COUNT ? `${MAX_BADGE_COUNT}+` : dueCount,
+    tabBarBadgeStyle: { backgroundColor: colors.danger, color: colors.onAccent },
+  };
   return (
     <Tab.Navigator
       screenOptions={{
@@ -51,7 +60,10 @@ export function TabNavigator(): ReactElement {
       <Tab.Screen name="TimetableTab" options={buildTabOptions(t('navigation.timetable'), LayoutGrid)}>
         {() => <TabStack name="Timetable" component={GridScreen} />}
       </Tab.Screen>
-      <Tab.Screen name="TasksTab" options={buildTabOptions(t('navigation.tasks'), CircleCheck)}>
+      <Tab.Screen
+        name="TasksTab"
+        options={{ ...buildTabOptions(t('navigation.tasks'), CircleCheck), ...dueCountOptions }}
+      >
         {() => <TabStack name="Tasks" component={TasksScreen} />}
       </Tab.Screen>
       <Tab.Screen name="PlansTab" options={buildTabOptions(t('navigation.plans'), Calendar)}>

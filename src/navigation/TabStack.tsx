@@ -6,6 +6,7 @@ import { AttendanceOverviewScreen } from '../features/attendance/AttendanceOverv
 import { CourseDetailScreen } from '../features/course-detail/CourseDetailScreen';
 import { DefaultRemindersScreen } from '../features/reminders/DefaultRemindersScreen';
 import { UpcomingRemindersScreen } from '../features/reminders/UpcomingRemindersScreen';
+import { SearchScreen } from '../features/search/SearchScreen';
 import { useTranslation } from '../i18n/I18nProvider';
 import type { TabStackParamList } from '../routes';
 
@@ -30,6 +31,7 @@ export function TabStack({ name, component }: TabStackProps): ReactElement {
         component={AttendanceBackfillScreen}
         options={{ title: t('attendance.backfill.title') }}
       />
+      <Stack.Screen name="Search" component={SearchScreen} options={{ title: t('common.search') }} />
       <Stack.Screen
         name="DefaultReminders"
         component={DefaultRemindersScreen}

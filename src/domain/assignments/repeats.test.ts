@@ -24,7 +24,10 @@ describe('a weekly repeat', () => {
   }
 
   test('includes its end date', () => {
-    expect(listWeekly(toInstant('2025-05-12', '23:59'), '2025-05-26')).toEqual(['2025-05-19 23:59', '2025-05-26 23:59']);
+    expect(listWeekly(toInstant('2025-05-12', '23:59'), '2025-05-26')).toEqual([
+      '2025-05-19 23:59',
+      '2025-05-26 23:59',
+    ]);
   });
 
   test('keeps the wall-clock time across a DST change', () => {
@@ -36,7 +39,10 @@ describe('a weekly repeat', () => {
   test('moves only the deadline inside a DST gap, from 02:30 to 03:30', () => {
     setTimeZone('America/New_York');
 
-    expect(listWeekly(toInstant('2027-03-07', '02:30'), '2027-03-21')).toEqual(['2027-03-14 03:30', '2027-03-21 02:30']);
+    expect(listWeekly(toInstant('2027-03-07', '02:30'), '2027-03-21')).toEqual([
+      '2027-03-14 03:30',
+      '2027-03-21 02:30',
+    ]);
   });
 
   test('ends after one year', () => {

@@ -25,5 +25,7 @@ test.each([
 });
 
 test('a completed assignment shows its past deadline as a date', () => {
-  expect(describeDeadline({ deadline: toInstant('2025-05-09', '23:59'), doneAt: now }, now, localization)).toBe('9 May');
+  expect(describeDeadline({ deadline: toInstant('2025-05-09', '23:59'), doneAt: now }, now, localization)).toBe(
+    '9 May',
+  );
 });

@@ -54,6 +54,7 @@ export function ReminderSection({ control }: { control: AssignmentFormControl })
       label={t('assignments.form.reminders')}
       banner={
         <PermissionBanner
+          ownerType="assignment"
           isReminderEnabled={hasEnabledReminder({ isDone, reminderOffsetsMinutes, customReminderAt })}
         />
       }

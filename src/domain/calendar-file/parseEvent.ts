@@ -1,0 +1,76 @@
+import ICAL from 'ical.js';
+import { buildLinePattern, getText, parseProperties, UnreadableEventError, type PropertiesByName } from './contentLines';
+import { MILLISECONDS_PER_DAY, MILLISECONDS_PER_SECOND, readDateValues, resolveInstant, type ResolveTimeZone } from './dateValues';
+import { readRule } from './parseRule';
+import { RECORD_KINDS, RECORD_PROPERTY, type CalendarEvent, type DateValue, type RecordMetadata, type SkippedEvent } from './types';
+
+const EVENT_LINES = buildLinePattern([
+  ...['uid', 'summary', 'location', 'description', 'categories', 'url', 'status'],
+  ...['dtstart', 'dtend', 'due', 'duration', 'rrule', 'rdate', 'exdate', 'recurrence-id'],
+  ...Object.values(RECORD_PROPERTY),
+]);
+const TITLE_LINE = /\nSUMMARY[^:\n]*:([^\n]*)/i;
+const ALARM_COMPONENT = /\nBEGIN:VALARM[^]*?(?:\nEND:VALARM|$)/gi;
+const MAX_DURATION = 3660 * MILLISECONDS_PER_DAY;
+
+function parseDuration(text: string): number {
+  try {
+    return ICAL.Duration.fromString(text.toUpperCase()).toSeconds() * MILLISECONDS_PER_SECOND;
+  } catch {
+    throw new UnreadableEventError('invalidDate', text);
+  }
+}
+
+function readDuration(properties: PropertiesByName, start: DateValue, resolveZone: ResolveTimeZone): number {
+  const end = readDateValues(properties, 'dtend', resolveZone)[0];
+  if (end) return start.isDate ? end.wallClock - start.wallClock : resolveInstant(end, start) - resolveInstant(start, start);
+  const durationText = getText(properties, 'duration');
+  return durationText ? parseDuration(durationText) : 0;
+}
+
+function readMetadata(properties: PropertiesByName): RecordMetadata | null {
+  const kindText = getText(properties, RECORD_PROPERTY.kind);
+  const kind = RECORD_KINDS.find((candidate) => candidate === kindText);
+  if (!kind) return null;
+  return { kind, courseName: getText(properties, RECORD_PROPERTY.courseName), detail: getText(properties, RECORD_PROPERTY.detail) };
+}
+
+function buildEvent(properties: PropertiesByName, isTodo: boolean, resolveZone: ResolveTimeZone): CalendarEvent {
+  const start = readDateValues(properties, isTodo && properties.has('due') ? 'due' : 'dtstart', resolveZone)[0];
+  if (!start) throw new UnreadableEventError('missingStart', getText(properties, 'uid'));
+  const durationMilliseconds = isTodo ? 0 : readDuration(properties, start, resolveZone);
+  if (durationMilliseconds < 0) throw new UnreadableEventError('endBeforeStart', durationMilliseconds);
+  if (durationMilliseconds > MAX_DURATION) throw new UnreadableEventError('invalidDate', durationMilliseconds);
+  return {
+    uid: getText(properties, 'uid'),
+    title: getText(properties, 'summary'),
+    location: getText(properties, 'location'),
+    description: getText(properties, 'description'),
+    category: getText(properties, 'categories'),
+    url: getText(properties, 'url'),
+    isTodo,
+    isCancelled: getText(properties, 'status').toUpperCase() === 'CANCELLED',
+    metadata: readMetadata(properties),
+    start,
+    durationMilliseconds,
+    rule: readRule(properties),
+    additionalStarts: readDateValues(properties, 'rdate', resolveZone),
+    excludedStarts: readDateValues(properties, 'exdate', resolveZone),
+    recurrenceId: readDateValues(properties, 'recurrence-id', resolveZone)[0] ?? null,
+  };
+}
+
+/** Returns the raw SUMMARY value, for an event that cannot be parsed. */
+export function findRawTitle(unfoldedText: string): string {
+  return TITLE_LINE.exec(unfoldedText)?.[1]?.replace(/\\([,;])/g, '$1').trim() ?? '';
+}
+
+export function parseEvent(unfoldedText: string, isTodo: boolean, resolveZone: ResolveTimeZone): CalendarEvent | SkippedEvent {
+  const text = unfoldedText.replace(ALARM_COMPONENT, '');
+  try {
+    return buildEvent(parseProperties(text, EVENT_LINES), isTodo, resolveZone);
+  } catch (error) {
+    if (error instanceof UnreadableEventError) return { title: findRawTitle(text), reason: error.reason };
+    throw error;
+  }
+}

@@ -1,0 +1,49 @@
+/** The words by which titles are classified, in the languages that university timetables commonly use. */
+import type { AssignmentKind } from '../model';
+
+const EXAM_WORDS = `exam exams examination midterm test examen partiel klausur prüfung tentamen tentti kurssitentti esame
+  exame prova экзамен зачёт зачет 試験 期末試験 中間試験 考试 시험`;
+
+const COMPONENT_WORDS = `lecture lectures lec lab labs laboratory tutorial tut seminar recitation discussion workshop
+  practical practicum exercise exercises studio colloquium office_hours vorlesung übung uebung praktikum tutorium cours
+  cm td tp séminaire teoría práctica prácticas laboratorio seminario lezione esercitazione hoorcollege werkcollege
+  föreläsning övning laboration forelesning luento harjoitukset wykład ćwiczenia лекция практика семинар лабораторная
+  講義 演習 実験 実習 实验 강의 실습`;
+
+const DEADLINE_WORDS = `due deadline assignment assignments homework submission abgabe frist rendu entrega consegna
+  inlämning palautus дедлайн 締切 締め切り 提出 課題 截止 作业 마감 과제`;
+
+const ASSIGNMENT_KIND_WORDS: [AssignmentKind, string][] = [
+  ['quiz', `quiz test exam midterm questionário cuestionario 小テスト 测验`],
+  ['presentation', 'presentation referat präsentation exposé apresentação presentación 発表'],
+  ['report', 'report essay paper bericht hausarbeit rapport relatório informe レポート'],
+];
+
+const WORD_BOUNDARY = '[\\s\\d,;:./()[\\]（）【】_\\-–—]';
+const UNSPACED_SCRIPT = /[\u3040-\u9fff]/;
+
+/** `words` is separated by whitespace; an underscore stands for a space inside a phrase. */
+function toAlternatives(words: string): string[] {
+  return words.split(/\s+/).map((word) => word.replace('_', ' '));
+}
+
+/** Matches any of `words` as a whole word, or anywhere for a script that is written without spaces. */
+function buildWordPattern(words: string): RegExp {
+  const alternatives = toAlternatives(words);
+  const wholeWords = `(?:^|${WORD_BOUNDARY})(?:${alternatives.join('|')})(?=$|${WORD_BOUNDARY})`;
+  return new RegExp([wholeWords, ...alternatives.filter((word) => UNSPACED_SCRIPT.test(word))].join('|'), 'i');
+}
+
+/** A regular expression source for one component with its optional number: "Lab", "Tutorial 2", "Final exam". */
+export const COMPONENT_SOURCE = `(?:final |term )?(?:${toAlternatives(`${COMPONENT_WORDS} ${EXAM_WORDS}`).join('|')})(?: ?\\d{1,2})?`;
+
+export const EXAM_PATTERN = buildWordPattern(EXAM_WORDS);
+export const COMPONENT_PATTERN = buildWordPattern(COMPONENT_WORDS);
+export const DEADLINE_PATTERN = buildWordPattern(DEADLINE_WORDS);
+export const CANCELLATION_PATTERN = buildWordPattern('cancelled canceled entfällt annulé cancelado 休講');
+
+const ASSIGNMENT_KIND_PATTERNS = ASSIGNMENT_KIND_WORDS.map(([kind, words]) => ({ kind, pattern: buildWordPattern(words) }));
+
+export function guessAssignmentKind(title: string): AssignmentKind {
+  return ASSIGNMENT_KIND_PATTERNS.find(({ pattern }) => pattern.test(title))?.kind ?? 'submission';
+}

@@ -1,0 +1,60 @@
+import type { ReactElement } from 'react';
+
+import { isProtected } from '../../domain/calendar-import/matchRecords';
+import type { GroupPreview } from '../../domain/calendar-import/preview';
+import type { GroupChoice } from '../../domain/calendar-import/types';
+import { useFormat, useTranslation } from '../../i18n/I18nProvider';
+import { useToday } from '../../services/NowProvider';
+import { CheckCircle } from '../../ui/CheckCircle';
+import { ColorBar } from '../../ui/ColorBar';
+import { ListRow } from '../../ui/ListRow';
+import { Text } from '../../ui/Text';
+import { useTheme } from '../../ui/theme/ThemeProvider';
+import { describeGroup } from './describeGroup';
+import { GroupEditor } from './GroupEditor';
+
+type GroupRowProps = {
+  preview: GroupPreview;
+  choice: GroupChoice;
+  overlapWarning: string | null;
+  isExpanded: boolean;
+  onToggleExpanded: () => void;
+  onChange: (change: Partial<GroupChoice>) => void;
+};
+
+export function GroupRow({ preview, choice, overlapWarning, isExpanded, onToggleExpanded, onChange }: GroupRowProps): ReactElement {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const today = useToday();
+  const { colors, palette } = useTheme();
+  const { group, storedCourse } = preview;
+
+  const isDeadlineGroup = group.proposedKind === 'assignment';
+  const name = isDeadlineGroup
+    ? t('calendarImport.assignmentCount', { count: group.items.length })
+    : choice.name.trim() || group.name || t('calendarImport.untitled');
+  const barColor = { course: palette[preview.color].marker, assignment: colors.assignmentMarker, plan: colors.planMarker, holiday: colors.control }[choice.kind];
+  const description = describeGroup(group, choice.kind, { t, format, today });
+  const updateNote = storedCourse && t(isProtected(storedCourse) ? 'calendarImport.keptAsEdited' : 'calendarImport.updatesClass');
+
+  return (
+    <>
+      <ListRow
+        title={name}
+        subtitle={
+          <>
+            <Text variant="footnote" tone="secondary" numberOfLines={3}>{description}</Text>
+            {updateNote && <Text variant="footnote" tone="accent">{updateNote}</Text>}
+            {overlapWarning !== null && <Text variant="footnote" tone="warning" numberOfLines={2}>{overlapWarning}</Text>}
+          </>
+        }
+        leading={<ColorBar color={barColor} />}
+        onPress={onToggleExpanded}
+        trailingControl={
+          <CheckCircle label={t('calendarImport.include', { name })} isChecked={choice.isSelected} onToggle={() => onChange({ isSelected: !choice.isSelected })} />
+        }
+      />
+      {isExpanded && <GroupEditor group={group} choice={choice} onChange={onChange} />}
+    </>
+  );
+}

@@ -1,0 +1,50 @@
+import { toRoom } from '../../domain/calendar-import/buildSlots';
+import { listUnique, rankByFrequency } from '../../domain/calendar-import/collections';
+import { listMeetings } from '../../domain/calendar-import/findOverlaps';
+import { inferPatterns, isWeeklyPattern, mergeDuplicates } from '../../domain/calendar-import/inferPatterns';
+import type { GroupKind, ImportGroup } from '../../domain/calendar-import/types';
+import type { LocalDate } from '../../domain/dates';
+import { getPlanDateRange } from '../../domain/plans';
+import type { Localization } from '../../i18n/createLocalization';
+
+type DescriptionContext = Pick<Localization, 't' | 'format'> & { today: LocalDate };
+
+const MAX_LISTED_TIME_COUNT = 3;
+export const DETAIL_SEPARATOR = ' · ';
+
+/** "Mon 10:40, Fri 9:00 and 2 more" */
+function abbreviateList(texts: readonly string[], maxCount: number, { t, format }: DescriptionContext): string {
+  const text = format.compactList(texts.slice(0, maxCount));
+  return texts.length > maxCount ? t('calendarImport.andMore', { text, count: texts.length - maxCount }) : text;
+}
+
+function describeMeetings(group: ImportGroup, context: DescriptionContext): string {
+  const { t, format, today } = context;
+  const { meetings } = mergeDuplicates(listMeetings(group));
+  if (meetings.length === 0) return t('calendarImport.noClassTimes');
+  const patterns = inferPatterns(meetings);
+  const weeklyTimes = patterns.filter(isWeeklyPattern).map(({ weekday, startTime }) => `${format.weekday(weekday, 'short')} ${format.time(startTime)}`);
+  const times = weeklyTimes.length > 0 ? weeklyTimes : patterns.map((pattern) => format.weekdayDate(pattern.meetings[0].date, today));
+  const rooms = listUnique(rankByFrequency(meetings.map(({ location }) => location)).flatMap((location) => toRoom(location) ?? []));
+  return [abbreviateList(listUnique(times), MAX_LISTED_TIME_COUNT, context), abbreviateList(rooms, 1, context)].filter(Boolean).join(DETAIL_SEPARATOR);
+}
+
+function describeLinks({ items }: ImportGroup, { t }: DescriptionContext): string {
+  const linkedCount = items.filter((item) => item.courseReference).length;
+  if (linkedCount === items.length) return t('calendarImport.allLinked');
+  return linkedCount === 0 ? t('calendarImport.noneLinked') : t('calendarImport.someLinked', { count: linkedCount });
+}
+
+function describeDates({ items }: ImportGroup, kind: GroupKind, context: DescriptionContext): string {
+  const { t, format, today } = context;
+  const firstDates = items.slice(0, 1).map(({ occurrence }) => format.dateRange(getPlanDateRange(occurrence.timing), today));
+  const text = firstDates[0] ?? '';
+  const dates = items.length > 1 ? t('calendarImport.andMore', { text, count: items.length - 1 }) : text;
+  return `${t(`calendarImport.kinds.${kind}`)}${DETAIL_SEPARATOR}${dates}`;
+}
+
+export function describeGroup(group: ImportGroup, kind: GroupKind, context: DescriptionContext): string {
+  if (kind === 'course') return describeMeetings(group, context);
+  if (kind === 'assignment' && group.proposedKind === 'assignment') return describeLinks(group, context);
+  return describeDates(group, kind, context);
+}

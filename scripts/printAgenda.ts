@@ -25,7 +25,10 @@ type AgendaItem = { kind: string; title: string; start: string; end: string; loc
 const USAGE = 'Usage: npm run print:agenda -- FILE --from YYYY-MM-DD --to YYYY-MM-DD';
 
 function parseArguments(): { filePath: string; range: DateRange } {
-  const { positionals, values } = parseArgs({ allowPositionals: true, options: { from: { type: 'string' }, to: { type: 'string' } } });
+  const { positionals, values } = parseArgs({
+    allowPositionals: true,
+    options: { from: { type: 'string' }, to: { type: 'string' } },
+  });
   const [filePath] = positionals;
   const { from, to } = values;
   if (filePath === undefined || !isLocalDate(from) || !isLocalDate(to) || to < from) throw new Error(USAGE);
@@ -43,7 +46,8 @@ function loadFile(database: Database, filePath: string, range: DateRange): void 
   if (bytes.length > MAX_FILE_BYTES) throw new Error(describeFailure(t, 'fileTooLarge'));
   const outcome = importCalendar(database, decodeCalendar(bytes), { range });
   if (outcome.kind === 'refused') throw new Error(describeFailure(t, outcome.cause));
-  if (outcome.kind === 'termTooLong') throw new Error(t('calendarImport.rangeTooLong', { weekCount: MAX_TERM_WEEK_COUNT }));
+  if (outcome.kind === 'termTooLong')
+    throw new Error(t('calendarImport.rangeTooLong', { weekCount: MAX_TERM_WEEK_COUNT }));
 }
 
 function formatInstant(instant: Instant): string {
@@ -62,11 +66,24 @@ function listItems({ sessions, assignments, plans, holidays }: Agenda): AgendaIt
   return [
     ...sessions
       .filter((session) => !session.isCancelled)
-      .map((session) => buildItem('session', session.course.name, { kind: 'timed', start: getSessionStart(session), end: getSessionEnd(session) }, session.room)),
-    ...assignments.map(({ title, deadline }) => buildItem('assignment', title, { kind: 'timed', start: deadline, end: deadline }, null)),
+      .map((session) =>
+        buildItem(
+          'session',
+          session.course.name,
+          { kind: 'timed', start: getSessionStart(session), end: getSessionEnd(session) },
+          session.room,
+        ),
+      ),
+    ...assignments.map(({ title, deadline }) =>
+      buildItem('assignment', title, { kind: 'timed', start: deadline, end: deadline }, null),
+    ),
     ...plans.map(({ title, timing, location }) => buildItem('plan', title, timing, location)),
-    ...holidays.map(({ name, startDate, endDate }) => buildItem('holiday', name ?? '', { kind: 'allDay', startDate, endDate }, null)),
-  ].sort((first, second) => compareStrings(first.start + first.end + first.title, second.start + second.end + second.title));
+    ...holidays.map(({ name, startDate, endDate }) =>
+      buildItem('holiday', name ?? '', { kind: 'allDay', startDate, endDate }, null),
+    ),
+  ].sort((first, second) =>
+    compareStrings(first.start + first.end + first.title, second.start + second.end + second.title),
+  );
 }
 
 async function printAgenda(): Promise<void> {

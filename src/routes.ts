@@ -33,6 +33,7 @@ export type RootStackParamList = {
   Tabs: NavigatorScreenParams<TabParamList> | undefined;
   TimetableEdit: { kind: 'create' } | { kind: 'edit'; timetableId: string } | { kind: 'nextTerm'; timetableId: string };
   CourseEdit: { kind: 'create'; weekday?: Weekday; period?: number } | { kind: 'edit'; courseId: string };
+  CalendarImport: undefined;
   SessionEdit: SessionKey & { isRoomFocused?: boolean };
   SessionCreate: { courseId: string; kind: 'makeUp' | 'exam' };
   AssignmentEdit: { kind: 'create'; courseId?: string; date?: LocalDate } | { kind: 'edit'; assignmentId: string };

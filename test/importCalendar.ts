@@ -7,7 +7,12 @@ import { parseCalendar } from '../src/domain/calendar-file/parseCalendar';
 import type { Refusal } from '../src/domain/calendar-file/types';
 import { analyzeCalendar, readCalendar, type AnalysisResult } from '../src/domain/calendar-import/analyzeCalendar';
 import { planImport } from '../src/domain/calendar-import/planImport';
-import { buildGroupPreviews, listChosenGroups, proposeTimetable, type GroupPreview } from '../src/domain/calendar-import/preview';
+import {
+  buildGroupPreviews,
+  listChosenGroups,
+  proposeTimetable,
+  type GroupPreview,
+} from '../src/domain/calendar-import/preview';
 import type { GroupChoices } from '../src/domain/calendar-import/types';
 import type { DateRange, LocalDate } from '../src/domain/dates';
 import { toInstant } from '../src/domain/times';

@@ -30,14 +30,21 @@ export function loadStoredRecords(database: Database, timetableId: string | null
       ...selectAssignments(database, isNotNull(assignments.importKey)),
       ...listAssignmentsInRange(database, range).filter(isUserCreated),
     ],
-    plans: [...selectPlans(database, isNotNull(plans.importKey)), ...listPlansInRange(database, range).filter(isUserCreated)],
+    plans: [
+      ...selectPlans(database, isNotNull(plans.importKey)),
+      ...listPlansInRange(database, range).filter(isUserCreated),
+    ],
   };
 }
 
-function applyTimetableChanges(database: Database, { timetable, replacedSlotIds, deletedSlotIds }: TimetableChanges): void {
+function applyTimetableChanges(
+  database: Database,
+  { timetable, replacedSlotIds, deletedSlotIds }: TimetableChanges,
+): void {
   upsertTimetableSettings(database, { ...timetable, isActive: true });
   for (const slotId of deletedSlotIds) database.delete(courseSlots).where(eq(courseSlots.id, slotId)).run();
-  for (const slotId of replacedSlotIds) database.delete(sessionOverrides).where(eq(sessionOverrides.slotId, slotId)).run();
+  for (const slotId of replacedSlotIds)
+    database.delete(sessionOverrides).where(eq(sessionOverrides.slotId, slotId)).run();
   for (const course of timetable.courses) upsertCourse(database, course);
   upsertSessionOverrides(database, timetable.overrides);
 }

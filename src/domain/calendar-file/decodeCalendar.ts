@@ -6,7 +6,9 @@ const CONTINUATION_BYTE_PREFIX = 0x80;
 
 function isFoldInsideCharacter(bytes: Uint8Array, lineFeedIndex: number): boolean {
   const nextByte = bytes[lineFeedIndex + 2] ?? 0;
-  return (nextByte & CONTINUATION_BYTE_MASK) === CONTINUATION_BYTE_PREFIX && FOLD_PREFIXES.includes(bytes[lineFeedIndex + 1]);
+  return (
+    (nextByte & CONTINUATION_BYTE_MASK) === CONTINUATION_BYTE_PREFIX && FOLD_PREFIXES.includes(bytes[lineFeedIndex + 1])
+  );
 }
 
 /** RFC 5545 folds lines by octets and requires a reader to restore a character that a fold has split. */

@@ -1,4 +1,12 @@
-import { DAYS_PER_WEEK, fromDayNumber, getStartOfWeek, MONDAY, toDayNumber, type DateRange, type LocalDate } from '../dates';
+import {
+  DAYS_PER_WEEK,
+  fromDayNumber,
+  getStartOfWeek,
+  MONDAY,
+  toDayNumber,
+  type DateRange,
+  type LocalDate,
+} from '../dates';
 import { MILLISECONDS_PER_MINUTE } from '../times';
 import { forEachInBatches, type BatchedTask } from './batchedTask';
 import { MILLISECONDS_PER_DAY } from './dateValues';
@@ -19,10 +27,21 @@ type Candidate = { firstDay: number; eventCount: number };
 /** Samples a rule in its first 52 weeks and in the 52 weeks on each side of today, which bounds an endless rule. */
 function sampleEventDays(event: CalendarEvent, todayNumber: number): number[] {
   const today = todayNumber * MILLISECONDS_PER_DAY;
-  const firstWindow = { from: event.start.wallClock, to: event.start.wallClock + RANGE_DURATION, maxCount: MAX_SAMPLE_COUNT };
-  const currentWindow = { ...firstWindow, from: Math.max(firstWindow.to, today - RANGE_DURATION), to: today + RANGE_DURATION };
+  const firstWindow = {
+    from: event.start.wallClock,
+    to: event.start.wallClock + RANGE_DURATION,
+    maxCount: MAX_SAMPLE_COUNT,
+  };
+  const currentWindow = {
+    ...firstWindow,
+    from: Math.max(firstWindow.to, today - RANGE_DURATION),
+    to: today + RANGE_DURATION,
+  };
   const windows = event.rule ? [firstWindow, currentWindow] : [firstWindow];
-  return resolveStarts(event, windows.flatMap((window) => listRuleStarts(event, window))).map((start) => {
+  return resolveStarts(
+    event,
+    windows.flatMap((window) => listRuleStarts(event, window)),
+  ).map((start) => {
     const offset = event.start.isDate ? 0 : new Date(start).getTimezoneOffset() * MILLISECONDS_PER_MINUTE;
     return Math.floor((start - offset) / MILLISECONDS_PER_DAY);
   });
@@ -38,7 +57,9 @@ function countRangeEvents(countsByMonday: Map<number, number>, firstDay: number)
 
 /** A tie goes to the later range. */
 function findFullest(candidates: Candidate[]): Candidate | undefined {
-  return [...candidates].sort((first, second) => second.eventCount - first.eventCount || second.firstDay - first.firstDay)[0];
+  return [...candidates].sort(
+    (first, second) => second.eventCount - first.eventCount || second.firstDay - first.firstDay,
+  )[0];
 }
 
 /** Returns the 52 weeks with the most events, preferring a range that contains `today` while the file has events ahead. */
@@ -56,7 +77,8 @@ export function* findDefaultRange(events: readonly CalendarEvent[], today: Local
   const upcoming = countRangeEvents(countsByMonday, currentMonday);
   const candidates = [...countsByMonday.keys()].map((monday) => countRangeEvents(countsByMonday, monday));
   const fullest = findFullest(candidates) ?? upcoming;
-  const containsToday = ({ firstDay }: Candidate): boolean => firstDay <= todayNumber && todayNumber < firstDay + RANGE_DAY_COUNT;
+  const containsToday = ({ firstDay }: Candidate): boolean =>
+    firstDay <= todayNumber && todayNumber < firstDay + RANGE_DAY_COUNT;
   const current = findFullest(candidates.filter(containsToday)) ?? fullest;
   const prefersCurrent = upcoming.eventCount > 0 && current.eventCount >= MIN_CURRENT_SHARE * fullest.eventCount;
   const { firstDay } = prefersCurrent ? current : fullest;

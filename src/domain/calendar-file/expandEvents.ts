@@ -4,7 +4,14 @@ import { toInstantRange, type Instant } from '../times';
 import type { BatchedTask } from './batchedTask';
 import { getStartOfDay, getZone, MILLISECONDS_PER_DAY, resolveInstant } from './dateValues';
 import { expandRule, type ExpansionWindow } from './expandRule';
-import { MAX_OCCURRENCE_COUNT, type CalendarEvent, type DateValue, type Occurrence, type Refusal, type WallClock } from './types';
+import {
+  MAX_OCCURRENCE_COUNT,
+  type CalendarEvent,
+  type DateValue,
+  type Occurrence,
+  type Refusal,
+  type WallClock,
+} from './types';
 
 /** `outsideRangeCount` is the number of events with no occurrence in the range. */
 export type ExpansionResult = { kind: 'expanded'; occurrences: Occurrence[]; outsideRangeCount: number } | Refusal;
@@ -26,7 +33,9 @@ function toStartValue(value: DateValue, eventStart: DateValue): StartValue {
 function getLastRuleStart(until: DateValue | null, eventStart: DateValue): StartValue {
   if (!until) return Infinity;
   if (eventStart.isDate) return until.wallClock;
-  return until.isDate ? getZone(eventStart)(until.wallClock + MILLISECONDS_PER_DAY) - 1 : resolveInstant(until, eventStart);
+  return until.isDate
+    ? getZone(eventStart)(until.wallClock + MILLISECONDS_PER_DAY) - 1
+    : resolveInstant(until, eventStart);
 }
 
 /** Returns DTSTART alone, whatever the window, for an event without a rule. */
@@ -84,7 +93,11 @@ export function* expandEvents(events: readonly CalendarEvent[], range: DateRange
     start: toDayNumber(range.from) * MILLISECONDS_PER_DAY,
     end: (toDayNumber(range.to) + 1) * MILLISECONDS_PER_DAY,
   };
-  const window = { from: dateBounds.start - ZONE_MARGIN, to: dateBounds.end + ZONE_MARGIN, maxCount: MAX_OCCURRENCE_COUNT + 1 };
+  const window = {
+    from: dateBounds.start - ZONE_MARGIN,
+    to: dateBounds.end + ZONE_MARGIN,
+    maxCount: MAX_OCCURRENCE_COUNT + 1,
+  };
   const uidIndex = indexByUid(events);
   const occurrences: Occurrence[] = [];
   let outsideRangeCount = 0;

@@ -86,13 +86,17 @@ function matchesMonthParts({ byMonth, byMonthDay }: RecurrenceRule, dayNumber: n
 function listCycleDays(rule: RecurrenceRule, cycleNumber: number): number[] {
   let days =
     rule.frequency === 'YEARLY' && rule.byMonth.length > 0
-      ? rule.byMonth.flatMap((month) => selectWeekdays(rule, getMonthSpan(cycleNumber * MONTHS_PER_YEAR + month - 1, 1)))
+      ? rule.byMonth.flatMap((month) =>
+          selectWeekdays(rule, getMonthSpan(cycleNumber * MONTHS_PER_YEAR + month - 1, 1)),
+        )
       : selectWeekdays(rule, getCycleSpan(rule, cycleNumber));
   if (rule.byMonth.length > 0 || rule.byMonthDay.length > 0) days = days.filter((day) => matchesMonthParts(rule, day));
   if (days.length > 1) days = [...new Set(days)].sort((first, second) => first - second);
   if (rule.bySetPosition.length === 0) return days;
   const dayCount = days.length;
-  return days.filter((_, index) => rule.bySetPosition.includes(index + 1) || rule.bySetPosition.includes(index - dayCount));
+  return days.filter(
+    (_, index) => rule.bySetPosition.includes(index + 1) || rule.bySetPosition.includes(index - dayCount),
+  );
 }
 
 function listTimesOfDay({ byHour, byMinute }: RecurrenceRule, start: WallClock): number[] {
@@ -100,7 +104,9 @@ function listTimesOfDay({ byHour, byMinute }: RecurrenceRule, start: WallClock):
   const date = new Date(start);
   const hours = byHour.length > 0 ? byHour : [date.getUTCHours()];
   const minutes = byMinute.length > 0 ? byMinute : [date.getUTCMinutes()];
-  return hours.flatMap((hour) => minutes.map((minute) => hour * MILLISECONDS_PER_HOUR + minute * MILLISECONDS_PER_MINUTE));
+  return hours.flatMap((hour) =>
+    minutes.map((minute) => hour * MILLISECONDS_PER_HOUR + minute * MILLISECONDS_PER_MINUTE),
+  );
 }
 
 function expandFixedStep(step: number, count: number, start: WallClock, window: ExpansionWindow): WallClock[] {
@@ -116,7 +122,8 @@ function expandFixedStep(step: number, count: number, start: WallClock, window: 
 function expandCycles(rule: RecurrenceRule, start: WallClock, window: ExpansionWindow): WallClock[] {
   const starts: WallClock[] = [];
   const timesOfDay = listTimesOfDay(rule, start);
-  const getCycleAt = (wallClock: WallClock): number => getCycleNumber(rule, Math.floor(wallClock / MILLISECONDS_PER_DAY));
+  const getCycleAt = (wallClock: WallClock): number =>
+    getCycleNumber(rule, Math.floor(wallClock / MILLISECONDS_PER_DAY));
   const lastCycle = getCycleAt(window.to);
   let cycle = getCycleAt(start);
   // COUNT includes the occurrences before the window, so only a rule without it can skip cycles.

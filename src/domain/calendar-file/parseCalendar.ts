@@ -20,7 +20,10 @@ function findRefusalCause(text: string): RefusalCause | null {
   const head = trimmedText.slice(0, HEAD_LENGTH);
   if (/^<[^]*?(html|head|body)\b/i.test(head)) return 'webPage';
   if (!/^BEGIN:VCALENDAR/im.test(head)) return 'notCalendar';
-  const lastDelimiter = trimmedText.slice(-HEAD_LENGTH).match(/^(BEGIN|END):[\w-]*/gim)?.pop();
+  const lastDelimiter = trimmedText
+    .slice(-HEAD_LENGTH)
+    .match(/^(BEGIN|END):[\w-]*/gim)
+    ?.pop();
   return lastDelimiter?.toUpperCase() === 'END:VCALENDAR' ? null : 'truncatedFile';
 }
 
@@ -53,7 +56,13 @@ export function* parseCalendar(text: string): BatchedTask<ParseResult> {
   const eventComponents = components.filter((component) => component.name !== 'VTIMEZONE');
   if (eventComponents.length === 0) return { kind: 'refused', cause: 'noEvents' };
 
-  const calendar: CalendarFile = { name: findCalendarName(text), events: [], skippedEvents: [], unknownTimeZoneIds: [], hasInvalidCharacters: text.includes('\uFFFD') };
+  const calendar: CalendarFile = {
+    name: findCalendarName(text),
+    events: [],
+    skippedEvents: [],
+    unknownTimeZoneIds: [],
+    hasInvalidCharacters: text.includes('\uFFFD'),
+  };
   const zonesById = new Map<string, TimeZone | null>();
   for (const component of components.filter(({ name }) => name === 'VTIMEZONE')) {
     const definition = parseTimeZone(unfoldLines(component.text));

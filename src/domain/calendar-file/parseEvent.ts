@@ -1,8 +1,27 @@
 import ICAL from 'ical.js';
-import { buildLinePattern, getText, parseProperties, UnreadableEventError, type PropertiesByName } from './contentLines';
-import { MILLISECONDS_PER_DAY, MILLISECONDS_PER_SECOND, readDateValues, resolveInstant, type ResolveTimeZone } from './dateValues';
+import {
+  buildLinePattern,
+  getText,
+  parseProperties,
+  UnreadableEventError,
+  type PropertiesByName,
+} from './contentLines';
+import {
+  MILLISECONDS_PER_DAY,
+  MILLISECONDS_PER_SECOND,
+  readDateValues,
+  resolveInstant,
+  type ResolveTimeZone,
+} from './dateValues';
 import { readRule } from './parseRule';
-import { RECORD_KINDS, RECORD_PROPERTY, type CalendarEvent, type DateValue, type RecordMetadata, type SkippedEvent } from './types';
+import {
+  RECORD_KINDS,
+  RECORD_PROPERTY,
+  type CalendarEvent,
+  type DateValue,
+  type RecordMetadata,
+  type SkippedEvent,
+} from './types';
 
 const EVENT_LINES = buildLinePattern([
   ...['uid', 'summary', 'location', 'description', 'categories', 'url', 'status'],
@@ -23,7 +42,8 @@ function parseDuration(text: string): number {
 
 function readDuration(properties: PropertiesByName, start: DateValue, resolveZone: ResolveTimeZone): number {
   const end = readDateValues(properties, 'dtend', resolveZone)[0];
-  if (end) return start.isDate ? end.wallClock - start.wallClock : resolveInstant(end, start) - resolveInstant(start, start);
+  if (end)
+    return start.isDate ? end.wallClock - start.wallClock : resolveInstant(end, start) - resolveInstant(start, start);
   const durationText = getText(properties, 'duration');
   return durationText ? parseDuration(durationText) : 0;
 }
@@ -32,7 +52,11 @@ function readMetadata(properties: PropertiesByName): RecordMetadata | null {
   const kindText = getText(properties, RECORD_PROPERTY.kind);
   const kind = RECORD_KINDS.find((candidate) => candidate === kindText);
   if (!kind) return null;
-  return { kind, courseName: getText(properties, RECORD_PROPERTY.courseName), detail: getText(properties, RECORD_PROPERTY.detail) };
+  return {
+    kind,
+    courseName: getText(properties, RECORD_PROPERTY.courseName),
+    detail: getText(properties, RECORD_PROPERTY.detail),
+  };
 }
 
 function buildEvent(properties: PropertiesByName, isTodo: boolean, resolveZone: ResolveTimeZone): CalendarEvent {
@@ -62,10 +86,18 @@ function buildEvent(properties: PropertiesByName, isTodo: boolean, resolveZone: 
 
 /** Returns the raw SUMMARY value, for an event that cannot be parsed. */
 export function findRawTitle(unfoldedText: string): string {
-  return TITLE_LINE.exec(unfoldedText)?.[1]?.replace(/\\([,;])/g, '$1').trim() ?? '';
+  return (
+    TITLE_LINE.exec(unfoldedText)?.[1]
+      ?.replace(/\\([,;])/g, '$1')
+      .trim() ?? ''
+  );
 }
 
-export function parseEvent(unfoldedText: string, isTodo: boolean, resolveZone: ResolveTimeZone): CalendarEvent | SkippedEvent {
+export function parseEvent(
+  unfoldedText: string,
+  isTodo: boolean,
+  resolveZone: ResolveTimeZone,
+): CalendarEvent | SkippedEvent {
   const text = unfoldedText.replace(ALARM_COMPONENT, '');
   try {
     return buildEvent(parseProperties(text, EVENT_LINES), isTodo, resolveZone);

@@ -11,15 +11,21 @@ const ICAL_MONDAY = 2;
 
 function listNumbers(part: JcalRule[string]): number[] {
   if (part === undefined) return [];
-  return [part].flat().map(Number).sort((first, second) => first - second);
+  return [part]
+    .flat()
+    .map(Number)
+    .sort((first, second) => first - second);
 }
 
 function parseWeekdays(part: JcalRule[string]): RecurrenceRule['byDay'] {
   if (part === undefined) return [];
-  return [part].flat().map(String).map((code) => ({
-    weekday: WEEKDAY_CODES.indexOf(code.slice(-2)),
-    ordinal: Number(code.slice(0, -2)),
-  }));
+  return [part]
+    .flat()
+    .map(String)
+    .map((code) => ({
+      weekday: WEEKDAY_CODES.indexOf(code.slice(-2)),
+      ordinal: Number(code.slice(0, -2)),
+    }));
 }
 
 function isSupportedRule(jcalRule: JcalRule): boolean {

@@ -11,7 +11,13 @@ import type { RecurrenceRule, TimeZone, WallClock } from './types';
 type GetOffset = (instant: Instant) => number;
 
 /** A STANDARD or DAYLIGHT component. `onsets` holds DTSTART and the RDATE values. */
-type Observance = { start: WallClock; onsets: WallClock[]; rule: RecurrenceRule | null; offsetFrom: number; offsetTo: number };
+type Observance = {
+  start: WallClock;
+  onsets: WallClock[];
+  rule: RecurrenceRule | null;
+  offsetFrom: number;
+  offsetTo: number;
+};
 
 const OBSERVANCE_LINES = buildLinePattern(['dtstart', 'rdate', 'rrule', 'tzoffsetfrom', 'tzoffsetto']);
 const TZID_LINE = buildLinePattern(['tzid']);

@@ -30,7 +30,8 @@ function buildUtcProperty(name: string, instant: Instant): OutputProperty {
 }
 
 function buildTimingProperties(timing: PlanTiming): OutputProperty[] {
-  if (timing.kind === 'timed') return [buildUtcProperty('dtstart', timing.start), buildUtcProperty('dtend', timing.end)];
+  if (timing.kind === 'timed')
+    return [buildUtcProperty('dtstart', timing.start), buildUtcProperty('dtend', timing.end)];
   return [
     ['dtstart', {}, 'date', timing.startDate],
     ['dtend', {}, 'date', addDays(timing.endDate, 1)],

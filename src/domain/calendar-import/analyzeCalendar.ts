@@ -18,21 +18,45 @@ export type AnalysisResult = { kind: 'analyzed'; analysis: CalendarAnalysis } | 
 /** Adds a class without meetings for each class that only deadlines name. */
 function listReferencedCourses(deadlines: readonly ImportItem[], courseGroups: readonly ImportGroup[]): ImportGroup[] {
   const knownCourses = courseGroups.map(({ courseKey, name }) => ({ key: courseKey, name }));
-  const references = listGroups(deadlines.flatMap((item) => item.courseReference ?? []), (reference) => reference.key);
+  const references = listGroups(
+    deadlines.flatMap((item) => item.courseReference ?? []),
+    (reference) => reference.key,
+  );
   return references
     .filter(([reference]) => !findReferencedCourse(reference, knownCourses))
-    .map(([{ key, name }]) => ({ id: `course:${key}`, courseKey: key, name, code: null, proposedKind: 'course', items: [] }));
+    .map(([{ key, name }]) => ({
+      id: `course:${key}`,
+      courseKey: key,
+      name,
+      code: null,
+      proposedKind: 'course',
+      items: [],
+    }));
 }
 
 /** Groups by title, in the order of the first dates. */
 function groupOtherEvents(items: readonly ImportItem[]): ImportGroup[] {
   return listGroups(items, (item) => item.title)
-    .map((groupItems) => ({ groupItems, title: groupItems[0].title, firstDate: getPlanDateRange(groupItems[0].occurrence.timing).from }))
+    .map((groupItems) => ({
+      groupItems,
+      title: groupItems[0].title,
+      firstDate: getPlanDateRange(groupItems[0].occurrence.timing).from,
+    }))
     .sort((first, second) => compareStrings(first.firstDate, second.firstDate))
-    .map(({ groupItems, title }) => ({ id: `event:${title}`, courseKey: normalizeTitle(title), name: collapseWhitespace(title), code: null, proposedKind: 'plan', items: groupItems }));
+    .map(({ groupItems, title }) => ({
+      id: `event:${title}`,
+      courseKey: normalizeTitle(title),
+      name: collapseWhitespace(title),
+      code: null,
+      proposedKind: 'plan',
+      items: groupItems,
+    }));
 }
 
-function* groupOccurrences(occurrences: readonly Occurrence[], calendarName: string): BatchedTask<Pick<CalendarAnalysis, 'groups' | 'skippedEvents'>> {
+function* groupOccurrences(
+  occurrences: readonly Occurrence[],
+  calendarName: string,
+): BatchedTask<Pick<CalendarAnalysis, 'groups' | 'skippedEvents'>> {
   const deadlineItems: ImportItem[] = [];
   const meetingItems: (ImportItem & { meeting: Meeting })[] = [];
   const eventItems: ImportItem[] = [];
@@ -52,9 +76,18 @@ function* groupOccurrences(occurrences: readonly Occurrence[], calendarName: str
   // A cancelled class meeting becomes a cancelled session. Nothing else can be stored as cancelled.
   const isCancelled = (item: ImportItem): boolean => item.occurrence.event.isCancelled;
   const events = [...eventItems, ...otherItems];
-  const cancelledEvents = new Set([...deadlineItems, ...events].filter(isCancelled).map((item) => item.occurrence.event));
+  const cancelledEvents = new Set(
+    [...deadlineItems, ...events].filter(isCancelled).map((item) => item.occurrence.event),
+  );
   const deadlines = removeSharedEndings(deadlineItems.filter((item) => !isCancelled(item)));
-  const deadlineGroup: ImportGroup = { id: 'deadlines', courseKey: '', name: '', code: null, proposedKind: 'assignment', items: deadlines };
+  const deadlineGroup: ImportGroup = {
+    id: 'deadlines',
+    courseKey: '',
+    name: '',
+    code: null,
+    proposedKind: 'assignment',
+    items: deadlines,
+  };
   return {
     groups: [
       ...courseGroups,
@@ -70,10 +103,24 @@ function* groupOccurrences(occurrences: readonly Occurrence[], calendarName: str
 export function* analyzeCalendar(calendar: CalendarFile, range: DateRange): BatchedTask<AnalysisResult> {
   const expansion = yield* scaleProgress(expandEvents(calendar.events, range), 0, 0.4);
   if (expansion.kind === 'refused') return expansion;
-  const { groups, skippedEvents } = yield* scaleProgress(groupOccurrences(expansion.occurrences, calendar.name), 0.4, 0.9);
+  const { groups, skippedEvents } = yield* scaleProgress(
+    groupOccurrences(expansion.occurrences, calendar.name),
+    0.4,
+    0.9,
+  );
   const overlaps = yield* scaleProgress(findOverlaps(groups), 0.9, 1);
   const { outsideRangeCount } = expansion;
-  return { kind: 'analyzed', analysis: { calendar, range, groups, overlaps, outsideRangeCount, skippedEvents: [...calendar.skippedEvents, ...skippedEvents] } };
+  return {
+    kind: 'analyzed',
+    analysis: {
+      calendar,
+      range,
+      groups,
+      overlaps,
+      outsideRangeCount,
+      skippedEvents: [...calendar.skippedEvents, ...skippedEvents],
+    },
+  };
 }
 
 /** Parses `text` and analyzes its default range. */

@@ -3,11 +3,11 @@ import { isDateInRange, type DateRange } from '../dates';
 import { MAX_TEXT_LENGTH } from '../limits';
 import type { CourseSlot, SessionOverride, SlotRecurrence, Timetable } from '../model';
 import { resolveSlotTime } from '../periods';
+import { listTermWeekNumbers } from '../slots';
 import { findHoliday, getDateInTermWeek, getWeekNumber } from '../terms';
 import { rankByFrequency } from './collections';
 import { isWeeklyPattern, type MeetingPattern } from './inferPatterns';
 import { toSlotTime } from './inferPeriods';
-import { listTermWeekNumbers } from './inferTerm';
 import { shortenLocation, shortenText } from './text';
 
 export type SlotContext = Pick<Timetable, 'periods' | 'holidays'> & { term: DateRange; createId: () => string };
@@ -29,8 +29,10 @@ function findDefaultRoom(rooms: readonly (string | null)[]): string | null {
 
 function buildRecurrence(pattern: MeetingPattern, { term, holidays }: SlotContext): SlotRecurrence {
   if (!isWeeklyPattern(pattern)) return { kind: 'oneDate', date: pattern.meetings[0].date };
-  const weekNumbers = pattern.meetings.map(({ date }) => getWeekNumber(term, date)).sort((first, second) => first - second);
-  const meetsEveryWeek = listTermWeekNumbers(term).every((week) => {
+  const weekNumbers = pattern.meetings
+    .map(({ date }) => getWeekNumber(term, date))
+    .sort((first, second) => first - second);
+  const meetsEveryWeek = listTermWeekNumbers(term, 'every').every((week) => {
     if (weekNumbers.includes(week)) return true;
     const date = getDateInTermWeek(term, week, pattern.weekday);
     return !isDateInRange(date, term) || findHoliday(holidays, date) !== undefined;
@@ -44,18 +46,25 @@ function isOnSameDay({ recurrence }: CourseSlot, pattern: MeetingPattern): boole
 }
 
 /** Matches on weekday and time, then on weekday and label, so a class that moved to another hour keeps its attendance. */
-function matchStoredSlots(patterns: readonly MeetingPattern[], storedSlots: readonly CourseSlot[], context: SlotContext): Map<MeetingPattern, CourseSlot> {
+function matchStoredSlots(
+  patterns: readonly MeetingPattern[],
+  storedSlots: readonly CourseSlot[],
+  context: SlotContext,
+): Map<MeetingPattern, CourseSlot> {
   const hasSameTime = (slot: CourseSlot, pattern: MeetingPattern): boolean => {
     const { startTime, endTime } = resolveSlotTime(slot.time, context.periods);
     return startTime === pattern.startTime && endTime === pattern.endTime;
   };
   const hasSameLabel = (slot: CourseSlot, pattern: MeetingPattern): boolean => slot.label === toLabel(pattern.label);
-  const hasSameKind = (slot: CourseSlot, pattern: MeetingPattern): boolean => (slot.recurrence.kind === 'weekly') === isWeeklyPattern(pattern);
+  const hasSameKind = (slot: CourseSlot, pattern: MeetingPattern): boolean =>
+    (slot.recurrence.kind === 'weekly') === isWeeklyPattern(pattern);
   const slotsByPattern = new Map<MeetingPattern, CourseSlot>();
   const unmatchedSlots = new Set(storedSlots);
   for (const criteria of [[hasSameTime, hasSameLabel, hasSameKind], [hasSameTime], [hasSameLabel, hasSameKind]]) {
     for (const pattern of patterns.filter((candidate) => !slotsByPattern.has(candidate))) {
-      const slot = [...unmatchedSlots].find((candidate) => isOnSameDay(candidate, pattern) && criteria.every((isMet) => isMet(candidate, pattern)));
+      const slot = [...unmatchedSlots].find(
+        (candidate) => isOnSameDay(candidate, pattern) && criteria.every((isMet) => isMet(candidate, pattern)),
+      );
       if (!slot) continue;
       slotsByPattern.set(pattern, slot);
       unmatchedSlots.delete(slot);
@@ -73,7 +82,11 @@ function buildOverrides(pattern: MeetingPattern, slotId: string, slotRoom: strin
   });
 }
 
-export function buildSchedule(patterns: readonly MeetingPattern[], storedSlots: readonly CourseSlot[], context: SlotContext): CourseSchedule {
+export function buildSchedule(
+  patterns: readonly MeetingPattern[],
+  storedSlots: readonly CourseSlot[],
+  context: SlotContext,
+): CourseSchedule {
   const slotsByPattern = matchStoredSlots(patterns, storedSlots, context);
   const entries = patterns.map((pattern) => {
     const storedSlot = slotsByPattern.get(pattern);

@@ -22,14 +22,24 @@ export function* findOverlaps(groups: readonly ImportGroup[]): BatchedTask<Calen
     entries.forEach(({ group, meeting }, index) => {
       for (const later of entries.slice(index + 1, index + 1 + MAX_COMPARISON_COUNT)) {
         if (later.meeting.startTime >= meeting.endTime) break;
-        const isDuplicate = later.meeting.title === meeting.title && later.meeting.startTime === meeting.startTime && later.meeting.endTime === meeting.endTime;
+        const isDuplicate =
+          later.meeting.title === meeting.title &&
+          later.meeting.startTime === meeting.startTime &&
+          later.meeting.endTime === meeting.endTime;
         if (isDuplicate) continue;
         addOverlap(group, later.group);
         addOverlap(later.group, group);
       }
     });
   }
-  const entries = groups.flatMap((group) => listMeetings(group).filter((meeting) => !meeting.isCancelled).map((meeting) => ({ group, meeting })));
-  yield* forEachInBatches(listGroups(entries, (entry) => entry.meeting.date), compareDay);
+  const entries = groups.flatMap((group) =>
+    listMeetings(group)
+      .filter((meeting) => !meeting.isCancelled)
+      .map((meeting) => ({ group, meeting })),
+  );
+  yield* forEachInBatches(
+    listGroups(entries, (entry) => entry.meeting.date),
+    compareDay,
+  );
   return overlaps;
 }

@@ -34,14 +34,22 @@ export function buildDeadlineItem(occurrence: Occurrence, calendarName: string):
   const item = { occurrence, title: collapseWhitespace(title), meeting: null };
   if (metadata) {
     const { courseName } = metadata;
-    return { ...item, title, courseReference: courseName ? { key: normalizeTitle(courseName), name: courseName } : null };
+    return {
+      ...item,
+      title,
+      courseReference: courseName ? { key: normalizeTitle(courseName), name: courseName } : null,
+    };
   }
   const tag = TRAILING_TAG.exec(item.title)?.[1];
   if (tag) return { ...item, title: item.title.replace(TRAILING_TAG, ''), courseReference: buildReference(tag) };
   const { code, courseKey, subject, text } = parseTitle(title, '');
   if (code) {
     const isSubjectCourseName = !text.includes(subject);
-    return { ...item, title: text || item.title, courseReference: { key: courseKey, name: isSubjectCourseName ? subject : code } };
+    return {
+      ...item,
+      title: text || item.title,
+      courseReference: { key: courseKey, name: isSubjectCourseName ? subject : code },
+    };
   }
   return { ...item, courseReference: buildReference(category || (parseTitle(calendarName, '').code ?? '')) };
 }
@@ -70,7 +78,9 @@ export function removeSharedEndings(items: readonly ImportItem[]): ImportItem[] 
   return items.map((item) => {
     const reference = item.courseReference;
     const courseReference = reference && { ...reference, name: removeEnding(reference.name, nameEnding) };
-    return item.occurrence.event.metadata ? item : { ...item, title: removeEnding(item.title, titleEnding), courseReference };
+    return item.occurrence.event.metadata
+      ? item
+      : { ...item, title: removeEnding(item.title, titleEnding), courseReference };
   });
 }
 
@@ -82,6 +92,8 @@ export function findReferencedCourse<Candidate extends CourseReference>(
   const containsName = (name: string): boolean => ` ${reference.key} `.includes(` ${normalizeTitle(name)} `);
   return (
     candidates.find((candidate) => candidate.key === reference.key) ??
-    candidates.filter((candidate) => containsName(candidate.name)).sort((first, second) => second.name.length - first.name.length)[0]
+    candidates
+      .filter((candidate) => containsName(candidate.name))
+      .sort((first, second) => second.name.length - first.name.length)[0]
   );
 }

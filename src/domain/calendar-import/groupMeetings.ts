@@ -31,13 +31,23 @@ export function toMeeting({ event, timing }: Occurrence): Meeting | null {
 /** A title of many lines is a list of recipients or a notice. */
 export function canBeClassMeeting({ title, metadata, durationMilliseconds }: CalendarEvent): boolean {
   if (metadata) return metadata.kind !== 'plan';
-  return title !== '' && durationMilliseconds <= MAX_MEETING_DURATION && title.split('\n').length <= MAX_TITLE_LINE_COUNT;
+  return (
+    title !== '' && durationMilliseconds <= MAX_MEETING_DURATION && title.split('\n').length <= MAX_TITLE_LINE_COUNT
+  );
 }
 
 function parseEventTitle({ title, metadata }: CalendarEvent, calendarName: string): ParsedTitle {
   if (!metadata?.courseName) return parseTitle(title, calendarName);
   const { courseName, detail } = metadata;
-  return { courseKey: normalizeTitle(courseName), code: null, subject: courseName, component: detail, isComponentAmbiguous: false, text: title, room: '' };
+  return {
+    courseKey: normalizeTitle(courseName),
+    code: null,
+    subject: courseName,
+    component: detail,
+    isComponentAmbiguous: false,
+    text: title,
+    room: '',
+  };
 }
 
 /** A class has a course code or a component, repeats on a weekday and time, or meets in a room on several dates. */
@@ -50,7 +60,10 @@ function isClass({ items, titlesByText }: Candidate): boolean {
   const meetings = items.map((item) => item.meeting);
   const weeklyGroups = listGroups(meetings, ({ date, startTime }) => `${getWeekday(date)} ${startTime}`);
   if (weeklyGroups.some((group) => group.some(({ date }) => date !== group[0].date))) return true;
-  return listUnique(meetings.filter(({ location }) => location !== '').map(({ date }) => date)).length >= MIN_IRREGULAR_DATE_COUNT;
+  return (
+    listUnique(meetings.filter(({ location }) => location !== '').map(({ date }) => date)).length >=
+    MIN_IRREGULAR_DATE_COUNT
+  );
 }
 
 function buildCourseGroup({ key, items, titlesByText }: Candidate, naming: CourseNaming | undefined): ImportGroup {
@@ -64,11 +77,20 @@ function buildCourseGroup({ key, items, titlesByText }: Candidate, naming: Cours
   const labelledItems = items.map((item) => {
     const { metadata, title, location } = item.occurrence.event;
     const { label = '', isExam = false, room = '' } = detailsByText.get(title) ?? {};
-    const details = metadata ? { label: metadata.detail, isExam: metadata.kind === 'exam' } : { label, isExam, location: location || room };
+    const details = metadata
+      ? { label: metadata.detail, isExam: metadata.kind === 'exam' }
+      : { label, isExam, location: location || room };
     return { ...item, meeting: { ...item.meeting, ...details } };
   });
   const code = [...titlesByText.values()][0]?.code ?? null;
-  return { id: `course:${key}`, courseKey: key, name: exportedName || naming?.name || key, code, proposedKind: 'course', items: labelledItems };
+  return {
+    id: `course:${key}`,
+    courseKey: key,
+    name: exportedName || naming?.name || key,
+    code,
+    proposedKind: 'course',
+    items: labelledItems,
+  };
 }
 
 export function* groupMeetings(
@@ -82,7 +104,11 @@ export function* groupMeetings(
     const cachedTitle = event.metadata ? undefined : parsedTitles.get(event.title);
     const title = cachedTitle ?? parseEventTitle(event, calendarName);
     parsedTitles.set(event.title, title);
-    const candidate: Candidate = candidatesByKey.get(title.courseKey) ?? { key: title.courseKey, items: [], titlesByText: new Map() };
+    const candidate: Candidate = candidatesByKey.get(title.courseKey) ?? {
+      key: title.courseKey,
+      items: [],
+      titlesByText: new Map(),
+    };
     candidatesByKey.set(candidate.key, candidate);
     candidate.items.push(item);
     candidate.titlesByText.set(event.title, title);
@@ -91,7 +117,13 @@ export function* groupMeetings(
 
   const classes: Candidate[] = [];
   const others: Candidate[] = [];
-  yield* scaleProgress(forEachInBatches([...candidatesByKey.values()], (candidate) => (isClass(candidate) ? classes : others).push(candidate)), 0.5, 0.7);
+  yield* scaleProgress(
+    forEachInBatches([...candidatesByKey.values()], (candidate) =>
+      (isClass(candidate) ? classes : others).push(candidate),
+    ),
+    0.5,
+    0.7,
+  );
   const namings = nameCourses(
     classes.map((candidate) => ({
       key: candidate.key,
@@ -100,6 +132,12 @@ export function* groupMeetings(
     })),
   );
   const courseGroups: ImportGroup[] = [];
-  yield* scaleProgress(forEachInBatches(classes, (candidate) => courseGroups.push(buildCourseGroup(candidate, namings.get(candidate.key)))), 0.7, 1);
+  yield* scaleProgress(
+    forEachInBatches(classes, (candidate) =>
+      courseGroups.push(buildCourseGroup(candidate, namings.get(candidate.key))),
+    ),
+    0.7,
+    1,
+  );
   return { courseGroups, otherItems: others.flatMap((candidate) => candidate.items) };
 }

@@ -6,7 +6,12 @@ import { listGroups, listUnique, type NonEmptyList } from './collections';
 import type { Meeting } from './types';
 
 /** Becomes a weekly slot, or a one-date slot when it has one meeting. Its meetings have distinct dates. */
-export type MeetingPattern = TimeRange & { weekday: Weekday; label: string; isExam: boolean; meetings: NonEmptyList<Meeting> };
+export type MeetingPattern = TimeRange & {
+  weekday: Weekday;
+  label: string;
+  isExam: boolean;
+  meetings: NonEmptyList<Meeting>;
+};
 
 /** A "test" that repeats more often than this on one weekday and time is an ordinary component. */
 const MAX_EXAM_REPEAT_COUNT = 2;
@@ -17,7 +22,10 @@ export function isWeeklyPattern(pattern: MeetingPattern): boolean {
 
 /** Meetings with the same title and times are one meeting, in the room of the first. A cancelled copy never hides a held one. */
 export function mergeDuplicates(meetings: readonly Meeting[]): { meetings: Meeting[]; otherLocations: string[] } {
-  const duplicates = listGroups(meetings, ({ title, date, startTime, endTime }) => `${date}${startTime}${endTime}${title}`);
+  const duplicates = listGroups(
+    meetings,
+    ({ title, date, startTime, endTime }) => `${date}${startTime}${endTime}${title}`,
+  );
   const otherLocations = duplicates.flatMap(([first, ...others]) =>
     others.map((other) => other.location).filter((location) => location !== '' && location !== first.location),
   );
@@ -34,25 +42,36 @@ function buildPattern(meetings: NonEmptyList<Meeting>): MeetingPattern {
 
 /** Meetings that share a date cannot share a slot, so the nth meeting of each date goes to the nth pattern. */
 function splitByDateRepeats(meetings: readonly Meeting[]): MeetingPattern[] {
-  const rankedMeetings = listGroups(meetings, (meeting) => meeting.date).flatMap((sameDate) => sameDate.map((meeting, rank) => ({ meeting, rank })));
-  return listGroups(rankedMeetings, ({ rank }) => rank).map(([first, ...others]) => buildPattern([first.meeting, ...others.map(({ meeting }) => meeting)]));
+  const rankedMeetings = listGroups(meetings, (meeting) => meeting.date).flatMap((sameDate) =>
+    sameDate.map((meeting, rank) => ({ meeting, rank })),
+  );
+  return listGroups(rankedMeetings, ({ rank }) => rank).map(([first, ...others]) =>
+    buildPattern([first.meeting, ...others.map(({ meeting }) => meeting)]),
+  );
 }
 
 /** A single meeting that replaces a week of a pattern at an overlapping time is a change of time, not a new slot. */
 function isTimeChange(single: MeetingPattern, weekly: MeetingPattern): boolean {
   const { date } = single.meetings[0];
   const isSameComponent = !single.isExam && single.weekday === weekly.weekday && single.label === weekly.label;
-  return isSameComponent && doTimeRangesOverlap(single, weekly) && weekly.meetings.every((meeting) => meeting.date !== date);
+  return (
+    isSameComponent && doTimeRangesOverlap(single, weekly) && weekly.meetings.every((meeting) => meeting.date !== date)
+  );
 }
 
 /** `isStandalone` selects the meetings that must have a one-date slot. Weekly patterns come first, from Monday. */
-export function inferPatterns(meetings: readonly Meeting[], isStandalone: (meeting: Meeting) => boolean = () => false): MeetingPattern[] {
+export function inferPatterns(
+  meetings: readonly Meeting[],
+  isStandalone: (meeting: Meeting) => boolean = () => false,
+): MeetingPattern[] {
   const sortedMeetings = [...meetings].sort((first, second) => compareStrings(first.date, second.date));
   const patterns = listGroups(
     sortedMeetings.filter((meeting) => !isStandalone(meeting)),
     ({ date, startTime, endTime, label }) => `${getWeekday(date)}${startTime}${endTime}${label}`,
   ).flatMap((group) =>
-    group[0].isExam && group.length <= MAX_EXAM_REPEAT_COUNT ? group.map((meeting) => buildPattern([meeting])) : splitByDateRepeats(group),
+    group[0].isExam && group.length <= MAX_EXAM_REPEAT_COUNT
+      ? group.map((meeting) => buildPattern([meeting]))
+      : splitByDateRepeats(group),
   );
   const weeklyPatterns = patterns.filter(isWeeklyPattern);
   const singlePatterns = sortedMeetings.filter(isStandalone).map((meeting) => buildPattern([meeting]));
@@ -62,5 +81,8 @@ export function inferPatterns(meetings: readonly Meeting[], isStandalone: (meeti
     else singlePatterns.push(single);
   }
   const getSortKey = ({ weekday, startTime }: MeetingPattern): string => `${weekday || 7}${startTime}`;
-  return [...weeklyPatterns.sort((first, second) => compareStrings(getSortKey(first), getSortKey(second))), ...singlePatterns];
+  return [
+    ...weeklyPatterns.sort((first, second) => compareStrings(getSortKey(first), getSortKey(second))),
+    ...singlePatterns,
+  ];
 }

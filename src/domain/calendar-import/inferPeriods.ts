@@ -1,7 +1,14 @@
 import { MAX_PERIOD_COUNT } from '../limits';
 import type { SlotTime } from '../model';
 import { compareStrings } from '../text';
-import { doTimeRangesOverlap, fromMinuteOfDay, getDurationMinutes, MINUTES_PER_HOUR, toMinuteOfDay, type TimeRange } from '../times';
+import {
+  doTimeRangesOverlap,
+  fromMinuteOfDay,
+  getDurationMinutes,
+  MINUTES_PER_HOUR,
+  toMinuteOfDay,
+  type TimeRange,
+} from '../times';
 import { listGroups } from './collections';
 
 /** The file's own times serve as periods when at least this share of the meetings starts and ends on them. */
@@ -12,7 +19,9 @@ const PERIOD_LENGTH_STEP_MINUTES = 30;
 export function toSlotTime({ startTime, endTime }: TimeRange, periods: readonly TimeRange[]): SlotTime {
   const periodFrom = periods.findIndex((period) => period.startTime === startTime) + 1;
   const periodTo = periods.findIndex((period) => period.endTime === endTime) + 1;
-  return periodFrom > 0 && periodTo > 0 ? { kind: 'periods', periodFrom, periodTo } : { kind: 'customTime', startTime, endTime };
+  return periodFrom > 0 && periodTo > 0
+    ? { kind: 'periods', periodFrom, periodTo }
+    : { kind: 'customTime', startTime, endTime };
 }
 
 /** Takes each time that overlaps none taken before it, in the order of `times`. */
@@ -39,12 +48,19 @@ function buildEqualPeriods(times: readonly TimeRange[]): TimeRange[] {
 
 /** `times` holds one entry per meeting, and must not be empty. */
 export function inferPeriods(times: readonly TimeRange[]): TimeRange[] {
-  const groups = listGroups(times, (time) => time.startTime + time.endTime).sort((first, second) => second.length - first.length);
+  const groups = listGroups(times, (time) => time.startTime + time.endTime).sort(
+    (first, second) => second.length - first.length,
+  );
   const commonestFirst = groups.map((group) => group[0]);
   // Shortest first finds the single periods of which double periods consist.
-  const shortestFirst = [...commonestFirst].sort((first, second) => getDurationMinutes(first) - getDurationMinutes(second));
+  const shortestFirst = [...commonestFirst].sort(
+    (first, second) => getDurationMinutes(first) - getDurationMinutes(second),
+  );
   const fitsMeetings = (periods: TimeRange[]): boolean =>
     periods.length <= MAX_PERIOD_COUNT &&
-    groups.filter((group) => toSlotTime(group[0], periods).kind === 'periods').flat().length >= MIN_ALIGNED_SHARE * times.length;
-  return [shortestFirst, commonestFirst].map(selectDisjointTimes).find(fitsMeetings) ?? buildEqualPeriods(commonestFirst);
+    groups.filter((group) => toSlotTime(group[0], periods).kind === 'periods').flat().length >=
+      MIN_ALIGNED_SHARE * times.length;
+  return (
+    [shortestFirst, commonestFirst].map(selectDisjointTimes).find(fitsMeetings) ?? buildEqualPeriods(commonestFirst)
+  );
 }

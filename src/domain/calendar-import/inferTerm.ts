@@ -1,5 +1,6 @@
 import { getEarlierDate, getLaterDate, MONDAY, type DateRange, type LocalDate } from '../dates';
 import type { Course, Timetable } from '../model';
+import { listTermWeekNumbers } from '../slots';
 import { countTermWeeks, getDateInTermWeek, getWeekNumber } from '../terms';
 import { isWeeklyPattern, type MeetingPattern } from './inferPatterns';
 
@@ -12,24 +13,31 @@ export function findDateSpan(dates: readonly LocalDate[]): DateRange | null {
 
 /** The term plus the dates of one-date slots and moved sessions. Returns null when the timetable has none of them. */
 export function findTimetableSpan({ courses, overrides }: Timetable, term: DateRange | null): DateRange | null {
-  const slotDates = courses.flatMap((course) => course.slots).flatMap(({ recurrence }) => (recurrence.kind === 'oneDate' ? recurrence.date : []));
-  return findDateSpan([...(term ? [term.from, term.to] : []), ...slotDates, ...overrides.flatMap(({ newDate }) => newDate ?? [])]);
-}
-
-export function listTermWeekNumbers(term: DateRange): number[] {
-  return Array.from({ length: countTermWeeks(term) }, (_, index) => index + 1);
+  const slotDates = courses
+    .flatMap((course) => course.slots)
+    .flatMap(({ recurrence }) => (recurrence.kind === 'oneDate' ? recurrence.date : []));
+  return findDateSpan([
+    ...(term ? [term.from, term.to] : []),
+    ...slotDates,
+    ...overrides.flatMap(({ newDate }) => newDate ?? []),
+  ]);
 }
 
 /** A break is a run of whole weeks without any meeting, next to two weeks in which some slot meets consecutively. */
 export function inferBreaks(patterns: readonly MeetingPattern[], term: DateRange): DateRange[] {
-  const listWeeks = (pattern: MeetingPattern): number[] => pattern.meetings.map(({ date }) => getWeekNumber(term, date));
-  const teachingWeeks = [...new Set(patterns.filter((pattern) => !pattern.isExam).flatMap(listWeeks))].sort((first, second) => first - second);
+  const listWeeks = (pattern: MeetingPattern): number[] =>
+    pattern.meetings.map(({ date }) => getWeekNumber(term, date));
+  const teachingWeeks = [...new Set(patterns.filter((pattern) => !pattern.isExam).flatMap(listWeeks))].sort(
+    (first, second) => first - second,
+  );
   const weekSets = patterns.filter(isWeeklyPattern).map((pattern) => new Set(listWeeks(pattern)));
   const meetsWeeklyFrom = (week: number): boolean => weekSets.some((weeks) => weeks.has(week) && weeks.has(week + 1));
   return teachingWeeks.flatMap((week, index) => {
     const nextWeek = teachingWeeks[index + 1] ?? week + 1;
     const isBreak = nextWeek > week + 1 && (meetsWeeklyFrom(week - 1) || meetsWeeklyFrom(nextWeek));
-    return isBreak ? { from: getDateInTermWeek(term, week + 1, MONDAY), to: getDateInTermWeek(term, nextWeek - 1, SUNDAY) } : [];
+    return isBreak
+      ? { from: getDateInTermWeek(term, week + 1, MONDAY), to: getDateInTermWeek(term, nextWeek - 1, SUNDAY) }
+      : [];
   });
 }
 
@@ -39,7 +47,9 @@ export function keepCourseDates(course: Course, oldTerm: DateRange, newTerm: Dat
   const weekShift = getWeekNumber(newTerm, oldTerm.from) - 1;
   const slots = course.slots.map((slot) => {
     if (slot.recurrence.kind === 'oneDate') return slot;
-    const weekNumbers = (slot.recurrence.weekNumbers ?? listTermWeekNumbers(oldTerm)).map((week) => week + weekShift);
+    const weekNumbers = (slot.recurrence.weekNumbers ?? listTermWeekNumbers(oldTerm, 'every')).map(
+      (week) => week + weekShift,
+    );
     return { ...slot, recurrence: { ...slot.recurrence, weekNumbers } };
   });
   return { ...course, slots };

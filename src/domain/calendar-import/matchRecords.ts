@@ -50,7 +50,9 @@ function createMatcher<Record extends ImportState & { title: string }>(
 ): RecordMatcher<Record> {
   const recordsByKey = new Map(records.map((record) => [record.importKey, record]));
   const unclaimedRecords = records.filter((record) => !fileKeys.has(record.importKey));
-  const recordsByContent = new Map(unclaimedRecords.map((record) => [`${getRecordStart(record)} ${record.title}`, record]));
+  const recordsByContent = new Map(
+    unclaimedRecords.map((record) => [`${getRecordStart(record)} ${record.title}`, record]),
+  );
   const claimants = new Map<Record, string>();
   return ({ occurrence, title }) => {
     const keyedRecord = recordsByKey.get(occurrence.key);

@@ -49,7 +49,10 @@ function findDescribedNames(courses: readonly CourseEvidence[]): Map<string, str
     const lineLists = descriptions.slice(0, MAX_SAMPLED_DESCRIPTIONS).map(listTextLines);
     return { key, descriptionCount: lineLists.length, repeatsByLine: groupBy(lineLists.flat(), (line) => line) };
   });
-  const coursesByLine = groupBy(samples.flatMap((sample) => [...sample.repeatsByLine.keys()]), (line) => line);
+  const coursesByLine = groupBy(
+    samples.flatMap((sample) => [...sample.repeatsByLine.keys()]),
+    (line) => line,
+  );
   const namesByKey = new Map<string, string>();
   for (const { key, descriptionCount, repeatsByLine } of samples) {
     const nameEntry = [...repeatsByLine].find(

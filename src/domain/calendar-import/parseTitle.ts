@@ -17,13 +17,17 @@ export type ParsedTitle = {
 };
 
 /** "MATH 6170", "CS-150_A" and "HAI708I"; or letters and digits in any order, as in "28C00300" and "CSCB63". */
-const CODE_SOURCE = '[A-Z]{2,6}[- ]?\\d{3,6}[A-Z]{0,2}(?:_[A-Z])?(?![A-Za-z\\d])|[A-Z]{4}\\d\\d[A-Z\\d]{0,2}(?![A-Za-z\\d])|\\d\\d[A-Z]{1,2}\\d{4,6}(?![A-Za-z\\d])';
+const CODE_SOURCE =
+  '[A-Z]{2,6}[- ]?\\d{3,6}[A-Z]{0,2}(?:_[A-Z])?(?![A-Za-z\\d])|[A-Z]{4}\\d\\d[A-Z\\d]{0,2}(?![A-Za-z\\d])|\\d\\d[A-Z]{1,2}\\d{4,6}(?![A-Za-z\\d])';
 const LEADING_CODE = new RegExp(`^[[(]?(${CODE_SOURCE})[\\])]?(.*)$`);
 const EMBEDDED_CODE = new RegExp(`(?:^|[^A-Za-z\\d])(${CODE_SOURCE})`);
 const COURSE_SEGMENT = new RegExp(`^(.+) / (${CODE_SOURCE}) [-–] (.+?)(?:, [\\d./ \\-–]+)?$`);
 const STATUS_TAG = /^[[【][^\]】\d]*[\]】]\s*(?=\S)/;
 const ONLY_COMPONENT = new RegExp(`^${COMPONENT_SOURCE}$`, 'i');
-const TRAILING_COMPONENT = new RegExp(`^(.+?)(?:[\\s:\\-–]+(${COMPONENT_SOURCE})|\\s*[([（](${COMPONENT_SOURCE})[)\\]）])$`, 'i');
+const TRAILING_COMPONENT = new RegExp(
+  `^(.+?)(?:[\\s:\\-–]+(${COMPONENT_SOURCE})|\\s*[([（](${COMPONENT_SOURCE})[)\\]）])$`,
+  'i',
+);
 const LEADING_COMPONENT = new RegExp(`^[([]?(${COMPONENT_SOURCE})[)\\]]?[\\s:\\-–]+(.+)$`, 'i');
 
 /** Bounds the cost of the patterns above; no real course title is longer. */
@@ -43,7 +47,11 @@ function splitComponent(text: string): Pick<ParsedTitle, 'subject' | 'component'
   const leading = trailing ? null : LEADING_COMPONENT.exec(text);
   const subject = trimSeparators(trailing?.[1] ?? leading?.[2] ?? text);
   const component = trailing?.[2] ?? trailing?.[3] ?? leading?.[1] ?? '';
-  return { subject, component, isComponentAmbiguous: component !== '' && text.length === `${subject} ${component}`.length };
+  return {
+    subject,
+    component,
+    isComponentAmbiguous: component !== '' && text.length === `${subject} ${component}`.length,
+  };
 }
 
 /** "Lecture, Room 4 / MATH101 - Calculus, 01.09.2026-15.12.2026": the event comes first, and its course last. */
@@ -51,8 +59,19 @@ function parseCourseSegment(title: string): ParsedTitle | null {
   const [, text = '', code, subject = ''] = COURSE_SEGMENT.exec(title) ?? [];
   if (!code) return null;
   const [activity = '', ...roomParts] = text.split(', ');
-  const component = (activity.split('/')[0] ?? '').replace(subject, '').replace(/^\s*\(.*?\)/, '').trim();
-  return { courseKey: normalizeTitle(code), code, subject, component, isComponentAmbiguous: false, text, room: roomParts.join(', ') };
+  const component = (activity.split('/')[0] ?? '')
+    .replace(subject, '')
+    .replace(/^\s*\(.*?\)/, '')
+    .trim();
+  return {
+    courseKey: normalizeTitle(code),
+    code,
+    subject,
+    component,
+    isComponentAmbiguous: false,
+    text,
+    room: roomParts.join(', '),
+  };
 }
 
 /** "MATH101 - Calculus (Lab)". Some producers repeat the code, without its section, after the separator. */
@@ -72,7 +91,8 @@ function parseCalendarComponent(title: string, calendarName: string): ParsedTitl
 
 export function parseTitle(rawTitle: string, calendarName: string): ParsedTitle {
   const title = collapseWhitespace(rawTitle).slice(0, MAX_PARSED_LENGTH).replace(STATUS_TAG, '');
-  const codedTitle = parseCourseSegment(title) ?? parseLeadingCode(title) ?? parseCalendarComponent(title, calendarName);
+  const codedTitle =
+    parseCourseSegment(title) ?? parseLeadingCode(title) ?? parseCalendarComponent(title, calendarName);
   if (codedTitle) return codedTitle;
   const parts = splitComponent(title);
   return { courseKey: normalizeTitle(parts.subject || title), code: null, ...parts, text: title, room: '' };

@@ -6,6 +6,7 @@ import { MAX_TERM_WEEK_COUNT, MAX_TEXT_LENGTH } from '../limits';
 import type { Course, CourseColor, CourseSlot, Holiday, Preferences, SessionOverride, Timetable } from '../model';
 import { DEFAULT_PERIODS } from '../periods';
 import { listSessions } from '../sessions';
+import { isSlotRetired, listCurrentSlots } from '../slots';
 import { countTermWeeks, findHoliday } from '../terms';
 import { buildSchedule, toLabel, toRoom, type CourseSchedule } from './buildSlots';
 import { listUnique, rankByFrequency } from './collections';
@@ -22,32 +23,53 @@ export type PlanContext = { range: DateRange; preferences: Preferences; texts: I
 /** `timetable.courses` holds every course. The overrides of `replacedSlotIds` are replaced by `timetable.overrides`. */
 export type TimetableChanges = { timetable: Timetable; replacedSlotIds: string[]; deletedSlotIds: string[] };
 
-type CourseDraft = { group: ChosenGroup; stored: Course | undefined; patterns: MeetingPattern[]; otherLocations: string[] };
+type CourseDraft = {
+  group: ChosenGroup;
+  stored: Course | undefined;
+  patterns: MeetingPattern[];
+  otherLocations: string[];
+};
 
 /** With more distinct descriptions than this, the memo keeps only the lines that repeat. */
 const MAX_VERBATIM_DESCRIPTION_COUNT = 3;
 const EMPTY_SCHEDULE: CourseSchedule = { room: null, slots: [], overrides: [] };
 
-function listCurrentSlots(course: Course | undefined): CourseSlot[] {
-  return course?.slots.filter((slot) => slot.effectiveUntil === null) ?? [];
-}
-
 /** A feed may omit past weeks, so an update replaces only the sessions inside the imported range. */
 function listKeptMeetings(timetable: Timetable, course: Course, range: DateRange): Meeting[] {
-  const courseTimetable = { ...timetable, courses: [{ ...course, slots: listCurrentSlots(course) }], substituteDays: [], attendanceRecords: [] };
+  const courseTimetable = {
+    ...timetable,
+    courses: [{ ...course, slots: listCurrentSlots(course) }],
+    substituteDays: [],
+    attendanceRecords: [],
+  };
   const span = findTimetableSpan(courseTimetable, timetable.term);
   if (!span || (span.from >= range.from && span.to <= range.to)) return [];
   return listSessions(courseTimetable, span)
     .filter((session) => !isDateInRange(session.date, range))
     .map(({ date, startTime, endTime, room, isCancelled, slot }) => ({
-      date, startTime, endTime, isCancelled, title: slot.id, label: slot.label ?? '', location: room ?? '', isExam: slot.isExam,
+      date,
+      startTime,
+      endTime,
+      isCancelled,
+      title: slot.id,
+      label: slot.label ?? '',
+      location: room ?? '',
+      isExam: slot.isExam,
     }));
 }
 
-function draftCourse(group: ChosenGroup, stored: Course | undefined, timetable: Timetable, { range, texts }: PlanContext): CourseDraft {
+function draftCourse(
+  group: ChosenGroup,
+  stored: Course | undefined,
+  timetable: Timetable,
+  { range, texts }: PlanContext,
+): CourseDraft {
   const { meetings, otherLocations } = mergeDuplicates(listMeetings(group));
   const fullLabels = new Map(meetings.map(({ label }) => [toLabel(label), label]));
-  const keptMeetings = (stored ? listKeptMeetings(timetable, stored, range) : []).map((meeting) => ({ ...meeting, label: fullLabels.get(meeting.label) ?? meeting.label }));
+  const keptMeetings = (stored ? listKeptMeetings(timetable, stored, range) : []).map((meeting) => ({
+    ...meeting,
+    label: fullLabels.get(meeting.label) ?? meeting.label,
+  }));
   // A break that an earlier import inferred must not hide a meeting that the file has gained since.
   const breaks = timetable.holidays.filter((holiday) => holiday.name === texts.breakName);
   const patterns = inferPatterns([...keptMeetings, ...meetings], ({ date }) => findHoliday(breaks, date) !== undefined);
@@ -61,21 +83,33 @@ function buildCourseMemo({ group, otherLocations }: CourseDraft, name: string, t
     getOverflowText(group.name, name),
     group.code === name ? '' : (group.code ?? ''),
     ...listUnique(meetings.map(({ label }) => label)).map((label) => getOverflowText(label, toLabel(label))),
-    ...listUnique(meetings.map(({ location }) => location)).map((location) => getOverflowText(location, toRoom(location))),
+    ...listUnique(meetings.map(({ location }) => location)).map((location) =>
+      getOverflowText(location, toRoom(location)),
+    ),
     otherLocations.length > 0 ? `${texts.otherRooms} ${otherLocations.join('; ')}` : '',
-    ...(descriptions.length > MAX_VERBATIM_DESCRIPTION_COUNT ? rankByFrequency(descriptions.flatMap(listTextLines), 2) : descriptions),
+    ...(descriptions.length > MAX_VERBATIM_DESCRIPTION_COUNT
+      ? rankByFrequency(descriptions.flatMap(listTextLines), 2)
+      : descriptions),
   ]);
 }
 
 /** Periods and breaks are inferred only for a timetable in which the student has set neither classes nor periods. */
 function isUnconfigured({ courses, periods }: Timetable): boolean {
-  const hasDefaultPeriods = periods.every((period, index) => period.startTime === DEFAULT_PERIODS[index]?.startTime && period.endTime === DEFAULT_PERIODS[index]?.endTime);
+  const hasDefaultPeriods = periods.every(
+    (period, index) =>
+      period.startTime === DEFAULT_PERIODS[index]?.startTime && period.endTime === DEFAULT_PERIODS[index]?.endTime,
+  );
   return hasDefaultPeriods && courses.every((course) => course.slots.length === 0);
 }
 
 /** Extends the term and the visible days to the patterns. Exams do not extend the term, unless there is nothing else. */
-function fitTimetable(timetable: Timetable, patterns: readonly MeetingPattern[], { texts, createId }: PlanContext): Timetable {
-  const listPatternMeetings = (list: readonly MeetingPattern[]): Meeting[] => list.flatMap((pattern) => pattern.meetings);
+function fitTimetable(
+  timetable: Timetable,
+  patterns: readonly MeetingPattern[],
+  { texts, createId }: PlanContext,
+): Timetable {
+  const listPatternMeetings = (list: readonly MeetingPattern[]): Meeting[] =>
+    list.flatMap((pattern) => pattern.meetings);
   const classPatterns = patterns.filter((pattern) => !pattern.isExam);
   const meetings = listPatternMeetings(classPatterns.length > 0 ? classPatterns : patterns);
   const oldTerm = timetable.term;
@@ -83,30 +117,55 @@ function fitTimetable(timetable: Timetable, patterns: readonly MeetingPattern[],
   if (!term || patterns.length === 0) return timetable;
   const weeklyPatterns = patterns.filter(isWeeklyPattern);
   const days = listUnique([...timetable.days, ...weeklyPatterns.map((pattern) => pattern.weekday)]).sort();
-  const courses = oldTerm ? timetable.courses.map((course) => keepCourseDates(course, oldTerm, term)) : timetable.courses;
+  const courses = oldTerm
+    ? timetable.courses.map((course) => keepCourseDates(course, oldTerm, term))
+    : timetable.courses;
   if (!isUnconfigured(timetable)) return { ...timetable, term, days, courses };
-  const breaks = inferBreaks(patterns, term).map(({ from, to }): Holiday => ({ id: createId(), name: texts.breakName, startDate: from, endDate: to }));
+  const breaks = inferBreaks(patterns, term).map(({ from, to }): Holiday => ({
+    id: createId(),
+    name: texts.breakName,
+    startDate: from,
+    endDate: to,
+  }));
   const periods = inferPeriods(weeklyPatterns.length > 0 ? listPatternMeetings(weeklyPatterns) : meetings);
   return { ...timetable, term, days, courses, periods, holidays: [...timetable.holidays, ...breaks] };
 }
 
 /** Keeps each slot that the file no longer has only if it holds attendance records, limited to their dates. */
-function retireSlots(stored: Course | undefined, schedule: CourseSchedule, { attendanceRecords }: Timetable): CourseSlot[] {
+function retireSlots(
+  stored: Course | undefined,
+  schedule: CourseSchedule,
+  { attendanceRecords }: Timetable,
+): CourseSlot[] {
   const scheduledIds = new Set(schedule.slots.map((slot) => slot.id));
-  return (stored?.slots ?? []).filter((slot) => !scheduledIds.has(slot.id)).flatMap((slot) => {
-    if (slot.effectiveUntil !== null) return slot;
-    const span = findDateSpan(attendanceRecords.filter((record) => record.slotId === slot.id).map((record) => record.scheduledDate));
-    return span ? { ...slot, room: slot.room ?? stored?.room ?? null, effectiveFrom: span.from, effectiveUntil: span.to } : [];
-  });
+  return (stored?.slots ?? [])
+    .filter((slot) => !scheduledIds.has(slot.id))
+    .flatMap((slot) => {
+      if (isSlotRetired(slot)) return slot;
+      const span = findDateSpan(
+        attendanceRecords.filter((record) => record.slotId === slot.id).map((record) => record.scheduledDate),
+      );
+      return span
+        ? { ...slot, room: slot.room ?? stored?.room ?? null, effectiveFrom: span.from, effectiveUntil: span.to }
+        : [];
+    });
 }
 
-function createCourse(timetableId: string, color: CourseColor, { preferences, createId }: PlanContext): Omit<Course, 'name' | 'room' | 'memo' | 'slots' | 'importKey'> {
+function createCourse(
+  timetableId: string,
+  color: CourseColor,
+  { preferences, createId }: PlanContext,
+): Omit<Course, 'name' | 'room' | 'memo' | 'slots' | 'importKey'> {
   const settings = { instructor: null, credits: 0, absenceLimit: null, isUserEdited: false };
   return { ...settings, ...getDefaultCourseReminder(preferences), id: createId(), timetableId, color };
 }
 
 /** Returns null when the term would exceed MAX_TERM_WEEK_COUNT. */
-export function* planCourses(groups: readonly ChosenGroup[], storedTimetable: Timetable, context: PlanContext): BatchedTask<TimetableChanges | null> {
+export function* planCourses(
+  groups: readonly ChosenGroup[],
+  storedTimetable: Timetable,
+  context: PlanContext,
+): BatchedTask<TimetableChanges | null> {
   const findCourse = createCourseMatcher(storedTimetable);
   const drafts: CourseDraft[] = [];
   const claimedCourses = new Set<Course | undefined>();
@@ -118,7 +177,11 @@ export function* planCourses(groups: readonly ChosenGroup[], storedTimetable: Ti
   }
   yield* scaleProgress(forEachInBatches(groups, addDraft), 0, 0.4);
 
-  const timetable = fitTimetable(storedTimetable, drafts.flatMap((draft) => draft.patterns), context);
+  const timetable = fitTimetable(
+    storedTimetable,
+    drafts.flatMap((draft) => draft.patterns),
+    context,
+  );
   const { term } = timetable;
   if (term && countTermWeeks(term) > MAX_TERM_WEEK_COUNT) return null;
   const coursesById = new Map(timetable.courses.map((course) => [course.id, course]));
@@ -128,7 +191,13 @@ export function* planCourses(groups: readonly ChosenGroup[], storedTimetable: Ti
 
   function addCourse(draft: CourseDraft): void {
     const stored = draft.stored && coursesById.get(draft.stored.id);
-    const schedule = term ? buildSchedule(draft.patterns, listCurrentSlots(stored), { ...timetable, term, createId: context.createId }) : EMPTY_SCHEDULE;
+    const schedule = term
+      ? buildSchedule(draft.patterns, stored ? listCurrentSlots(stored) : [], {
+          ...timetable,
+          term,
+          createId: context.createId,
+        })
+      : EMPTY_SCHEDULE;
     const slots = [...schedule.slots, ...retireSlots(stored, schedule, timetable)];
     const name = shortenText(draft.group.name.trim(), MAX_TEXT_LENGTH.courseName) || context.texts.untitled;
     const base = stored ?? createCourse(timetable.id, draft.group.color, context);
@@ -141,5 +210,9 @@ export function* planCourses(groups: readonly ChosenGroup[], storedTimetable: Ti
     }
   }
   yield* scaleProgress(forEachInBatches(drafts, addCourse), 0.4, 1);
-  return { timetable: { ...timetable, courses: [...coursesById.values()], overrides }, replacedSlotIds, deletedSlotIds };
+  return {
+    timetable: { ...timetable, courses: [...coursesById.values()], overrides },
+    replacedSlotIds,
+    deletedSlotIds,
+  };
 }

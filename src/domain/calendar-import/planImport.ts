@@ -9,11 +9,17 @@ import { listGroups } from './collections';
 import { findReferencedCourse } from './groupDeadlines';
 import { createRecordMatchers, getDeadline, isProtected, toRecordTitle } from './matchRecords';
 import { planCourses, type PlanContext, type TimetableChanges } from './planCourses';
+import { needsTimetable } from './preview';
 import { buildMemo, getDescription, getOverflowText, normalizeTitle, shortenLocation, shortenText } from './text';
 import type { ChosenGroup, GroupKind, ImportItem, StoredRecords } from './types';
 import { guessAssignmentKind } from './vocabulary';
 
-export type ImportRequest = PlanContext & { groups: ChosenGroup[]; stored: StoredRecords; newTimetableTitle: string; now: Instant };
+export type ImportRequest = PlanContext & {
+  groups: ChosenGroup[];
+  stored: StoredRecords;
+  newTimetableTitle: string;
+  now: Instant;
+};
 
 /** `timetableChanges` is null when no class or holiday is imported. */
 export type ImportChanges = { timetableChanges: TimetableChanges | null; assignments: Assignment[]; plans: Plan[] };
@@ -42,14 +48,27 @@ function addHolidays(timetable: Timetable, groups: readonly ChosenGroup[], creat
   const importedHolidays = groups.flatMap((group) =>
     group.items.map(({ occurrence, title }): Holiday => {
       const { from, to } = getPlanDateRange(occurrence.timing);
-      return { id: createId(), name: shortenText(group.name || title, MAX_TEXT_LENGTH.holidayName) || null, startDate: from, endDate: to };
+      return {
+        id: createId(),
+        name: shortenText(group.name || title, MAX_TEXT_LENGTH.holidayName) || null,
+        startDate: from,
+        endDate: to,
+      };
     }),
   );
-  const duplicates = listGroups([...timetable.holidays, ...importedHolidays], ({ name, startDate, endDate }) => `${startDate}${endDate}${name}`);
+  const duplicates = listGroups(
+    [...timetable.holidays, ...importedHolidays],
+    ({ name, startDate, endDate }) => `${startDate}${endDate}${name}`,
+  );
   return { ...timetable, holidays: duplicates.map(([holiday]) => holiday) };
 }
 
-function buildAssignment(item: ImportItem, stored: Assignment | undefined, courseId: string | null, context: PlanContext): Assignment {
+function buildAssignment(
+  item: ImportItem,
+  stored: Assignment | undefined,
+  courseId: string | null,
+  context: PlanContext,
+): Assignment {
   const { key, event, timing } = item.occurrence;
   const title = toRecordTitle(item.title) || context.texts.untitled;
   return {
@@ -79,7 +98,12 @@ function buildPlan(item: ImportItem, stored: Plan | undefined, context: PlanCont
     category: PLAN_CATEGORIES.find((category) => category === event.metadata?.detail) ?? 'other',
     timing,
     location,
-    memo: buildMemo([getOverflowText(item.title, title), getOverflowText(event.location, location), event.url, getDescription(event)]),
+    memo: buildMemo([
+      getOverflowText(item.title, title),
+      getOverflowText(event.location, location),
+      event.url,
+      getDescription(event),
+    ]),
     seriesId: null,
     importKey: key,
     isUserEdited: false,
@@ -87,7 +111,11 @@ function buildPlan(item: ImportItem, stored: Plan | undefined, context: PlanCont
 }
 
 function createCourseLinker(timetable: Timetable | null): (item: ImportItem) => string | null {
-  const candidates = (timetable?.courses ?? []).map(({ id, name, importKey }) => ({ id, name, key: importKey ?? normalizeTitle(name) }));
+  const candidates = (timetable?.courses ?? []).map(({ id, name, importKey }) => ({
+    id,
+    name,
+    key: importKey ?? normalizeTitle(name),
+  }));
   const courseIdsByKey = new Map<string, string | null>();
   return ({ courseReference }) => {
     if (!courseReference) return null;
@@ -103,11 +131,18 @@ export function* planImport(request: ImportRequest): BatchedTask<PlanResult> {
   const listGroupsOfKind = (kind: GroupKind): ChosenGroup[] => groups.filter((group) => group.kind === kind);
   // An event that the file repeats has one key, and is imported once.
   const listItemsOfKind = (kind: GroupKind): ImportItem[] =>
-    listGroups(listGroupsOfKind(kind).flatMap((group) => group.items), (item) => item.occurrence.key).map(([item]) => item);
+    listGroups(
+      listGroupsOfKind(kind).flatMap((group) => group.items),
+      (item) => item.occurrence.key,
+    ).map(([item]) => item);
 
   let timetableChanges: TimetableChanges | null = null;
-  if (groups.some(({ kind }) => kind === 'course' || kind === 'holiday')) {
-    const timetable = addHolidays(stored.timetable ?? createTimetable(request), listGroupsOfKind('holiday'), request.createId);
+  if (needsTimetable(groups)) {
+    const timetable = addHolidays(
+      stored.timetable ?? createTimetable(request),
+      listGroupsOfKind('holiday'),
+      request.createId,
+    );
     timetableChanges = yield* scaleProgress(planCourses(listGroupsOfKind('course'), timetable, request), 0, 0.6);
     if (!timetableChanges) return { kind: 'termTooLong' };
   }
@@ -117,7 +152,8 @@ export function* planImport(request: ImportRequest): BatchedTask<PlanResult> {
   const changes: ImportChanges = { timetableChanges, assignments: [], plans: [] };
   function addAssignment(item: ImportItem): void {
     const match = findAssignment(item);
-    if (!match || !isProtected(match)) changes.assignments.push(buildAssignment(item, match, findCourseId(item), request));
+    if (!match || !isProtected(match))
+      changes.assignments.push(buildAssignment(item, match, findCourseId(item), request));
   }
   function addPlan(item: ImportItem): void {
     const match = findPlan(item);

@@ -11,7 +11,15 @@ import { findReferencedCourse } from './groupDeadlines';
 import { findDateSpan } from './inferTerm';
 import { createCourseMatcher, createRecordMatchers, isProtected } from './matchRecords';
 import { normalizeTitle } from './text';
-import type { CalendarAnalysis, ChosenGroup, GroupChoice, GroupChoices, GroupKind, ImportGroup, StoredRecords } from './types';
+import type {
+  CalendarAnalysis,
+  ChosenGroup,
+  GroupChoice,
+  GroupChoices,
+  GroupKind,
+  ImportGroup,
+  StoredRecords,
+} from './types';
 
 export type GroupPreview = {
   group: ImportGroup;
@@ -36,7 +44,11 @@ export function listAllowedKinds(group: ImportGroup): GroupKind[] {
 }
 
 export function findGroupSpan(groups: readonly ImportGroup[]): DateRange | null {
-  return findDateSpan(groups.flatMap(({ items }) => items.map(({ meeting, occurrence }) => meeting?.date ?? getPlanDateRange(occurrence.timing).from)));
+  return findDateSpan(
+    groups.flatMap(({ items }) =>
+      items.map(({ meeting, occurrence }) => meeting?.date ?? getPlanDateRange(occurrence.timing).from),
+    ),
+  );
 }
 
 export function hasClassMeetings(groups: readonly ChosenGroup[]): boolean {
@@ -51,7 +63,9 @@ export function proposeTimetable({ groups }: CalendarAnalysis, timetables: reado
   const courseGroups = groups.filter((group) => group.proposedKind === 'course');
   const span = findGroupSpan(courseGroups);
   if (!span) return timetables.find((timetable) => timetable.isActive) ?? null;
-  const concurrentTimetables = timetables.filter(({ term }) => term === null || (term.from <= span.to && term.to >= span.from));
+  const concurrentTimetables = timetables.filter(
+    ({ term }) => term === null || (term.from <= span.to && term.to >= span.from),
+  );
   return (
     concurrentTimetables.find((timetable) => courseGroups.some(createCourseMatcher(timetable))) ??
     concurrentTimetables.find((timetable) => timetable.isActive && timetable.courses.length === 0) ??
@@ -77,17 +91,30 @@ export function buildGroupPreviews({ groups, range }: CalendarAnalysis, stored: 
   const matchedCourses = new Set(groups.map(findCourse));
   const otherCourses = storedCourses.filter((course) => !matchedCourses.has(course));
   const otherSessions = timetable ? listSessions({ ...timetable, courses: otherCourses }, range) : [];
-  const sessionsByDate = groupBy(otherSessions.filter((session) => !session.isCancelled), (session) => session.date);
+  const sessionsByDate = groupBy(
+    otherSessions.filter((session) => !session.isCancelled),
+    (session) => session.date,
+  );
   const holidayNames = new Set(timetable?.holidays.map((holiday) => holiday.name));
-  const storedReferences = storedCourses.map(({ importKey, name }) => ({ key: importKey ?? normalizeTitle(name), name }));
+  const storedReferences = storedCourses.map(({ importKey, name }) => ({
+    key: importKey ?? normalizeTitle(name),
+    name,
+  }));
   const usedColors = storedCourses.map((course) => course.color);
 
   function previewGroup(group: ImportGroup): GroupPreview {
     const storedCourse = group.proposedKind === 'assignment' ? undefined : findCourse(group);
     const assignments = group.items.flatMap((item) => findAssignment(item) ?? []);
     const plans = group.items.flatMap((item) => findPlan(item) ?? []);
-    const isStoredByKind = { course: storedCourse !== undefined, assignment: assignments.length > 0, plan: plans.length > 0, holiday: holidayNames.has(group.name) };
-    const kind = [group.proposedKind, ...listAllowedKinds(group)].find((candidate) => isStoredByKind[candidate]) ?? group.proposedKind;
+    const isStoredByKind = {
+      course: storedCourse !== undefined,
+      assignment: assignments.length > 0,
+      plan: plans.length > 0,
+      holiday: holidayNames.has(group.name),
+    };
+    const kind =
+      [group.proposedKind, ...listAllowedKinds(group)].find((candidate) => isStoredByKind[candidate]) ??
+      group.proposedKind;
     const course = kind === 'course' ? storedCourse : undefined;
     const color = course?.color ?? selectCourseColor(usedColors.slice(-COLOR_HISTORY_LENGTH));
     if (kind === 'course' && !course) usedColors.push(color);
@@ -96,13 +123,18 @@ export function buildGroupPreviews({ groups, range }: CalendarAnalysis, stored: 
       defaultChoice: { isSelected: true, name: course?.name ?? group.name, kind, excludedLabels: [] },
       color,
       storedCourse: course,
-      protectedTitles: [...(course ? [{ ...course, title: course.name }] : []), ...assignments, ...plans].filter(isProtected).map(({ title }) => title),
+      protectedTitles: [...(course ? [{ ...course, title: course.name }] : []), ...assignments, ...plans]
+        .filter(isProtected)
+        .map(({ title }) => title),
       overlappingCourseName: findOverlappingCourseName(group, sessionsByDate),
     };
   }
 
   return groups
-    .filter(({ items, courseKey, name }) => items.length > 0 || !findReferencedCourse({ key: courseKey, name }, storedReferences))
+    .filter(
+      ({ items, courseKey, name }) =>
+        items.length > 0 || !findReferencedCourse({ key: courseKey, name }, storedReferences),
+    )
     .map(previewGroup);
 }
 
@@ -114,7 +146,10 @@ export function listChosenGroups(previews: readonly GroupPreview[], choices: Gro
   return previews.flatMap((preview) => {
     const { group, color } = preview;
     const { isSelected, name, kind, excludedLabels } = getGroupChoice(preview, choices);
-    const items = excludedLabels.length === 0 ? group.items : group.items.filter(({ meeting }) => !meeting || !excludedLabels.includes(meeting.label));
+    const items =
+      excludedLabels.length === 0
+        ? group.items
+        : group.items.filter(({ meeting }) => !meeting || !excludedLabels.includes(meeting.label));
     const isEmptied = items.length === 0 && group.items.length > 0;
     return isSelected && !isEmptied ? { ...group, name: name.trim() || group.name, kind, color, items } : [];
   });
@@ -127,7 +162,8 @@ export function needsTimetable(groups: readonly ChosenGroup[]): boolean {
 type RecordCounts = Record<'courseCount' | 'sessionCount' | 'assignmentCount' | 'planCount' | 'holidayCount', number>;
 
 export function countChosenRecords(groups: readonly ChosenGroup[]): RecordCounts {
-  const countItems = (kind: GroupKind): number => groups.reduce((total, group) => total + (group.kind === kind ? group.items.length : 0), 0);
+  const countItems = (kind: GroupKind): number =>
+    groups.reduce((total, group) => total + (group.kind === kind ? group.items.length : 0), 0);
   return {
     courseCount: groups.filter((group) => group.kind === 'course').length,
     sessionCount: countItems('course'),

@@ -49,7 +49,11 @@ export function convertHtmlToText(description: string): string {
 }
 
 export function listTextLines(description: string): string[] {
-  return listUnique(convertHtmlToText(description).split('\n').map((line) => line.trim()));
+  return listUnique(
+    convertHtmlToText(description)
+      .split('\n')
+      .map((line) => line.trim()),
+  );
 }
 
 /** Joins the distinct, non-empty paragraphs. The last ones are cut first when the memo is over its limit. */

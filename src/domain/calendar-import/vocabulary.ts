@@ -42,7 +42,10 @@ export const COMPONENT_PATTERN = buildWordPattern(COMPONENT_WORDS);
 export const DEADLINE_PATTERN = buildWordPattern(DEADLINE_WORDS);
 export const CANCELLATION_PATTERN = buildWordPattern('cancelled canceled entfällt annulé cancelado 休講');
 
-const ASSIGNMENT_KIND_PATTERNS = ASSIGNMENT_KIND_WORDS.map(([kind, words]) => ({ kind, pattern: buildWordPattern(words) }));
+const ASSIGNMENT_KIND_PATTERNS = ASSIGNMENT_KIND_WORDS.map(([kind, words]) => ({
+  kind,
+  pattern: buildWordPattern(words),
+}));
 
 export function guessAssignmentKind(title: string): AssignmentKind {
   return ASSIGNMENT_KIND_PATTERNS.find(({ pattern }) => pattern.test(title))?.kind ?? 'submission';

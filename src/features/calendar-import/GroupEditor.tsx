@@ -20,28 +20,43 @@ export function GroupEditor({ group, choice, onChange }: GroupEditorProps): Reac
   return (
     <>
       {choice.kind === 'course' && (
-        <TextField label={t('calendarImport.name')} value={choice.name} placeholder={group.name} onChangeText={(name) => onChange({ name })} />
+        <TextField
+          label={t('calendarImport.name')}
+          value={choice.name}
+          placeholder={group.name}
+          onChangeText={(name) => onChange({ name })}
+        />
       )}
       {kinds.length > 1 && (
         <CardContent>
-          <Text variant="footnote" tone="secondary">{t('calendarImport.importAs')}</Text>
+          <Text variant="footnote" tone="secondary">
+            {t('calendarImport.importAs')}
+          </Text>
           <ChipGroup
             label={t('calendarImport.importAs')}
             options={kinds.map((kind) => ({ value: kind, label: t(`calendarImport.kinds.${kind}`) }))}
             value={choice.kind}
             onChange={(kind) => onChange({ kind, isSelected: true })}
           />
-          {choice.kind === 'holiday' && <Text variant="footnote" tone="warning">{t('calendarImport.holidayNote')}</Text>}
+          {choice.kind === 'holiday' && (
+            <Text variant="footnote" tone="warning">
+              {t('calendarImport.holidayNote')}
+            </Text>
+          )}
         </CardContent>
       )}
       {labels.length > 1 && (
         <CardContent>
-          <Text variant="footnote" tone="secondary">{t('calendarImport.components')}</Text>
+          <Text variant="footnote" tone="secondary">
+            {t('calendarImport.components')}
+          </Text>
           <MultiChipGroup
             label={t('calendarImport.components')}
             options={labels.map((label) => ({ value: label, label: label || t('calendarImport.unlabelledComponent') }))}
             values={labels.filter((label) => !choice.excludedLabels.includes(label))}
-            onChange={(includedLabels) => onChange({ excludedLabels: labels.filter((label) => !includedLabels.includes(label)) })}
+            onChange={(includedLabels) =>
+              onChange({ excludedLabels: labels.filter((label) => !includedLabels.includes(label)) })
+            }
           />
         </CardContent>
       )}

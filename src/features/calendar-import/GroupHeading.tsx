@@ -7,7 +7,10 @@ import { useServices } from '../../services/ServicesProvider';
 import { SectionHeader } from '../../ui/Section';
 import type { ImportDraft } from './useImportDraft';
 
-type GroupHeadingProps = Pick<ImportDraft, 'choices' | 'changeChoices'> & { groupKind: GroupKind; previews: GroupPreview[] };
+type GroupHeadingProps = Pick<ImportDraft, 'choices' | 'changeChoices'> & {
+  groupKind: GroupKind;
+  previews: GroupPreview[];
+};
 
 /** The heading of a section of groups, with the action that changes all of them. */
 export function GroupHeading({ groupKind, previews, choices, changeChoices }: GroupHeadingProps): ReactElement {
@@ -26,8 +29,14 @@ export function GroupHeading({ groupKind, previews, choices, changeChoices }: Gr
   async function openMenu(): Promise<void> {
     const applyChange = await dialogs.showMenu({
       items: [
-        { label: t('calendarImport.allAsHolidays'), value: () => changeChoices(allDayGroupIds, { kind: 'holiday', isSelected: true }) },
-        { label: t('calendarImport.allAsPlans'), value: () => changeChoices(groupIds, { kind: 'plan', isSelected: true }) },
+        {
+          label: t('calendarImport.allAsHolidays'),
+          value: () => changeChoices(allDayGroupIds, { kind: 'holiday', isSelected: true }),
+        },
+        {
+          label: t('calendarImport.allAsPlans'),
+          value: () => changeChoices(groupIds, { kind: 'plan', isSelected: true }),
+        },
         { label: selectionAction.label, value: selectionAction.onPress },
       ],
       cancelLabel: t('common.cancel'),
@@ -36,6 +45,13 @@ export function GroupHeading({ groupKind, previews, choices, changeChoices }: Gr
   }
 
   const offersHolidays = groupKind === 'plan' && allDayGroupIds.length > 0;
-  const action = offersHolidays ? { label: t('calendarImport.changeAll'), onPress: () => void openMenu() } : selectionAction;
-  return <SectionHeader title={t(`calendarImport.sections.${groupKind}`)} action={previews.length > 1 ? action : undefined} />;
+  const action = offersHolidays
+    ? { label: t('calendarImport.changeAll'), onPress: () => void openMenu() }
+    : selectionAction;
+  return (
+    <SectionHeader
+      title={t(`calendarImport.sections.${groupKind}`)}
+      action={previews.length > 1 ? action : undefined}
+    />
+  );
 }

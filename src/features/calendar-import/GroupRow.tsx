@@ -22,7 +22,14 @@ type GroupRowProps = {
   onChange: (change: Partial<GroupChoice>) => void;
 };
 
-export function GroupRow({ preview, choice, overlapWarning, isExpanded, onToggleExpanded, onChange }: GroupRowProps): ReactElement {
+export function GroupRow({
+  preview,
+  choice,
+  overlapWarning,
+  isExpanded,
+  onToggleExpanded,
+  onChange,
+}: GroupRowProps): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
   const today = useToday();
@@ -33,9 +40,15 @@ export function GroupRow({ preview, choice, overlapWarning, isExpanded, onToggle
   const name = isDeadlineGroup
     ? t('calendarImport.assignmentCount', { count: group.items.length })
     : choice.name.trim() || group.name || t('calendarImport.untitled');
-  const barColor = { course: palette[preview.color].marker, assignment: colors.assignmentMarker, plan: colors.planMarker, holiday: colors.control }[choice.kind];
+  const barColor = {
+    course: palette[preview.color].marker,
+    assignment: colors.assignmentMarker,
+    plan: colors.planMarker,
+    holiday: colors.control,
+  }[choice.kind];
   const description = describeGroup(group, choice.kind, { t, format, today });
-  const updateNote = storedCourse && t(isProtected(storedCourse) ? 'calendarImport.keptAsEdited' : 'calendarImport.updatesClass');
+  const updateNote =
+    storedCourse && t(isProtected(storedCourse) ? 'calendarImport.keptAsEdited' : 'calendarImport.updatesClass');
 
   return (
     <>
@@ -43,15 +56,29 @@ export function GroupRow({ preview, choice, overlapWarning, isExpanded, onToggle
         title={name}
         subtitle={
           <>
-            <Text variant="footnote" tone="secondary" numberOfLines={3}>{description}</Text>
-            {updateNote && <Text variant="footnote" tone="accent">{updateNote}</Text>}
-            {overlapWarning !== null && <Text variant="footnote" tone="warning" numberOfLines={2}>{overlapWarning}</Text>}
+            <Text variant="footnote" tone="secondary" numberOfLines={3}>
+              {description}
+            </Text>
+            {updateNote && (
+              <Text variant="footnote" tone="accent">
+                {updateNote}
+              </Text>
+            )}
+            {overlapWarning !== null && (
+              <Text variant="footnote" tone="warning" numberOfLines={2}>
+                {overlapWarning}
+              </Text>
+            )}
           </>
         }
         leading={<ColorBar color={barColor} />}
         onPress={onToggleExpanded}
         trailingControl={
-          <CheckCircle label={t('calendarImport.include', { name })} isChecked={choice.isSelected} onToggle={() => onChange({ isSelected: !choice.isSelected })} />
+          <CheckCircle
+            label={t('calendarImport.include', { name })}
+            isChecked={choice.isSelected}
+            onToggle={() => onChange({ isSelected: !choice.isSelected })}
+          />
         }
       />
       {isExpanded && <GroupEditor group={group} choice={choice} onChange={onChange} />}

@@ -30,7 +30,13 @@ function renderScrollView(props: ScrollViewProps): ReactElement {
   return <KeyboardAwareScrollView {...props} bottomOffset={spacing.xl} />;
 }
 
-export function ImportPreview({ fileName, initialAnalysis }: { fileName: string; initialAnalysis: CalendarAnalysis }): ReactElement {
+export function ImportPreview({
+  fileName,
+  initialAnalysis,
+}: {
+  fileName: string;
+  initialAnalysis: CalendarAnalysis;
+}): ReactElement {
   const { t } = useTranslation();
   const contentStyle = useContentStyle();
   const { progress, runTask } = useBatchedTask();
@@ -38,11 +44,15 @@ export function ImportPreview({ fileName, initialAnalysis }: { fileName: string;
   const { commitImport, error } = useCommitImport(draft, runTask);
   const [expandedGroupId, setExpandedGroupId] = useState<string | null>(null);
   const { analysis, chosenGroups, choices, changeChoices, stored } = draft;
-  const chosenCoursesById = new Map(chosenGroups.filter((group) => group.kind === 'course').map((group) => [group.id, group]));
+  const chosenCoursesById = new Map(
+    chosenGroups.filter((group) => group.kind === 'course').map((group) => [group.id, group]),
+  );
 
   function getOverlapWarning({ group, overlappingCourseName }: GroupPreview): string | null {
     const overlappingGroups = [...(analysis.overlaps.get(group.id) ?? [])];
-    const otherCourse = overlappingGroups.flatMap((other) => (other === group ? [] : (chosenCoursesById.get(other.id) ?? [])))[0];
+    const otherCourse = overlappingGroups.flatMap((other) =>
+      other === group ? [] : (chosenCoursesById.get(other.id) ?? []),
+    )[0];
     const name = otherCourse?.name ?? overlappingCourseName;
     if (name !== undefined) return t('calendarImport.overlaps', { name });
     const hasAllComponents = chosenCoursesById.get(group.id)?.items.length === group.items.length;
@@ -51,13 +61,22 @@ export function ImportPreview({ fileName, initialAnalysis }: { fileName: string;
 
   function getActionLabel(): string {
     if (!needsTimetable(chosenGroups)) return t('calendarImport.addToPlanner');
-    return stored.timetable ? t('calendarImport.addToExisting', { title: stored.timetable.title }) : t('calendarImport.addToNew');
+    return stored.timetable
+      ? t('calendarImport.addToExisting', { title: stored.timetable.title })
+      : t('calendarImport.addToNew');
   }
 
   function renderRow({ item: row }: { item: PreviewRow }): ReactElement {
     if (row.kind === 'noteHeading') return <SectionHeader title={row.title} detail={row.noteCount} />;
     if (row.kind === 'groupHeading') {
-      return <GroupHeading groupKind={row.groupKind} previews={row.previews} choices={choices} changeChoices={changeChoices} />;
+      return (
+        <GroupHeading
+          groupKind={row.groupKind}
+          previews={row.previews}
+          choices={choices}
+          changeChoices={changeChoices}
+        />
+      );
     }
     return (
       <CardSegment isFirst={row.isFirst} isLast={row.isLast}>

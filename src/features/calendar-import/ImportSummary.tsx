@@ -3,7 +3,12 @@ import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { countChosenRecords, findGroupSpan, hasClassMeetings, needsTimetable } from '../../domain/calendar-import/preview';
+import {
+  countChosenRecords,
+  findGroupSpan,
+  hasClassMeetings,
+  needsTimetable,
+} from '../../domain/calendar-import/preview';
 import { getEarlierDate, getLaterDate } from '../../domain/dates';
 import { MAX_TEXT_LENGTH } from '../../domain/limits';
 import { useFormat, useTranslation } from '../../i18n/I18nProvider';
@@ -58,25 +63,37 @@ export function ImportSummary({ fileName, draft }: { fileName: string; draft: Im
           <Statistic label={t('calendarImport.statistics.sessions')} value={counts.sessionCount} />
           <Statistic label={t('calendarImport.statistics.deadlines')} value={counts.assignmentCount} />
           <Statistic label={t('calendarImport.statistics.plans')} value={counts.planCount} />
-          {counts.holidayCount > 0 && <Statistic label={t('calendarImport.statistics.holidays')} value={counts.holidayCount} />}
+          {counts.holidayCount > 0 && (
+            <Statistic label={t('calendarImport.statistics.holidays')} value={counts.holidayCount} />
+          )}
         </CardContent>
       </Card>
       {outsideRangeCount > 0 && (
         <Banner
           tint="neutral"
           title={t('calendarImport.outsideRange', { count: outsideRangeCount })}
-          action={isRangeVisible ? undefined : { label: t('calendarImport.changeDates'), onPress: () => setIsRangeVisible(true) }}
+          action={
+            isRangeVisible
+              ? undefined
+              : { label: t('calendarImport.changeDates'), onPress: () => setIsRangeVisible(true) }
+          }
         />
       )}
       {calendar.unknownTimeZoneIds.length > 0 && (
         <Banner
           icon={TriangleAlert}
           title={t('calendarImport.unknownZone')}
-          message={t('calendarImport.unknownZoneMessage', { zones: format.compactList(calendar.unknownTimeZoneIds.slice(0, MAX_LISTED_ZONE_COUNT)) })}
+          message={t('calendarImport.unknownZoneMessage', {
+            zones: format.compactList(calendar.unknownTimeZoneIds.slice(0, MAX_LISTED_ZONE_COUNT)),
+          })}
         />
       )}
       {calendar.hasInvalidCharacters && (
-        <Banner icon={TriangleAlert} title={t('calendarImport.invalidCharacters')} message={t('calendarImport.invalidCharactersMessage')} />
+        <Banner
+          icon={TriangleAlert}
+          title={t('calendarImport.invalidCharacters')}
+          message={t('calendarImport.invalidCharactersMessage')}
+        />
       )}
       {needsTimetable(draft.chosenGroups) && <TargetCard draft={draft} />}
     </View>
@@ -87,16 +104,32 @@ function TargetCard({ draft }: { draft: ImportDraft }): ReactElement {
   const { t } = useTranslation();
   const timetables = useTimetableSummaries();
   const { timetable } = draft.stored;
-  const options = [{ value: null, label: t('calendarImport.newTimetable') }, ...timetables.map(({ id, title }) => ({ value: id, label: title }))];
-  const endsOpenTerm = timetable?.term === null && timetable.courses.some(({ slots }) => slots.length > 0) && hasClassMeetings(draft.chosenGroups);
+  const options = [
+    { value: null, label: t('calendarImport.newTimetable') },
+    ...timetables.map(({ id, title }) => ({ value: id, label: title })),
+  ];
+  const endsOpenTerm =
+    timetable?.term === null &&
+    timetable.courses.some(({ slots }) => slots.length > 0) &&
+    hasClassMeetings(draft.chosenGroups);
 
   return (
     <Card>
       {timetables.length > 0 && (
-        <MenuRow<string | null> label={t('calendarImport.target')} options={options} value={timetable?.id ?? null} onChange={draft.selectTimetable} />
+        <MenuRow<string | null>
+          label={t('calendarImport.target')}
+          options={options}
+          value={timetable?.id ?? null}
+          onChange={draft.selectTimetable}
+        />
       )}
       {timetable === null && (
-        <TextField label={t('calendarImport.timetableTitle')} value={draft.newTimetableTitle} maxLength={MAX_TEXT_LENGTH.timetableTitle} onChangeText={draft.setNewTimetableTitle} />
+        <TextField
+          label={t('calendarImport.timetableTitle')}
+          value={draft.newTimetableTitle}
+          maxLength={MAX_TEXT_LENGTH.timetableTitle}
+          onChangeText={draft.setNewTimetableTitle}
+        />
       )}
       <FieldError tone="warning" message={endsOpenTerm ? t('calendarImport.setsTerm') : null} />
     </Card>

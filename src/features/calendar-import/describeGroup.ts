@@ -6,11 +6,11 @@ import type { GroupKind, ImportGroup } from '../../domain/calendar-import/types'
 import type { LocalDate } from '../../domain/dates';
 import { getPlanDateRange } from '../../domain/plans';
 import type { Localization } from '../../i18n/createLocalization';
+import { joinDetails } from '../courses/describeSlot';
 
 type DescriptionContext = Pick<Localization, 't' | 'format'> & { today: LocalDate };
 
 const MAX_LISTED_TIME_COUNT = 3;
-export const DETAIL_SEPARATOR = ' · ';
 
 /** "Mon 10:40, Fri 9:00 and 2 more" */
 function abbreviateList(texts: readonly string[], maxCount: number, { t, format }: DescriptionContext): string {
@@ -23,10 +23,20 @@ function describeMeetings(group: ImportGroup, context: DescriptionContext): stri
   const { meetings } = mergeDuplicates(listMeetings(group));
   if (meetings.length === 0) return t('calendarImport.noClassTimes');
   const patterns = inferPatterns(meetings);
-  const weeklyTimes = patterns.filter(isWeeklyPattern).map(({ weekday, startTime }) => `${format.weekday(weekday, 'short')} ${format.time(startTime)}`);
-  const times = weeklyTimes.length > 0 ? weeklyTimes : patterns.map((pattern) => format.weekdayDate(pattern.meetings[0].date, today));
-  const rooms = listUnique(rankByFrequency(meetings.map(({ location }) => location)).flatMap((location) => toRoom(location) ?? []));
-  return [abbreviateList(listUnique(times), MAX_LISTED_TIME_COUNT, context), abbreviateList(rooms, 1, context)].filter(Boolean).join(DETAIL_SEPARATOR);
+  const weeklyTimes = patterns
+    .filter(isWeeklyPattern)
+    .map(({ weekday, startTime }) => `${format.weekday(weekday, 'short')} ${format.time(startTime)}`);
+  const times =
+    weeklyTimes.length > 0
+      ? weeklyTimes
+      : patterns.map((pattern) => format.weekdayDate(pattern.meetings[0].date, today));
+  const rooms = listUnique(
+    rankByFrequency(meetings.map(({ location }) => location)).flatMap((location) => toRoom(location) ?? []),
+  );
+  return joinDetails([
+    abbreviateList(listUnique(times), MAX_LISTED_TIME_COUNT, context),
+    abbreviateList(rooms, 1, context),
+  ]);
 }
 
 function describeLinks({ items }: ImportGroup, { t }: DescriptionContext): string {
@@ -37,10 +47,9 @@ function describeLinks({ items }: ImportGroup, { t }: DescriptionContext): strin
 
 function describeDates({ items }: ImportGroup, kind: GroupKind, context: DescriptionContext): string {
   const { t, format, today } = context;
-  const firstDates = items.slice(0, 1).map(({ occurrence }) => format.dateRange(getPlanDateRange(occurrence.timing), today));
-  const text = firstDates[0] ?? '';
+  const text = items[0] ? format.dateRange(getPlanDateRange(items[0].occurrence.timing), today) : '';
   const dates = items.length > 1 ? t('calendarImport.andMore', { text, count: items.length - 1 }) : text;
-  return `${t(`calendarImport.kinds.${kind}`)}${DETAIL_SEPARATOR}${dates}`;
+  return joinDetails([t(`calendarImport.kinds.${kind}`), dates]);
 }
 
 export function describeGroup(group: ImportGroup, kind: GroupKind, context: DescriptionContext): string {

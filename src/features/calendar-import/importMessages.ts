@@ -5,9 +5,16 @@ import type { Translate } from '../../i18n/catalog';
 export type FailureCause = RefusalCause | 'unreadableFile';
 
 export function describeFailure(t: Translate, cause: FailureCause): string {
-  return t(`calendarImport.refusal.${cause}`, { megabytes: MAX_FILE_MEGABYTES, maximum: MAX_OCCURRENCE_COUNT.toLocaleString('en') });
+  return t(`calendarImport.refusal.${cause}`, {
+    megabytes: MAX_FILE_MEGABYTES,
+    maximum: MAX_OCCURRENCE_COUNT.toLocaleString('en'),
+  });
 }
 
 export function getImportTexts(t: Translate): ImportTexts {
-  return { untitled: t('calendarImport.untitled'), breakName: t('calendarImport.breakName'), otherRooms: t('calendarImport.otherRooms') };
+  return {
+    untitled: t('calendarImport.untitled'),
+    breakName: t('calendarImport.breakName'),
+    otherRooms: t('calendarImport.otherRooms'),
+  };
 }

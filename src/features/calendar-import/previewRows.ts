@@ -22,7 +22,12 @@ function listNoteRows(heading: string, notes: { title: string; reason: string | 
   if (notes.length === 0) return [];
   return [
     { key: heading, kind: 'noteHeading', title: heading, noteCount: notes.length },
-    ...notes.map((note, index): PreviewRow => ({ ...note, ...getCardPosition(index, notes.length), key: `${heading}:${index}`, kind: 'note' })),
+    ...notes.map((note, index): PreviewRow => ({
+      ...note,
+      ...getCardPosition(index, notes.length),
+      key: `${heading}:${index}`,
+      kind: 'note',
+    })),
   ];
 }
 
@@ -42,7 +47,9 @@ export function listPreviewRows(t: Translate, { analysis, previews, choices }: I
       })),
     ];
   });
-  const protectedNotes = previews.flatMap((preview) => preview.protectedTitles).map((title) => ({ title, reason: null }));
+  const protectedNotes = previews
+    .flatMap((preview) => preview.protectedTitles)
+    .map((title) => ({ title, reason: null }));
   const skippedNotes = analysis.skippedEvents.map(({ title, reason }) => ({
     title: title || t('calendarImport.untitled'),
     reason: t(`calendarImport.skipReasons.${reason}`),

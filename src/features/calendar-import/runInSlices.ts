@@ -6,7 +6,10 @@ const SLICE_MILLISECONDS = 12;
 type SliceOptions = { signal: AbortSignal; onProgress: (progress: number) => void };
 
 /** Returns to the event loop between slices, so touches and rendering continue. Resolves to null once aborted. */
-export async function runInSlices<Result>(task: BatchedTask<Result>, { signal, onProgress }: SliceOptions): Promise<Result | null> {
+export async function runInSlices<Result>(
+  task: BatchedTask<Result>,
+  { signal, onProgress }: SliceOptions,
+): Promise<Result | null> {
   while (!signal.aborted) {
     const sliceEnd = performance.now() + SLICE_MILLISECONDS;
     let step = task.next();

@@ -23,7 +23,8 @@ export function useBatchedTask(): TaskRunner {
     controllerRef.current?.abort();
     controllerRef.current = new AbortController();
     const { signal } = controllerRef.current;
-    const onProgress = (share: number): void => setProgress(Math.floor(share * PROGRESS_STEP_COUNT) / PROGRESS_STEP_COUNT);
+    const onProgress = (share: number): void =>
+      setProgress(Math.floor(share * PROGRESS_STEP_COUNT) / PROGRESS_STEP_COUNT);
     return runInSlices(task, { signal, onProgress }).finally(() => {
       if (!signal.aborted) setProgress(null);
     });

@@ -11,7 +11,9 @@ import type { FailureCause } from './importMessages';
 import { runInSlices } from './runInSlices';
 
 type CalendarFileState =
-  { kind: 'reading'; progress: number } | { kind: 'refused'; cause: FailureCause } | { kind: 'analyzed'; analysis: CalendarAnalysis };
+  | { kind: 'reading'; progress: number }
+  | { kind: 'refused'; cause: FailureCause }
+  | { kind: 'analyzed'; analysis: CalendarAnalysis };
 
 /** Reads and analyzes `file`. Unmounting cancels the work. */
 export function useCalendarFile(file: IncomingFile): CalendarFileState {

@@ -22,11 +22,15 @@ type Destination = { screen: keyof TabParamList; params: { screen: 'Timetable' |
 /** Selects the tab that shows what was imported. */
 function getDestination(groups: readonly ChosenGroup[]): Destination {
   if (hasClassMeetings(groups)) return { screen: 'TimetableTab', params: { screen: 'Timetable', pop: true } };
-  if (groups.some((group) => group.kind === 'assignment')) return { screen: 'TasksTab', params: { screen: 'Tasks', pop: true } };
+  if (groups.some((group) => group.kind === 'assignment'))
+    return { screen: 'TasksTab', params: { screen: 'Tasks', pop: true } };
   return { screen: 'PlansTab', params: { screen: 'Plans', pop: true } };
 }
 
-export function useCommitImport(draft: ImportDraft, runTask: TaskRunner['runTask']): { commitImport: () => void; error: string | null } {
+export function useCommitImport(
+  draft: ImportDraft,
+  runTask: TaskRunner['runTask'],
+): { commitImport: () => void; error: string | null } {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { clock, toast, haptics } = useServices();
@@ -65,5 +69,8 @@ export function useCommitImport(draft: ImportDraft, runTask: TaskRunner['runTask
   }
 
   const isRejected = rejectedTimetableId === stored.timetable?.id;
-  return { commitImport, error: isRejected ? t('calendarImport.termTooLong', { weekCount: MAX_TERM_WEEK_COUNT }) : null };
+  return {
+    commitImport,
+    error: isRejected ? t('calendarImport.termTooLong', { weekCount: MAX_TERM_WEEK_COUNT }) : null,
+  };
 }

@@ -4,8 +4,20 @@ import { useStore } from '../../commands/StoreProvider';
 import { useDatabaseQuery } from '../../commands/useDatabaseQuery';
 import { listCandidateTimetables, loadStoredRecords } from '../../database/calendarImport';
 import { analyzeCalendar } from '../../domain/calendar-import/analyzeCalendar';
-import { buildGroupPreviews, findGroupSpan, listChosenGroups, proposeTimetable, type GroupPreview } from '../../domain/calendar-import/preview';
-import type { CalendarAnalysis, ChosenGroup, GroupChoice, GroupChoices, StoredRecords } from '../../domain/calendar-import/types';
+import {
+  buildGroupPreviews,
+  findGroupSpan,
+  listChosenGroups,
+  proposeTimetable,
+  type GroupPreview,
+} from '../../domain/calendar-import/preview';
+import type {
+  CalendarAnalysis,
+  ChosenGroup,
+  GroupChoice,
+  GroupChoices,
+  StoredRecords,
+} from '../../domain/calendar-import/types';
 import type { DateRange } from '../../domain/dates';
 import { MAX_TERM_WEEK_COUNT } from '../../domain/limits';
 import { countTermWeeks } from '../../domain/terms';
@@ -46,12 +58,16 @@ export function useImportDraft(initialAnalysis: CalendarAnalysis, runTask: TaskR
   const [analysis, setAnalysis] = useState(initialAnalysis);
   const [range, setRange] = useState(initialAnalysis.range);
   const [rangeError, setRangeError] = useState<string | null>(null);
-  const [timetableId, selectTimetable] = useState(() => proposeTimetable(analysis, listCandidateTimetables(database, range))?.id ?? null);
+  const [timetableId, selectTimetable] = useState(
+    () => proposeTimetable(analysis, listCandidateTimetables(database, range))?.id ?? null,
+  );
   const [typedTitle, setNewTimetableTitle] = useState<string | null>(null);
   const [choices, setChoices] = useState<GroupChoices>(new Map());
   const defaultTitle = useDefaultTitle(analysis);
 
-  const stored = useDatabaseQuery(['importTarget', timetableId, analysis.range], () => loadStoredRecords(database, timetableId, analysis.range));
+  const stored = useDatabaseQuery(['importTarget', timetableId, analysis.range], () =>
+    loadStoredRecords(database, timetableId, analysis.range),
+  );
   const previews = useMemo(() => buildGroupPreviews(analysis, stored), [analysis, stored]);
   const chosenGroups = useMemo(() => listChosenGroups(previews, choices), [previews, choices]);
 
@@ -69,9 +85,24 @@ export function useImportDraft(initialAnalysis: CalendarAnalysis, runTask: TaskR
   }
 
   function changeChoices(groupIds: readonly string[], change: Partial<GroupChoice>): void {
-    setChoices((previous) => new Map([...previous, ...groupIds.map((id) => [id, { ...previous.get(id), ...change }] as const)]));
+    setChoices(
+      (previous) => new Map([...previous, ...groupIds.map((id) => [id, { ...previous.get(id), ...change }] as const)]),
+    );
   }
 
   const newTimetableTitle = typedTitle ?? defaultTitle;
-  return { analysis, range, rangeError, changeRange, stored, selectTimetable, newTimetableTitle, setNewTimetableTitle, previews, choices, changeChoices, chosenGroups };
+  return {
+    analysis,
+    range,
+    rangeError,
+    changeRange,
+    stored,
+    selectTimetable,
+    newTimetableTitle,
+    setNewTimetableTitle,
+    previews,
+    choices,
+    changeChoices,
+    chosenGroups,
+  };
 }

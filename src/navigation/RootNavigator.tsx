@@ -2,6 +2,8 @@ import { NavigationContainer, useNavigationContainerRef } from '@react-navigatio
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useState, type ReactElement } from 'react';
 
+import { CalendarImportScreen } from '../features/calendar-import/CalendarImportScreen';
+import { IncomingFileProvider } from '../features/calendar-import/IncomingFileProvider';
 import { AssignmentEditScreen } from '../features/assignments/AssignmentEditScreen';
 import { NotificationResponseHandler } from '../features/reminders/NotificationResponseHandler';
 import { PlanEditScreen } from '../features/plans/PlanEditScreen';
@@ -24,11 +26,14 @@ export function RootNavigator(): ReactElement {
 
   return (
     <NavigationContainer ref={navigationRef} theme={useNavigationTheme()} onReady={handleReady}>
-      <Stack.Navigator screenOptions={{ presentation: 'modal' }}>
-        <Stack.Screen name="Tabs" component={TabNavigator} options={{ headerShown: false, presentation: 'card' }} />
-        <Stack.Screen name="PlanEdit" component={PlanEditScreen} />
-        <Stack.Screen name="AssignmentEdit" component={AssignmentEditScreen} />
-      </Stack.Navigator>
+      <IncomingFileProvider>
+        <Stack.Navigator screenOptions={{ presentation: 'modal' }}>
+          <Stack.Screen name="Tabs" component={TabNavigator} options={{ headerShown: false, presentation: 'card' }} />
+          <Stack.Screen name="PlanEdit" component={PlanEditScreen} />
+          <Stack.Screen name="AssignmentEdit" component={AssignmentEditScreen} />
+          <Stack.Screen name="CalendarImport" component={CalendarImportScreen} />
+        </Stack.Navigator>
+      </IncomingFileProvider>
       {isReady && <NotificationResponseHandler navigation={navigationRef} />}
     </NavigationContainer>
   );

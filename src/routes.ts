@@ -2,7 +2,7 @@ import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
 import type { LocalDate, Weekday } from './domain/dates';
-import type { SessionKey } from './domain/model';
+import type { Course, CourseSlot, SessionKey } from './domain/model';
 
 /** Every tab has its own stack, which registers the tab's first screen and all detail screens. */
 export type TabStackParamList = {
@@ -28,12 +28,17 @@ export type TabParamList = {
   SettingsTab: NavigatorScreenParams<TabStackParamList> | undefined;
 };
 
+/** `editedSlots` is the result that SlotEdit returns. */
+export type CourseEditParams = ({ kind: 'create'; weekday?: Weekday; period?: number } | { kind: 'edit'; courseId: string }) & { editedSlots?: CourseSlot[] };
+
 /** Forms are modals above the tabs, because pressing the focused tab would pop a form in its stack. */
 export type RootStackParamList = {
   Tabs: NavigatorScreenParams<TabParamList> | undefined;
   TimetableEdit: { kind: 'create' } | { kind: 'edit'; timetableId: string } | { kind: 'nextTerm'; timetableId: string };
-  CourseEdit: { kind: 'create'; weekday?: Weekday; period?: number } | { kind: 'edit'; courseId: string };
   CalendarImport: undefined;
+  CourseEdit: CourseEditParams;
+  /** `course` is the unsaved course of the CourseEdit route with `formParams`. A null `slotId` adds slots. */
+  SlotEdit: { formParams: CourseEditParams; course: Course; slotId: string | null };
   SessionEdit: SessionKey & { isRoomFocused?: boolean };
   SessionCreate: { courseId: string; kind: 'makeUp' | 'exam' };
   AssignmentEdit: { kind: 'create'; courseId?: string; date?: LocalDate } | { kind: 'edit'; assignmentId: string };

@@ -14,6 +14,8 @@ import { courseSlots } from './schema';
 import { deleteSessionOverride, upsertSessionOverrides } from './sessionOverrides';
 import { findTimetable } from './timetables';
 
+export type SaveCourseMode = 'create' | 'update';
+
 export type SaveCourseResult = { kind: 'saved' } | { kind: 'notFound' } | { kind: 'slotConflict'; courseName: string };
 
 /**
@@ -23,7 +25,7 @@ export type SaveCourseResult = { kind: 'saved' } | { kind: 'notFound' } | { kind
 export function saveCourse(
   database: Database,
   course: Course,
-  mode: 'create' | 'update',
+  mode: SaveCourseMode,
   now: Instant,
 ): SaveCourseResult {
   const timetable = findTimetable(database, course.timetableId);

@@ -2,7 +2,7 @@ import * as v from 'valibot';
 
 import { getDefaultCourseReminder, selectCourseColor } from './courses';
 import { COURSE_OFFSET_OPTIONS_MINUTES, CREDIT_STEP, MAX_CREDITS, MAX_TEXT_LENGTH } from './limits';
-import { COURSE_COLORS, type Course, type Preferences, type Timetable } from './model';
+import { COURSE_COLORS, type Course, type CourseSlot, type Preferences, type Timetable } from './model';
 import { hasSameContent, listCurrentSlots } from './slots';
 import { buildOptionalTextSchema, buildRequiredTextSchema } from './validation';
 
@@ -10,8 +10,7 @@ export const MAX_ABSENCE_LIMIT = 99;
 
 const DEFAULT_CREDITS = 2;
 
-/** The fields of a course except its slots, which `slotForm.ts` validates. */
-export const courseFormSchema = v.object({
+const courseFieldsSchema = v.object({
   name: buildRequiredTextSchema(MAX_TEXT_LENGTH.courseName),
   room: buildOptionalTextSchema(MAX_TEXT_LENGTH.room),
   instructor: buildOptionalTextSchema(MAX_TEXT_LENGTH.instructor),
@@ -22,12 +21,26 @@ export const courseFormSchema = v.object({
   notifyMinutesBefore: v.picklist(COURSE_OFFSET_OPTIONS_MINUTES),
   notifyIncludeRoom: v.boolean(),
   memo: buildOptionalTextSchema(MAX_TEXT_LENGTH.memo),
+  // The slot editor validates each slot.
+  slots: v.custom<CourseSlot[]>(Array.isArray),
 });
 
-export type CourseFormInput = v.InferInput<typeof courseFormSchema>;
-export type CourseFormOutput = v.InferOutput<typeof courseFormSchema>;
+export type CourseFormInput = v.InferInput<typeof courseFieldsSchema>;
+export type CourseFormOutput = v.InferOutput<typeof courseFieldsSchema>;
 
-export function buildNewCourse(id: string, timetable: Timetable, preferences: Preferences): Course {
+/** A course needs a slot, unless an import stored it without one, as it does for a feed of deadlines. */
+export function buildCourseFormSchema(course: Course): v.GenericSchema<CourseFormInput, CourseFormOutput> {
+  const isSlotOptional = course.importKey !== null && course.slots.length === 0;
+  return v.object({
+    ...courseFieldsSchema.entries,
+    slots: v.pipe(
+      courseFieldsSchema.entries.slots,
+      v.check((slots) => isSlotOptional || slots.length > 0, 'slotRequired'),
+    ),
+  });
+}
+
+export function buildNewCourse(id: string, slots: CourseSlot[], timetable: Timetable, preferences: Preferences): Course {
   return {
     id,
     timetableId: timetable.id,
@@ -41,7 +54,7 @@ export function buildNewCourse(id: string, timetable: Timetable, preferences: Pr
     ...getDefaultCourseReminder(preferences),
     importKey: null,
     isUserEdited: false,
-    slots: [],
+    slots,
   };
 }
 
@@ -58,6 +71,7 @@ export function toCourseFormInput(course: Course): CourseFormInput {
     notifyMinutesBefore,
     notifyIncludeRoom,
     memo: course.memo ?? '',
+    slots: listCurrentSlots(course),
   };
 }
 

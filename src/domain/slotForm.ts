@@ -1,10 +1,10 @@
 import * as v from 'valibot';
 
-import { getWeekday, WEEKDAYS, type DateRange, type LocalDate, type Weekday } from './dates';
+import { getWeekday, MONDAY, WEEKDAYS, type DateRange, type LocalDate, type Weekday } from './dates';
 import { MAX_TEXT_LENGTH } from './limits';
-import type { CourseSlot, SlotRecurrence, SlotTime, Timetable } from './model';
+import type { Course, CourseSlot, SlotRecurrence, SlotTime, Timetable } from './model';
 import { resolveSlotTime } from './periods';
-import { getWeekPattern, listTermWeekNumbers, WEEK_PATTERNS } from './slots';
+import { getWeekPattern, listCurrentSlots, listTermWeekNumbers, WEEK_PATTERNS } from './slots';
 import { buildOptionalTextSchema, localDateSchema, timeOfDaySchema, weekdaySchema } from './validation';
 
 /** Holds both variants of the recurrence and of the time, so that switching between them loses no input. */
@@ -77,6 +77,12 @@ export function buildWeeklySlot(id: string, weekday: Weekday, time: SlotTime): C
     time,
     recurrence: { kind: 'weekly', weekday, weekNumbers: null },
   };
+}
+
+/** The starting point for a further slot of `course`. It has the time of the first slot, since most courses keep one. */
+export function buildAdditionalSlot(id: string, course: Course): CourseSlot {
+  const time = listCurrentSlots(course)[0]?.time ?? { kind: 'periods', periodFrom: 1, periodTo: 1 };
+  return buildWeeklySlot(id, MONDAY, time);
 }
 
 /** `defaultDate` fills the date field of a weekly `slot`. */

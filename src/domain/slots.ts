@@ -1,7 +1,8 @@
-import type { DateRange, LocalDate } from './dates';
+import { MONDAY, toWeekday, type DateRange, type LocalDate } from './dates';
 import type { Course, CourseSlot, SlotTime, Timetable } from './model';
 import { listSessions } from './sessions';
 import { countTermWeeks } from './terms';
+import { compareStrings } from './text';
 
 export const WEEK_PATTERNS = ['every', 'odd', 'even', 'chosen'] as const;
 
@@ -14,8 +15,17 @@ export function isSlotRetired(slot: CourseSlot): boolean {
   return slot.effectiveUntil !== null;
 }
 
+function compareSlotDays({ recurrence: first }: CourseSlot, { recurrence: second }: CourseSlot): number {
+  if (first.kind === 'weekly' && second.kind === 'weekly') {
+    return toWeekday(first.weekday - MONDAY) - toWeekday(second.weekday - MONDAY);
+  }
+  if (first.kind === 'oneDate' && second.kind === 'oneDate') return compareStrings(first.date, second.date);
+  return first.kind === 'weekly' ? -1 : 1;
+}
+
+/** Returns the slots that are not retired: weekly ones from Monday to Sunday, then one-date ones by date. */
 export function listCurrentSlots(course: Pick<Course, 'slots'>): CourseSlot[] {
-  return course.slots.filter((slot) => !isSlotRetired(slot));
+  return course.slots.filter((slot) => !isSlotRetired(slot)).sort(compareSlotDays);
 }
 
 /** Returns the dates in `range` on which `slot` is scheduled, ignoring overrides. */

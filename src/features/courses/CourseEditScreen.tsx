@@ -1,0 +1,84 @@
+import { valibotResolver } from '@hookform/resolvers/valibot';
+import { useNavigation } from '@react-navigation/native';
+import { useEffect, type ReactElement } from 'react';
+import { useForm, useWatch } from 'react-hook-form';
+
+import { previewCourseEdit } from '../../domain/courseEditPreview';
+import { buildCourseFormSchema, toCourseFormInput, type CourseFormOutput } from '../../domain/courseForm';
+import { useTranslation } from '../../i18n/I18nProvider';
+import type { CourseEditParams, ScreenProps } from '../../routes';
+import { useToday } from '../../services/NowProvider';
+import { FormFieldError, FormTextField } from '../../ui/form/FormFields';
+import { FormScreen } from '../../ui/form/FormScreen';
+import { FormSection } from '../../ui/FormSection';
+import { AbsenceLimitSection, CourseDetailsSection, CourseReminderSection } from './CourseFormSections';
+import { MissingRecordScreen } from './MissingRecordScreen';
+import { SlotListSection } from './SlotListSection';
+import { useCourseEditTarget, type CourseEditTarget } from './useCourseEditTarget';
+import { useDeleteCourse } from './useDeleteCourse';
+import { useSaveCourse } from './useSaveCourse';
+
+export function CourseEditScreen({ route }: ScreenProps<'CourseEdit'>): ReactElement {
+  const { t } = useTranslation();
+  const target = useCourseEditTarget(route.params);
+  if (target === null) {
+    return <MissingRecordScreen title={t('courses.notFound')} message={t('courses.notFoundMessage')} />;
+  }
+  return <CourseForm {...target} params={route.params} />;
+}
+
+function CourseForm({ timetable, course, params }: CourseEditTarget & { params: CourseEditParams }): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const today = useToday();
+  const saveCourse = useSaveCourse();
+  const deleteCourse = useDeleteCourse();
+  const form = useForm({
+    resolver: valibotResolver(buildCourseFormSchema(course)),
+    defaultValues: toCourseFormInput(course),
+  });
+  const { control, setValue, getValues } = form;
+  const slots = useWatch({ control, name: 'slots' });
+  const preview = previewCourseEdit(timetable, { ...course, slots }, today);
+  const isNew = params.kind === 'create';
+  const { editedSlots } = params;
+
+  useEffect(() => {
+    if (editedSlots !== undefined) setValue('slots', editedSlots, { shouldDirty: true, shouldValidate: true });
+  }, [editedSlots, setValue]);
+
+  function openSlotEditor(slotId: string | null): void {
+    const room = getValues('room').trim() || null;
+    navigation.navigate('SlotEdit', { formParams: params, course: { ...course, room, slots }, slotId });
+  }
+
+  function submitCourse(values: CourseFormOutput): boolean {
+    if (preview.conflicts.some(({ isBlocking }) => isBlocking)) return false;
+    return saveCourse({ ...course, ...values }, isNew ? 'create' : 'update');
+  }
+
+  return (
+    <FormScreen
+      title={t(isNew ? 'courses.newTitle' : 'courses.editTitle')}
+      form={form}
+      onSubmit={submitCourse}
+      deleteAction={isNew ? undefined : { label: t('courses.delete'), onDelete: () => deleteCourse(course) }}
+    >
+      <CourseDetailsSection control={control} isNameFocused={isNew} />
+      <SlotListSection timetable={timetable} courseId={course.id} preview={preview} onEditSlot={openSlotEditor}>
+        <FormFieldError control={control} name="slots" />
+      </SlotListSection>
+      <CourseReminderSection control={control} />
+      <AbsenceLimitSection control={control} />
+      <FormSection label={t('common.memo')}>
+        <FormTextField
+          control={control}
+          name="memo"
+          variant="multiline"
+          label={t('common.memo')}
+          placeholder={t('courses.memoPlaceholder')}
+        />
+      </FormSection>
+    </FormScreen>
+  );
+}

@@ -1,0 +1,137 @@
+import type { ReactElement, ReactNode } from 'react';
+import { useWatch } from 'react-hook-form';
+
+import { listWeekdays } from '../../domain/dates';
+import { resolveSlotTime } from '../../domain/periods';
+import { togglePeriod } from '../../domain/slots';
+import type { TimeRange } from '../../domain/times';
+import { useLocalization, useTranslation } from '../../i18n/I18nProvider';
+import { CardContent } from '../../ui/Card';
+import { FormField, FormTextField } from '../../ui/form/FormFields';
+import { FormSection } from '../../ui/FormSection';
+import { toggleOption } from '../../ui/options';
+import { DateRow } from '../../ui/PickerRows';
+import { SegmentedControl } from '../../ui/SegmentedControl';
+import { ToggleGrid } from '../../ui/ToggleGrid';
+import { useWeekStart } from '../preferences/usePreferences';
+import { CustomTimeRow } from './CustomTimeRow';
+import { joinDetails } from './describeSlot';
+import type { SlotFormControl } from './useSlotForm';
+
+type FieldProps = { control: SlotFormControl };
+
+const MAX_PERIODS_IN_ONE_LINE = 6;
+
+export function SlotWeekdaySection({ control }: FieldProps): ReactElement {
+  const { t, format } = useLocalization();
+  const options = listWeekdays(useWeekStart()).map((weekday) => ({
+    value: weekday,
+    label: format.weekday(weekday, 'short'),
+    accessibilityLabel: format.weekday(weekday, 'long'),
+  }));
+  return (
+    <FormSection label={t('courses.slot.day')}>
+      <FormField
+        control={control}
+        name="weekdays"
+        render={({ value, onChange }) => (
+          <CardContent>
+            <ToggleGrid
+              label={t('courses.slot.day')}
+              options={options}
+              values={value}
+              onToggle={(weekday) => onChange(toggleOption(options, value, weekday))}
+            />
+          </CardContent>
+        )}
+      />
+    </FormSection>
+  );
+}
+
+export function SlotDateField({ control }: FieldProps): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <FormField control={control} name="date" render={(field) => <DateRow {...field} label={t('courses.slot.date')} />} />
+  );
+}
+
+/** `children` are drawn below the controls. */
+type SlotTimeSectionProps = FieldProps & { periods: readonly TimeRange[]; children: ReactNode };
+
+export function SlotTimeSection({ control, periods, children }: SlotTimeSectionProps): ReactElement {
+  const { t, format } = useLocalization();
+  const [timeKind, periodRange] = useWatch({ control, name: ['timeKind', 'periodRange'] });
+  const usesPeriods = timeKind === 'periods';
+  const periodTime = resolveSlotTime({ kind: 'periods', ...periodRange }, periods);
+  const kindOptions = [
+    { value: 'periods', label: t('courses.slot.periods') },
+    { value: 'customTime', label: t('courses.slot.customTime') },
+  ] as const;
+  return (
+    <FormSection label={joinDetails([t('courses.slot.time'), usesPeriods && format.timeRange(periodTime)])}>
+      <FormField
+        control={control}
+        name="timeKind"
+        render={(field) => (
+          <CardContent>
+            <SegmentedControl {...field} label={t('courses.slot.time')} options={kindOptions} />
+          </CardContent>
+        )}
+      />
+      {usesPeriods && <PeriodField control={control} periodCount={periods.length} />}
+      {!usesPeriods && <FormField control={control} name="customTime" render={(field) => <CustomTimeRow {...field} />} />}
+      {children}
+    </FormSection>
+  );
+}
+
+function PeriodField({ control, periodCount }: FieldProps & { periodCount: number }): ReactElement {
+  const { t } = useTranslation();
+  const periods = Array.from({ length: periodCount }, (_, index) => index + 1);
+  const options = periods.map((period) => ({
+    value: period,
+    label: String(period),
+    accessibilityLabel: t('courses.slot.period', { period }),
+  }));
+  return (
+    <FormField
+      control={control}
+      name="periodRange"
+      render={({ value, onChange }) => (
+        <CardContent>
+          <ToggleGrid
+            label={t('courses.slot.periods')}
+            options={options}
+            values={periods.slice(value.periodFrom - 1, value.periodTo)}
+            columnCount={periodCount > MAX_PERIODS_IN_ONE_LINE ? Math.ceil(periodCount / 2) : periodCount}
+            onToggle={(period) => onChange(togglePeriod(value, period))}
+          />
+        </CardContent>
+      )}
+    />
+  );
+}
+
+/** A slot without a room uses `courseRoom`. */
+export function SlotTextFields({ control, courseRoom }: FieldProps & { courseRoom: string | null }): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <>
+      <FormTextField
+        control={control}
+        name="room"
+        nextName="label"
+        label={t('courses.room')}
+        placeholder={courseRoom ?? t('common.optional')}
+        autoCorrect={false}
+      />
+      <FormTextField
+        control={control}
+        name="label"
+        label={t('courses.slot.label')}
+        placeholder={t('courses.slot.labelPlaceholder')}
+      />
+    </>
+  );
+}

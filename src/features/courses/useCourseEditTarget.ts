@@ -1,0 +1,37 @@
+import { useState } from 'react';
+
+import { useStore } from '../../commands/StoreProvider';
+import { createId } from '../../database/createId';
+import type { Database } from '../../database/database';
+import { getPreferences } from '../../database/preferences';
+import { findActiveTimetable, findTimetableByCourseId } from '../../database/timetables';
+import { buildNewCourse } from '../../domain/courseForm';
+import type { Course, Timetable } from '../../domain/model';
+import { buildWeeklySlot } from '../../domain/slotForm';
+import type { CourseEditParams } from '../../routes';
+
+export type CourseEditTarget = { timetable: Timetable; course: Course };
+
+function loadTarget(database: Database, params: CourseEditParams): CourseEditTarget | null {
+  if (params.kind === 'edit') {
+    const timetable = findTimetableByCourseId(database, params.courseId);
+    const course = timetable?.courses.find(({ id }) => id === params.courseId);
+    return timetable === null || course === undefined ? null : { timetable, course };
+  }
+  const timetable = findActiveTimetable(database);
+  if (timetable === null) return null;
+  const { weekday, period = 1 } = params;
+  const time = { kind: 'periods', periodFrom: period, periodTo: period } as const;
+  const slots = weekday === undefined ? [] : [buildWeeklySlot(createId(), weekday, time)];
+  return { timetable, course: buildNewCourse(createId(), slots, timetable, getPreferences(database)) };
+}
+
+/**
+ * Reads once, when the form opens, so that deleting the course does not replace a form that is still on screen.
+ * `saveCourse` validates against the current data.
+ */
+export function useCourseEditTarget(params: CourseEditParams): CourseEditTarget | null {
+  const { database } = useStore();
+  const [target] = useState(() => loadTarget(database, params));
+  return target;
+}

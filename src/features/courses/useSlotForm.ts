@@ -1,0 +1,61 @@
+import { valibotResolver } from '@hookform/resolvers/valibot';
+import { useForm, useWatch, type Control, type UseFormReturn } from 'react-hook-form';
+
+import { createId } from '../../database/createId';
+import { previewCourseEdit } from '../../domain/courseEditPreview';
+import type { LocalDate } from '../../domain/dates';
+import type { Course, CourseSlot, Timetable } from '../../domain/model';
+import type { SlotConflict } from '../../domain/slotConflicts';
+import {
+  buildSlotFormSchema,
+  buildSlotsFromForm,
+  type SlotFormInput,
+  type SlotFormOutput,
+} from '../../domain/slotForm';
+import { listSlotDates } from '../../domain/slots';
+import { compareStrings } from '../../domain/text';
+import { useToday } from '../../services/NowProvider';
+
+export type SlotFormControl = Control<SlotFormInput, unknown, SlotFormOutput>;
+
+/** `baseSlot` is the member of `course.slots` that is edited, or the starting point of a new one. */
+type SlotFormOptions = { timetable: Timetable; course: Course; baseSlot: CourseSlot; defaultValues: SlotFormInput };
+
+type SlotForm = {
+  form: UseFormReturn<SlotFormInput, unknown, SlotFormOutput>;
+  /** The dates in the term that the current input produces, ascending. */
+  dates: LocalDate[];
+  conflict: SlotConflict | undefined;
+  /** The current slots of the course except `baseSlot`. */
+  otherSlots: CourseSlot[];
+  buildSlots: (values: SlotFormOutput) => CourseSlot[];
+};
+
+export function useSlotForm({ timetable, course, baseSlot, defaultValues }: SlotFormOptions): SlotForm {
+  const today = useToday();
+  const { term } = timetable;
+  const hasAttendance = timetable.attendanceRecords.some(({ slotId }) => slotId === baseSlot.id);
+  const form = useForm({ resolver: valibotResolver(buildSlotFormSchema(term, hasAttendance)), defaultValues });
+  // Text does not affect the preview, so typing does not recompute it.
+  const schedule = useWatch({
+    control: form.control,
+    compute: (values) => ({ ...values, room: null, label: null }),
+  });
+
+  const otherSlots = course.slots.filter(({ id }) => id !== baseSlot.id);
+  const draftSlots = buildSlotsFromForm(schedule, baseSlot, term, (index) => `${baseSlot.id}/${index}`);
+  const isDraftSlot = (slotId: string): boolean => draftSlots.some(({ id }) => id === slotId);
+  const preview = previewCourseEdit(timetable, { ...course, slots: [...otherSlots, ...draftSlots] }, today);
+  const conflicts = preview.conflicts.filter(({ slotId }) => isDraftSlot(slotId));
+
+  return {
+    form,
+    dates: preview.slots
+      .filter(({ id }) => isDraftSlot(id))
+      .flatMap((slot) => (term === null ? [] : listSlotDates(timetable, course, slot, term)))
+      .sort(compareStrings),
+    conflict: conflicts.find(({ isBlocking }) => isBlocking) ?? conflicts[0],
+    otherSlots,
+    buildSlots: (values) => buildSlotsFromForm(values, baseSlot, term, () => createId()),
+  };
+}

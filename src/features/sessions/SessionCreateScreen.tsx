@@ -1,0 +1,63 @@
+import { useState, type ReactElement } from 'react';
+
+import { createId } from '../../database/createId';
+import { buildAdditionalSlot, toSlotFormInput, type SlotFormOutput } from '../../domain/slotForm';
+import { listCurrentSlots } from '../../domain/slots';
+import { useTranslation } from '../../i18n/I18nProvider';
+import type { ScreenProps } from '../../routes';
+import { useToday } from '../../services/NowProvider';
+import { FormScreen } from '../../ui/form/FormScreen';
+import { FormSection } from '../../ui/FormSection';
+import { MissingRecordScreen } from '../courses/MissingRecordScreen';
+import { SlotConflictMessage } from '../courses/SlotConflictMessage';
+import { SlotDateField, SlotTextFields, SlotTimeSection } from '../courses/SlotFormSections';
+import { useCourseEditTarget, type CourseEditTarget } from '../courses/useCourseEditTarget';
+import { useSaveCourse } from '../courses/useSaveCourse';
+import { useSlotForm } from '../courses/useSlotForm';
+import { CourseHeadingRow } from './CourseHeadingRow';
+
+/** Adds a make-up class or an exam, which is a one-date slot of the course. */
+export function SessionCreateScreen({ route }: ScreenProps<'SessionCreate'>): ReactElement {
+  const { t } = useTranslation();
+  const target = useCourseEditTarget({ kind: 'edit', courseId: route.params.courseId });
+  if (target === null) {
+    return <MissingRecordScreen title={t('courses.notFound')} message={t('courses.notFoundMessage')} />;
+  }
+  return <OneDateSlotForm {...target} isExam={route.params.kind === 'exam'} />;
+}
+
+function OneDateSlotForm({ timetable, course, isExam }: CourseEditTarget & { isExam: boolean }): ReactElement {
+  const { t } = useTranslation();
+  const today = useToday();
+  const saveCourse = useSaveCourse();
+  const [baseSlot] = useState(() => buildAdditionalSlot(createId(), course));
+  const slotValues = toSlotFormInput(baseSlot, timetable, today);
+  const { form, conflict, otherSlots, buildSlots } = useSlotForm({
+    timetable,
+    course: { ...course, slots: listCurrentSlots(course) },
+    baseSlot,
+    defaultValues: isExam
+      ? { ...slotValues, recurrenceKind: 'oneDate', isExam, timeKind: 'customTime' }
+      : { ...slotValues, recurrenceKind: 'oneDate', label: t('sessions.makeUpLabel') },
+  });
+  const { control } = form;
+
+  function submitSlot(values: SlotFormOutput): boolean {
+    return saveCourse({ ...course, slots: [...otherSlots, ...buildSlots(values)] }, 'update');
+  }
+
+  return (
+    <FormScreen title={t(isExam ? 'sessions.examTitle' : 'sessions.makeUpTitle')} form={form} onSubmit={submitSlot}>
+      <FormSection footnote={isExam ? t('sessions.examHint') : undefined}>
+        <CourseHeadingRow course={course} />
+        <SlotDateField control={control} />
+      </FormSection>
+      <SlotTimeSection control={control} periods={timetable.periods}>
+        <SlotConflictMessage conflict={conflict} courseId={course.id} />
+      </SlotTimeSection>
+      <FormSection>
+        <SlotTextFields control={control} courseRoom={course.room} />
+      </FormSection>
+    </FormScreen>
+  );
+}

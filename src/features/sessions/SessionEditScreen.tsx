@@ -1,0 +1,92 @@
+import { valibotResolver } from '@hookform/resolvers/valibot';
+import { useState, type ReactElement } from 'react';
+import { useForm, useWatch } from 'react-hook-form';
+
+import { useStore } from '../../commands/StoreProvider';
+import type { Database } from '../../database/database';
+import { findTimetableBySlotId } from '../../database/timetables';
+import type { SessionKey, Timetable } from '../../domain/model';
+import { getOriginalSession, sessionFormSchema } from '../../domain/sessionChanges';
+import { findSession, getSessionId, type Session } from '../../domain/sessions';
+import { listOverlappingSessions } from '../../domain/slotConflicts';
+import { useLocalization, useTranslation } from '../../i18n/I18nProvider';
+import type { ScreenProps } from '../../routes';
+import { useToday } from '../../services/NowProvider';
+import { FieldError } from '../../ui/form/FieldError';
+import { FormField, FormTextField } from '../../ui/form/FormFields';
+import { FormScreen } from '../../ui/form/FormScreen';
+import { FormSection } from '../../ui/FormSection';
+import { DateRow } from '../../ui/PickerRows';
+import { CustomTimeRow } from '../courses/CustomTimeRow';
+import { joinDetails } from '../courses/describeSlot';
+import { MissingRecordScreen } from '../courses/MissingRecordScreen';
+import { CourseHeadingRow } from './CourseHeadingRow';
+import { useChangeSession } from './useChangeSession';
+
+type SessionEditTarget = { timetable: Timetable; session: Session };
+
+function loadTarget(database: Database, key: SessionKey): SessionEditTarget | null {
+  const timetable = findTimetableBySlotId(database, key.slotId);
+  const session = timetable === null ? undefined : findSession(timetable, key);
+  return timetable === null || session === undefined ? null : { timetable, session };
+}
+
+export function SessionEditScreen({ route }: ScreenProps<'SessionEdit'>): ReactElement {
+  const { t } = useTranslation();
+  const { database } = useStore();
+  // Read once, so that the form keeps its input; `changeSession` reports a session that was deleted meanwhile.
+  const [target] = useState(() => loadTarget(database, route.params));
+  if (target === null) {
+    return <MissingRecordScreen title={t('sessions.notFound')} message={t('sessions.notFoundMessage')} />;
+  }
+  return <SessionForm {...target} isRoomFocused={route.params.isRoomFocused} />;
+}
+
+function SessionForm({ timetable, session, isRoomFocused }: SessionEditTarget & { isRoomFocused?: boolean }): ReactElement {
+  const { t, format } = useLocalization();
+  const today = useToday();
+  const changeSession = useChangeSession();
+  const form = useForm({
+    resolver: valibotResolver(sessionFormSchema),
+    defaultValues: {
+      date: session.date,
+      time: { startTime: session.startTime, endTime: session.endTime },
+      room: session.override?.room ?? '',
+    },
+  });
+  const { control } = form;
+  const [date, time] = useWatch({ control, name: ['date', 'time'] });
+  const overlappingSession = listOverlappingSessions(timetable, date, time).find(
+    (otherSession) => getSessionId(otherSession) !== getSessionId(session),
+  );
+  const original = getOriginalSession(timetable, session);
+  const schedule = joinDetails([format.weekdayDate(original.date, today), format.timeRange(original), original.room]);
+
+  return (
+    <FormScreen
+      title={t('sessions.editTitle')}
+      form={form}
+      onSubmit={(values) => changeSession(session, { kind: 'edit', ...values })}
+    >
+      <FormSection>
+        <CourseHeadingRow course={session.course} subtitle={t('sessions.original', { schedule })} />
+      </FormSection>
+      <FormSection footnote={session.slot.recurrence.kind === 'weekly' ? t('sessions.editHint') : undefined}>
+        <FormField control={control} name="date" render={(field) => <DateRow {...field} label={t('courses.slot.date')} />} />
+        <FormField control={control} name="time" render={(field) => <CustomTimeRow {...field} />} />
+        <FieldError
+          tone="warning"
+          message={overlappingSession && t('courses.overlap', { name: overlappingSession.course.name })}
+        />
+        <FormTextField
+          control={control}
+          name="room"
+          label={t('courses.room')}
+          placeholder={original.room ?? t('common.optional')}
+          autoFocus={isRoomFocused}
+          autoCorrect={false}
+        />
+      </FormSection>
+    </FormScreen>
+  );
+}

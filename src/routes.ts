@@ -29,7 +29,9 @@ export type TabParamList = {
 };
 
 /** `editedSlots` is the result that SlotEdit returns. */
-export type CourseEditParams = ({ kind: 'create'; weekday?: Weekday; period?: number } | { kind: 'edit'; courseId: string }) & { editedSlots?: CourseSlot[] };
+export type CourseEditParams = (
+  { kind: 'create'; weekday?: Weekday; period?: number } | { kind: 'edit'; courseId: string }
+) & { editedSlots?: CourseSlot[] };
 
 /** Forms are modals above the tabs, because pressing the focused tab would pop a form in its stack. */
 export type RootStackParamList = {

@@ -22,12 +22,7 @@ export type SaveCourseResult = { kind: 'saved' } | { kind: 'notFound' } | { kind
  * `course.slots` holds the current slots only; retired ones are kept as they are stored.
  * Repeating a call changes nothing more. With `mode` 'update', a deleted course is not created again.
  */
-export function saveCourse(
-  database: Database,
-  course: Course,
-  mode: SaveCourseMode,
-  now: Instant,
-): SaveCourseResult {
+export function saveCourse(database: Database, course: Course, mode: SaveCourseMode, now: Instant): SaveCourseResult {
   const timetable = findTimetable(database, course.timetableId);
   const storedCourse = timetable?.courses.find(({ id }) => id === course.id);
   if (timetable === null || (mode === 'update' && storedCourse === undefined)) return { kind: 'notFound' };

@@ -40,7 +40,12 @@ export function buildCourseFormSchema(course: Course): v.GenericSchema<CourseFor
   });
 }
 
-export function buildNewCourse(id: string, slots: CourseSlot[], timetable: Timetable, preferences: Preferences): Course {
+export function buildNewCourse(
+  id: string,
+  slots: CourseSlot[],
+  timetable: Timetable,
+  preferences: Preferences,
+): Course {
   return {
     id,
     timetableId: timetable.id,

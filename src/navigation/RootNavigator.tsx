@@ -5,6 +5,10 @@ import { useState, type ReactElement } from 'react';
 import { CalendarImportScreen } from '../features/calendar-import/CalendarImportScreen';
 import { IncomingFileProvider } from '../features/calendar-import/IncomingFileProvider';
 import { AssignmentEditScreen } from '../features/assignments/AssignmentEditScreen';
+import { CourseEditScreen } from '../features/courses/CourseEditScreen';
+import { SlotEditScreen } from '../features/courses/SlotEditScreen';
+import { SessionCreateScreen } from '../features/sessions/SessionCreateScreen';
+import { SessionEditScreen } from '../features/sessions/SessionEditScreen';
 import { NotificationResponseHandler } from '../features/reminders/NotificationResponseHandler';
 import { PlanEditScreen } from '../features/plans/PlanEditScreen';
 import type { RootStackParamList } from '../routes';
@@ -29,6 +33,10 @@ export function RootNavigator(): ReactElement {
       <IncomingFileProvider>
         <Stack.Navigator screenOptions={{ presentation: 'modal' }}>
           <Stack.Screen name="Tabs" component={TabNavigator} options={{ headerShown: false, presentation: 'card' }} />
+          <Stack.Screen name="CourseEdit" component={CourseEditScreen} />
+          <Stack.Screen name="SlotEdit" component={SlotEditScreen} />
+          <Stack.Screen name="SessionCreate" component={SessionCreateScreen} />
+          <Stack.Screen name="SessionEdit" component={SessionEditScreen} />
           <Stack.Screen name="PlanEdit" component={PlanEditScreen} />
           <Stack.Screen name="AssignmentEdit" component={AssignmentEditScreen} />
           <Stack.Screen name="CalendarImport" component={CalendarImportScreen} />

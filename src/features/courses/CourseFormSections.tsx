@@ -19,7 +19,10 @@ type SectionProps = { control: Control<CourseFormInput, unknown, CourseFormOutpu
 /** The stepper position below 0, which stands for a null `absenceLimit`. */
 const NO_ABSENCE_LIMIT = -1;
 
-export function CourseDetailsSection({ control, isNameFocused }: SectionProps & { isNameFocused: boolean }): ReactElement {
+export function CourseDetailsSection({
+  control,
+  isNameFocused,
+}: SectionProps & { isNameFocused: boolean }): ReactElement {
   const { t } = useTranslation();
   return (
     <FormSection>
@@ -70,7 +73,10 @@ export function CourseReminderSection({ control }: SectionProps): ReactElement {
     accessibilityLabel: format.offsetBefore(minutes),
   }));
   return (
-    <FormSection label={t('courses.notifications')} banner={<PermissionBanner isReminderEnabled={isEnabled} />}>
+    <FormSection
+      label={t('courses.notifications')}
+      banner={<PermissionBanner ownerType="course" isReminderEnabled={isEnabled} />}
+    >
       <FormField
         control={control}
         name="notifyEnabled"

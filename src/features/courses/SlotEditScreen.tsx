@@ -66,7 +66,9 @@ function SlotForm({ route, navigation, timetable }: ScreenProps<'SlotEdit'> & { 
       <FormField
         control={control}
         name="recurrenceKind"
-        render={(field) => <SegmentedControl {...field} label={t('courses.slot.repeats')} options={recurrenceOptions} />}
+        render={(field) => (
+          <SegmentedControl {...field} label={t('courses.slot.repeats')} options={recurrenceOptions} />
+        )}
       />
       {isWeekly ? (
         <SlotWeekdaySection control={control} />

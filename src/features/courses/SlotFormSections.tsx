@@ -52,7 +52,11 @@ export function SlotWeekdaySection({ control }: FieldProps): ReactElement {
 export function SlotDateField({ control }: FieldProps): ReactElement {
   const { t } = useTranslation();
   return (
-    <FormField control={control} name="date" render={(field) => <DateRow {...field} label={t('courses.slot.date')} />} />
+    <FormField
+      control={control}
+      name="date"
+      render={(field) => <DateRow {...field} label={t('courses.slot.date')} />}
+    />
   );
 }
 
@@ -80,7 +84,9 @@ export function SlotTimeSection({ control, periods, children }: SlotTimeSectionP
         )}
       />
       {usesPeriods && <PeriodField control={control} periodCount={periods.length} />}
-      {!usesPeriods && <FormField control={control} name="customTime" render={(field) => <CustomTimeRow {...field} />} />}
+      {!usesPeriods && (
+        <FormField control={control} name="customTime" render={(field) => <CustomTimeRow {...field} />} />
+      )}
       {children}
     </FormSection>
   );

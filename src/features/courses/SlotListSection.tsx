@@ -21,7 +21,13 @@ type SlotListSectionProps = {
   children: ReactNode;
 };
 
-export function SlotListSection({ timetable, courseId, preview, onEditSlot, children }: SlotListSectionProps): ReactElement {
+export function SlotListSection({
+  timetable,
+  courseId,
+  preview,
+  onEditSlot,
+  children,
+}: SlotListSectionProps): ReactElement {
   const { t } = useTranslation();
   const { slots, conflicts, retiresSlot, transfersOverrides } = preview;
   const notes = [retiresSlot && t('courses.historyKept'), transfersOverrides && t('courses.overridesTransferred')];

@@ -31,10 +31,11 @@ export function SlotWeekSection({ form, term, dates }: SlotWeekSectionProps): Re
   });
   const patternOptions = WEEK_PATTERNS.map((value) => ({ value, label: t(`courses.slot.weekPatterns.${value}`) }));
   const dateLabels = dates.map((date) => format.shortDate(date));
+  const [firstDateLabel] = dateLabels;
   const summary =
-    dates.length === 0
+    firstDateLabel === undefined
       ? t('courses.slot.noSessions')
-      : t('courses.slot.sessionSummary', { count: dates.length, date: dateLabels[0] });
+      : t('courses.slot.sessionSummary', { count: dates.length, date: firstDateLabel });
 
   function selectPattern(pattern: WeekPattern): void {
     setValue('weekPattern', pattern, { shouldDirty: true, shouldValidate: true });

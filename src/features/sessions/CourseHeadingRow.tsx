@@ -8,5 +8,7 @@ import { useTheme } from '../../ui/theme/ThemeProvider';
 /** Names the course to which a session form applies. */
 export function CourseHeadingRow({ course, subtitle }: { course: Course; subtitle?: string }): ReactElement {
   const { palette } = useTheme();
-  return <ListRow title={course.name} subtitle={subtitle} leading={<ColorBar color={palette[course.color].marker} />} />;
+  return (
+    <ListRow title={course.name} subtitle={subtitle} leading={<ColorBar color={palette[course.color].marker} />} />
+  );
 }

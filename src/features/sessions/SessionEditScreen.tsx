@@ -42,7 +42,11 @@ export function SessionEditScreen({ route }: ScreenProps<'SessionEdit'>): ReactE
   return <SessionForm {...target} isRoomFocused={route.params.isRoomFocused} />;
 }
 
-function SessionForm({ timetable, session, isRoomFocused }: SessionEditTarget & { isRoomFocused?: boolean }): ReactElement {
+function SessionForm({
+  timetable,
+  session,
+  isRoomFocused,
+}: SessionEditTarget & { isRoomFocused?: boolean }): ReactElement {
   const { t, format } = useLocalization();
   const today = useToday();
   const changeSession = useChangeSession();
@@ -72,7 +76,11 @@ function SessionForm({ timetable, session, isRoomFocused }: SessionEditTarget & 
         <CourseHeadingRow course={session.course} subtitle={t('sessions.original', { schedule })} />
       </FormSection>
       <FormSection footnote={session.slot.recurrence.kind === 'weekly' ? t('sessions.editHint') : undefined}>
-        <FormField control={control} name="date" render={(field) => <DateRow {...field} label={t('courses.slot.date')} />} />
+        <FormField
+          control={control}
+          name="date"
+          render={(field) => <DateRow {...field} label={t('courses.slot.date')} />}
+        />
         <FormField control={control} name="time" render={(field) => <CustomTimeRow {...field} />} />
         <FieldError
           tone="warning"

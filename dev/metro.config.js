@@ -2,6 +2,13 @@ const path = require('node:path');
 const { getDefaultConfig } = require('expo/metro-config');
 const isolationHeaders = require('./isolationHeaders.json');
 
+// Metro and the Expo CLI call this Node 22 function. Without it, Node 20 exits at the first bundle request.
+Promise.withResolvers ??= () => {
+  const resolvers = {};
+  resolvers.promise = new Promise((resolve, reject) => Object.assign(resolvers, { resolve, reject }));
+  return resolvers;
+};
+
 const config = getDefaultConfig(__dirname);
 
 // The sample data uses the builders in test/.

@@ -37,11 +37,13 @@ function buildTransform(caller) {
 }
 
 function buildPhoneProject(platform) {
+  const otherPlatform = platform === 'ios' ? 'android' : 'ios';
   return {
     ...sharedOptions,
     displayName: platform,
     preset: `jest-expo/${platform}`,
     testMatch: ['<rootDir>/**/*.test.tsx', `${DEVICE_DIRECTORY}**/*.test.ts`],
+    testPathIgnorePatterns: ['/node_modules/', `\\.${otherPlatform}\\.test\\.tsx?$`],
     transform: buildTransform({ platform, supportsReactCompiler: true }),
     resolver: 'react-native-reanimated/jest/resolver',
     setupFiles: ['react-native-gesture-handler/jestSetup', '@shopify/flash-list/jestSetup'],

@@ -41,6 +41,14 @@ export type RootStackParamList = {
   CourseEdit: CourseEditParams;
   /** `course` is the unsaved course of the CourseEdit route with `formParams`. A null `slotId` adds slots. */
   SlotEdit: { formParams: CourseEditParams; course: Course; slotId: string | null };
+  TimetableEdit:
+    | { kind: 'create' }
+    | { kind: 'edit'; timetableId: string; section?: 'title' | 'periods' | 'holidays' }
+    | { kind: 'nextTerm'; timetableId: string };
+  /** Each edits the record that covers `date`, or creates one. */
+  HolidayEdit: { timetableId: string; date: LocalDate };
+  SubstituteDayEdit: { timetableId: string; date: LocalDate };
+  CourseEdit: { kind: 'create'; weekday?: Weekday; period?: number } | { kind: 'edit'; courseId: string };
   SessionEdit: SessionKey & { isRoomFocused?: boolean };
   SessionCreate: { courseId: string; kind: 'makeUp' | 'exam' };
   AssignmentEdit: { kind: 'create'; courseId?: string; date?: LocalDate } | { kind: 'edit'; assignmentId: string };

@@ -9,3 +9,7 @@ export function groupBy<Item, Key>(items: Iterable<Item>, getKey: (item: Item) =
   }
   return groups;
 }
+
+export function replaceItem<Item>(items: readonly Item[], index: number, replacement: Item): Item[] {
+  return items.map((item, itemIndex) => (itemIndex === index ? replacement : item));
+}

@@ -11,6 +11,9 @@ import { SessionCreateScreen } from '../features/sessions/SessionCreateScreen';
 import { SessionEditScreen } from '../features/sessions/SessionEditScreen';
 import { NotificationResponseHandler } from '../features/reminders/NotificationResponseHandler';
 import { PlanEditScreen } from '../features/plans/PlanEditScreen';
+import { HolidayEditScreen } from '../features/timetables/HolidayEditScreen';
+import { SubstituteDayEditScreen } from '../features/timetables/SubstituteDayEditScreen';
+import { TimetableEditScreen } from '../features/timetables/TimetableEditScreen';
 import type { RootStackParamList } from '../routes';
 import { useServices } from '../services/ServicesProvider';
 import { useNavigationTheme } from '../ui/theme/useNavigationTheme';
@@ -40,6 +43,9 @@ export function RootNavigator(): ReactElement {
           <Stack.Screen name="PlanEdit" component={PlanEditScreen} />
           <Stack.Screen name="AssignmentEdit" component={AssignmentEditScreen} />
           <Stack.Screen name="CalendarImport" component={CalendarImportScreen} />
+          <Stack.Screen name="TimetableEdit" component={TimetableEditScreen} />
+          <Stack.Screen name="HolidayEdit" component={HolidayEditScreen} />
+          <Stack.Screen name="SubstituteDayEdit" component={SubstituteDayEditScreen} />
         </Stack.Navigator>
       </IncomingFileProvider>
       {isReady && <NotificationResponseHandler navigation={navigationRef} />}

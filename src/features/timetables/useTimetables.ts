@@ -1,5 +1,5 @@
 import { useDatabaseQuery } from '../../commands/useDatabaseQuery';
-import { findActiveTimetable, listTimetableSummaries } from '../../database/timetables';
+import { findActiveTimetable, findTimetable, listTimetableSummaries } from '../../database/timetables';
 import type { Timetable, TimetableSummary } from '../../domain/model';
 
 export function useActiveTimetable(): Timetable | null {
@@ -9,4 +9,11 @@ export function useActiveTimetable(): Timetable | null {
 /** Newest first. */
 export function useTimetableSummaries(): TimetableSummary[] {
   return useDatabaseQuery(['timetableSummaries'], listTimetableSummaries);
+}
+
+/** Returns null for a null or unknown `timetableId`. */
+export function useTimetable(timetableId: string | null): Timetable | null {
+  return useDatabaseQuery(['timetable', timetableId], (database) =>
+    timetableId === null ? null : findTimetable(database, timetableId),
+  );
 }

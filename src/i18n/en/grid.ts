@@ -1,1 +1,22 @@
-export const grid = {} as const;
+export const grid = {
+  firstCourseHint: 'Tap a free period to add your first class.',
+  week: 'Week',
+  weekNumber: 'Week {{weekNumber}}',
+  outsideTerm: 'Outside term',
+  credits_one: '{{count}} credit',
+  credits_other: '{{count}} credits',
+  previousWeek: 'Previous week',
+  nextWeek: 'Next week',
+  dayHint: 'Adds or edits a holiday or day change',
+  period: 'period {{period}}',
+  periodRange: 'periods {{periodFrom}} to {{periodTo}}',
+  freeCell: 'add class',
+  cancelled: 'Cancelled',
+  exam: 'Exam',
+  moved: 'Moved',
+  notThisWeek: 'Not this week',
+  openCourse: 'Open {{name}}',
+  addCourseHere: 'Add another class here',
+  changeSession: 'Change this class',
+  moreCourses: '+{{count}}',
+} as const;

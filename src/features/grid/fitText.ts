@@ -1,0 +1,48 @@
+/**
+ * React Native breaks a word that is wider than its line at any letter, and cannot measure text before drawing it.
+ * These functions estimate widths, so that a long word is drawn smaller or ends in an ellipsis instead.
+ */
+
+const ELLIPSIS = '…';
+
+/** A run without a line-break opportunity. Thai, Chinese, Japanese and Korean text can break between characters. */
+const WORD_PATTERN = /[^\s\u0e00-\u0eff\u2e80-\uffff-]+-?/g;
+
+/** Advance widths in em, at or above those of the semibold system fonts. The first match applies. */
+const CHARACTER_WIDTHS: readonly [RegExp, number][] = [
+  [/[iíìîïjlI.,:;'!|]/, 0.29],
+  [/[frt()[\]/-]/, 0.41],
+  [/[mwMW@%…жмшщюЖМШЩЮ]/, 0.92],
+  [/[acekszvxy]/, 0.58],
+  [/[a-zà-ÿ]/, 0.62],
+  [/\d/, 0.65],
+];
+const DEFAULT_CHARACTER_WIDTH = 0.72;
+
+export type FittedText = { text: string; fontSize: number; isShortened: boolean };
+
+function estimateWidthInEm(word: string): number {
+  return Array.from(word).reduce(
+    (total, character) =>
+      total + (CHARACTER_WIDTHS.find(([pattern]) => pattern.test(character))?.[1] ?? DEFAULT_CHARACTER_WIDTH),
+    0,
+  );
+}
+
+function shortenWord(word: string, maxWidthInEm: number): string {
+  if (estimateWidthInEm(word) <= maxWidthInEm) return word;
+  const characters = Array.from(word);
+  while (characters.length > 1 && estimateWidthInEm(characters.join('') + ELLIPSIS) > maxWidthInEm) characters.pop();
+  return characters.join('') + ELLIPSIS;
+}
+
+/** Uses the largest size from `minFontSize` to `maxFontSize` at which every word fits in `width`, in points. */
+export function fitText(text: string, width: number, minFontSize: number, maxFontSize: number): FittedText {
+  const longestWordWidthInEm = Math.max(0, ...(text.match(WORD_PATTERN) ?? []).map(estimateWidthInEm));
+  const fittingFontSize = Math.floor((width / longestWordWidthInEm) * 2) / 2;
+  if (fittingFontSize >= minFontSize) {
+    return { text, fontSize: Math.min(fittingFontSize, maxFontSize), isShortened: false };
+  }
+  const shortenedText = text.replace(WORD_PATTERN, (word) => shortenWord(word, width / minFontSize));
+  return { text: shortenedText, fontSize: minFontSize, isShortened: shortenedText !== text };
+}

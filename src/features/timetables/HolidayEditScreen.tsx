@@ -1,0 +1,74 @@
+import { valibotResolver } from '@hookform/resolvers/valibot';
+import { useState, type ReactElement } from 'react';
+import { useForm } from 'react-hook-form';
+import * as v from 'valibot';
+
+import { useCommand } from '../../commands/useCommand';
+import { createId } from '../../database/createId';
+import { deleteHoliday, upsertHoliday } from '../../database/timetableCommands';
+import type { LocalDate } from '../../domain/dates';
+import type { Holiday, Timetable } from '../../domain/model';
+import { findHoliday } from '../../domain/terms';
+import { toHolidayInput } from '../../domain/timetableDefaults';
+import { holidaySchema } from '../../domain/timetableSchemas';
+import { useTranslation } from '../../i18n/I18nProvider';
+import type { ScreenProps } from '../../routes';
+import { FormField } from '../../ui/form/FormFields';
+import { FormScreen } from '../../ui/form/FormScreen';
+import { FormSection } from '../../ui/FormSection';
+import { HolidayFields } from './HolidayFields';
+import { TimetableNotFound } from './TimetableNotFound';
+import { useTimetable } from './useTimetables';
+
+const formSchema = v.object({ holiday: holidaySchema });
+
+export function HolidayEditScreen({ route: { params } }: ScreenProps<'HolidayEdit'>): ReactElement {
+  const timetable = useTimetable(params.timetableId);
+  if (timetable === null) return <TimetableNotFound />;
+  return <HolidayForm timetable={timetable} date={params.date} />;
+}
+
+function HolidayForm({ timetable, date }: { timetable: Timetable; date: LocalDate }): ReactElement {
+  const { t } = useTranslation();
+  const runCommand = useCommand();
+  const [storedHoliday] = useState(() => findHoliday(timetable.holidays, date));
+  const [initialHoliday] = useState(
+    () => storedHoliday ?? { id: createId(), name: null, startDate: date, endDate: date },
+  );
+  const form = useForm({
+    resolver: valibotResolver(formSchema),
+    defaultValues: { holiday: toHolidayInput(initialHoliday) },
+  });
+
+  function saveHoliday({ holiday }: { holiday: Holiday }): boolean {
+    return runCommand((database) => upsertHoliday(database, timetable.id, holiday)).kind === 'committed';
+  }
+
+  function removeHoliday(): boolean {
+    return runCommand((database) => deleteHoliday(database, initialHoliday.id)).kind === 'committed';
+  }
+
+  return (
+    <FormScreen
+      title={t(storedHoliday ? 'timetables.holiday.edit' : 'timetables.holiday.new')}
+      form={form}
+      onSubmit={saveHoliday}
+      deleteAction={storedHoliday && { label: t('timetables.holiday.remove'), onDelete: removeHoliday }}
+    >
+      <FormSection label={timetable.title} footnote={t('timetables.holiday.footnote')}>
+        <FormField
+          control={form.control}
+          name="holiday"
+          render={(field) => (
+            <HolidayFields
+              {...field}
+              name="holiday"
+              label={t('timetables.holiday.dates')}
+              nameLabel={t('timetables.holiday.name')}
+            />
+          )}
+        />
+      </FormSection>
+    </FormScreen>
+  );
+}

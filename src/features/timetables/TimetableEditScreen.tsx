@@ -1,0 +1,77 @@
+import { valibotResolver } from '@hookform/resolvers/valibot';
+import type { ReactElement } from 'react';
+import { useForm } from 'react-hook-form';
+
+import type { LocalDate } from '../../domain/dates';
+import type { Timetable } from '../../domain/model';
+import { buildNextTermInput, DEFAULT_TIMETABLE_INPUT, toTimetableInput } from '../../domain/timetableDefaults';
+import { timetableSchema, type TimetableInput } from '../../domain/timetableSchemas';
+import { useTranslation } from '../../i18n/I18nProvider';
+import type { ScreenProps } from '../../routes';
+import { useToday } from '../../services/NowProvider';
+import { FormScreen } from '../../ui/form/FormScreen';
+import { HolidaysSection } from './HolidaysSection';
+import { PeriodsSection } from './PeriodsSection';
+import { SubstituteDaysSection } from './SubstituteDaysSection';
+import { TermSection } from './TermSection';
+import { TimetableNotFound } from './TimetableNotFound';
+import { TitleSection } from './TitleSection';
+import { useSaveTimetable } from './useSaveTimetable';
+import { useTimetable } from './useTimetables';
+
+type TimetableEditParams = ScreenProps<'TimetableEdit'>['route']['params'];
+
+const SCREEN_TITLE_KEYS = {
+  create: 'timetables.newTimetable',
+  edit: 'timetables.editTimetable',
+  nextTerm: 'timetables.nextTerm',
+  title: 'timetables.renameTimetable',
+  periods: 'timetables.periodTimes',
+  holidays: 'timetables.holidaysTitle',
+} as const;
+
+export function TimetableEditScreen({ route: { params } }: ScreenProps<'TimetableEdit'>): ReactElement {
+  const timetable = useTimetable(params.kind === 'create' ? null : params.timetableId);
+  if (params.kind !== 'create' && timetable === null) return <TimetableNotFound />;
+  return <TimetableForm params={params} timetable={timetable} />;
+}
+
+type TimetableFormProps = { params: TimetableEditParams; timetable: Timetable | null };
+
+function buildInitialInput({ params, timetable }: TimetableFormProps, today: LocalDate): TimetableInput {
+  if (timetable === null) return DEFAULT_TIMETABLE_INPUT;
+  return params.kind === 'nextTerm' ? buildNextTermInput(timetable, today) : toTimetableInput(timetable);
+}
+
+function TimetableForm({ params, timetable }: TimetableFormProps): ReactElement {
+  const { t } = useTranslation();
+  const today = useToday();
+  const form = useForm({
+    resolver: valibotResolver(timetableSchema),
+    defaultValues: buildInitialInput({ params, timetable }, today),
+  });
+  const { control } = form;
+  const editedTimetable = params.kind === 'edit' ? timetable : null;
+  const section = params.kind === 'edit' ? params.section : undefined;
+  const saveTimetable = useSaveTimetable(editedTimetable, form.setError);
+
+  return (
+    <FormScreen title={t(SCREEN_TITLE_KEYS[section ?? params.kind])} form={form} onSubmit={saveTimetable}>
+      {section === undefined && (
+        <>
+          <TitleSection control={control} hasDays shouldFocus={editedTimetable === null} />
+          <TermSection control={control} hasStoredTerm={Boolean(editedTimetable?.term)} />
+          <PeriodsSection control={control} />
+        </>
+      )}
+      {section === 'title' && <TitleSection control={control} hasDays={false} shouldFocus />}
+      {section === 'periods' && <PeriodsSection control={control} />}
+      {section === 'holidays' && (
+        <>
+          <HolidaysSection control={control} />
+          <SubstituteDaysSection control={control} />
+        </>
+      )}
+    </FormScreen>
+  );
+}

@@ -1,0 +1,16 @@
+import type { Holiday, SubstituteDay } from '../../domain/model';
+import type { Translate } from '../../i18n/catalog';
+import type { Format } from '../../i18n/createFormat';
+
+type DayExceptions = { holiday?: Holiday | null; substituteDay?: SubstituteDay | null };
+
+/** Returns "Follows Mon 13 Oct", a holiday's name, or null on an ordinary day. A substitute day takes precedence. */
+export function describeDay(
+  { holiday, substituteDay }: DayExceptions,
+  { t, format }: { t: Translate; format: Format },
+): string | null {
+  if (substituteDay)
+    return t('timetables.substituteDay.follows', { date: format.weekdayDate(substituteDay.sourceDate) });
+  if (holiday) return holiday.name ?? t('timetables.holiday.unnamed');
+  return null;
+}

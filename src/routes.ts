@@ -36,7 +36,6 @@ export type CourseEditParams = (
 /** Forms are modals above the tabs, because pressing the focused tab would pop a form in its stack. */
 export type RootStackParamList = {
   Tabs: NavigatorScreenParams<TabParamList> | undefined;
-  TimetableEdit: { kind: 'create' } | { kind: 'edit'; timetableId: string } | { kind: 'nextTerm'; timetableId: string };
   CalendarImport: undefined;
   CourseEdit: CourseEditParams;
   /** `course` is the unsaved course of the CourseEdit route with `formParams`. A null `slotId` adds slots. */
@@ -48,7 +47,6 @@ export type RootStackParamList = {
   /** Each edits the record that covers `date`, or creates one. */
   HolidayEdit: { timetableId: string; date: LocalDate };
   SubstituteDayEdit: { timetableId: string; date: LocalDate };
-  CourseEdit: { kind: 'create'; weekday?: Weekday; period?: number } | { kind: 'edit'; courseId: string };
   SessionEdit: SessionKey & { isRoomFocused?: boolean };
   SessionCreate: { courseId: string; kind: 'makeUp' | 'exam' };
   AssignmentEdit: { kind: 'create'; courseId?: string; date?: LocalDate } | { kind: 'edit'; assignmentId: string };

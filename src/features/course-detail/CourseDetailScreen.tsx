@@ -1,6 +1,6 @@
+import { useIsFocused } from '@react-navigation/native';
 import { FlashList } from '@shopify/flash-list';
-import Trash from 'lucide-react-native/icons/trash';
-import { useLayoutEffect, useState, type ReactElement } from 'react';
+import { useEffect, useLayoutEffect, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { Course, Timetable } from '../../domain/model';
@@ -9,9 +9,7 @@ import { getSessionId } from '../../domain/sessions';
 import { useTranslation } from '../../i18n/I18nProvider';
 import type { ScreenProps } from '../../routes';
 import { useToday } from '../../services/NowProvider';
-import { Button } from '../../ui/Button';
 import { CardSegment } from '../../ui/Card';
-import { EmptyState } from '../../ui/EmptyState';
 import { HeaderButton } from '../../ui/HeaderButton';
 import { Screen } from '../../ui/Screen';
 import { Section, SectionHeader } from '../../ui/Section';
@@ -25,35 +23,27 @@ import { CourseSessionRow } from './CourseSessionRow';
 import { NoteRow } from './NoteRow';
 import { UpcomingSessionsSection } from './UpcomingSessionsSection';
 
-export function CourseDetailScreen({ route, navigation }: ScreenProps<'CourseDetail'>): ReactElement {
+export function CourseDetailScreen({ route, navigation }: ScreenProps<'CourseDetail'>): ReactElement | null {
   const { t } = useTranslation();
   const { courseId } = route.params;
   const timetable = useCourseTimetable(courseId);
   const course = timetable?.courses[0];
   const isDeleted = course === undefined;
+  const isFocused = useIsFocused();
 
   useLayoutEffect(() => {
+    const openEditor = (): void => navigation.navigate('CourseEdit', { kind: 'edit', courseId });
     navigation.setOptions({
-      headerRight: () =>
-        !isDeleted && (
-          <HeaderButton
-            label={t('common.edit')}
-            isPrimary
-            onPress={() => navigation.navigate('CourseEdit', { kind: 'edit', courseId })}
-          />
-        ),
+      headerRight: () => <HeaderButton label={t('common.edit')} isPrimary onPress={openEditor} />,
     });
-  }, [navigation, courseId, isDeleted, t]);
+  }, [navigation, courseId, t]);
 
-  if (timetable === null || course === undefined) {
-    return (
-      <Screen>
-        <EmptyState icon={Trash} tint="neutral" title={t('courseDetail.deletedTitle')}>
-          <Button label={t('common.back')} variant="secondary" onPress={() => navigation.goBack()} />
-        </EmptyState>
-      </Screen>
-    );
-  }
+  // The course can be deleted from a form above this screen or from another tab.
+  useEffect(() => {
+    if (isDeleted && isFocused) navigation.goBack();
+  }, [navigation, isDeleted, isFocused]);
+
+  if (timetable === null || course === undefined) return null;
   return <CourseDetailList timetable={timetable} course={course} />;
 }
 

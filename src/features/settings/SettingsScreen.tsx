@@ -1,6 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import Archive from 'lucide-react-native/icons/archive';
 import Calendar from 'lucide-react-native/icons/calendar';
+import Download from 'lucide-react-native/icons/download';
+import Share from 'lucide-react-native/icons/share';
 import Sun from 'lucide-react-native/icons/sun';
 import SunMoon from 'lucide-react-native/icons/sun-moon';
 import type { ReactElement } from 'react';
@@ -17,6 +19,8 @@ import { ListRow } from '../../ui/ListRow';
 import { MenuRow } from '../../ui/MenuRow';
 import { Screen } from '../../ui/Screen';
 import { SwitchRow } from '../../ui/SwitchRow';
+import { useExportCalendar } from '../calendar-import/useExportCalendar';
+import { useImportCalendarFile } from '../calendar-import/useImportCalendarFile';
 import { usePreferences, useWeekStart } from '../preferences/usePreferences';
 import { NotificationSettingsSection } from '../reminders/NotificationSettingsSection';
 import { useDeleteAllData } from './useDeleteAllData';
@@ -29,6 +33,8 @@ export function SettingsScreen(): ReactElement {
   const runCommand = useCommand();
   const { showWeekend, appearance, lastBackupAt } = usePreferences();
   const weekStart = useWeekStart();
+  const importCalendarFile = useImportCalendarFile();
+  const exportCalendar = useExportCalendar();
   const deleteAllData = useDeleteAllData();
 
   function savePreferences(changes: Partial<Preferences>): void {
@@ -64,6 +70,20 @@ export function SettingsScreen(): ReactElement {
         />
       </FormSection>
       <FormSection label={t('settings.data')} footnote={t('settings.dataFootnote')}>
+        <ListRow
+          icon={Download}
+          iconTint="indigo"
+          title={t('settings.importCalendar')}
+          hasChevron
+          onPress={importCalendarFile}
+        />
+        <ListRow
+          icon={Share}
+          iconTint="pink"
+          title={t('settings.exportCalendar')}
+          hasChevron
+          onPress={exportCalendar}
+        />
         <ListRow
           icon={Archive}
           iconTint="green"

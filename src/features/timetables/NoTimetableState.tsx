@@ -11,12 +11,14 @@ import { EmptyState } from '../../ui/EmptyState';
 import { Text } from '../../ui/Text';
 import { spacing } from '../../ui/theme/metrics';
 import { useTheme } from '../../ui/theme/ThemeProvider';
+import { useImportCalendarFile } from '../calendar-import/useImportCalendarFile';
 
 /** `isCompact` leaves room for other sections below it. */
 export function NoTimetableState({ isCompact = false }: { isCompact?: boolean }): ReactElement {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const navigation = useNavigation();
+  const importCalendarFile = useImportCalendarFile();
   const title = t('home.noTimetable.title');
   const buttons = (
     <>
@@ -24,6 +26,7 @@ export function NoTimetableState({ isCompact = false }: { isCompact?: boolean })
         label={t('home.noTimetable.setUp')}
         onPress={() => navigation.navigate('TimetableEdit', { kind: 'create' })}
       />
+      <Button label={t('home.noTimetable.import')} variant="secondary" onPress={importCalendarFile} />
     </>
   );
 

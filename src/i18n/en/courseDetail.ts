@@ -12,5 +12,4 @@ export const courseDetail = {
   showFewer: 'Show fewer',
   sessions: 'Sessions',
   noSessions: "This class hasn't met yet",
-  deletedTitle: 'This class was deleted',
 } as const;

@@ -14,5 +14,4 @@ export const courseDetail: JapaneseCatalog<typeof english> = {
   showFewer: '表示を減らす',
   sessions: 'これまでの授業',
   noSessions: 'まだ授業は行われていません',
-  deletedTitle: 'この授業は削除されました',
 };

@@ -44,7 +44,11 @@ export function Row({
   const actions = onLongPress
     ? [...swipeActions, { name: 'longpress', label: longPressLabel ?? t('common.moreActions'), onAction: onLongPress }]
     : swipeActions;
-  const contentStyle = [styles.content, Boolean(leadingControl) && styles.afterControl];
+  const contentStyle = [
+    styles.content,
+    Boolean(leadingControl) && styles.afterControl,
+    Boolean(trailingControl) && styles.beforeControl,
+  ];
 
   return (
     <View style={[isPressed && styles.pressed, isDisabled && styles.disabled]}>
@@ -94,6 +98,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
     paddingVertical: spacing.sm,
   },
   afterControl: { paddingLeft: spacing.xxs },
+  beforeControl: { paddingRight: spacing.sm },
   leadingControl: { paddingLeft: spacing.xs },
   trailingControl: { maxWidth: '50%', paddingRight: CARD_PADDING },
 }));

@@ -12,11 +12,17 @@ export function Statistic({ label, value, tone }: StatisticProps): ReactElement 
       <Text variant="title" tone={tone} maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}>
         {value}
       </Text>
-      <Text variant="footnote" tone="secondary" maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}>
+      <Text
+        variant="footnote"
+        tone="secondary"
+        numberOfLines={1}
+        adjustsFontSizeToFit
+        maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
+      >
         {label}
       </Text>
     </View>
   );
 }
 
-const styles = StyleSheet.create({ statistic: { flexGrow: 1 } });
+const styles = StyleSheet.create({ statistic: { flexGrow: 1, flexShrink: 1 } });

@@ -1,6 +1,6 @@
 import { useLayoutEffect, useRef, type ReactElement, type ReactNode } from 'react';
-import { View } from 'react-native';
 import Swipeable, { SwipeDirection, type SwipeableMethods } from 'react-native-gesture-handler/ReanimatedSwipeable';
+import Animated, { useAnimatedStyle, type SharedValue } from 'react-native-reanimated';
 import type { IconComponent } from './icon';
 import { SwipeActionsContext, type RowAction } from './Row';
 import { Text } from './Text';
@@ -24,16 +24,20 @@ type SwipeableRowProps = {
 const ACTION_WIDTH = 88;
 const ACTION_THRESHOLD = 72;
 
-function ActionPanel({ action: { icon: Icon, label, color } }: { action: SwipeAction }): ReactElement {
+type ActionPanelProps = { action: SwipeAction; progress: SharedValue<number> };
+
+function ActionPanel({ action: { icon: Icon, label, color }, progress }: ActionPanelProps): ReactElement {
   const styles = useStyles();
   const { colors } = useTheme();
+  // Behind a closed row, the panel would tint the antialiased corners of the card.
+  const visibilityStyle = useAnimatedStyle(() => ({ opacity: progress.get() > 0 ? 1 : 0 }));
   return (
-    <View aria-hidden style={[styles.action, { backgroundColor: colors[color] }]}>
+    <Animated.View aria-hidden style={[styles.action, { backgroundColor: colors[color] }, visibilityStyle]}>
       <Icon size={20} color={colors.onAccent} />
       <Text variant="caption" tone="onAccent" numberOfLines={1} maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}>
         {label}
       </Text>
-    </View>
+    </Animated.View>
   );
 }
 
@@ -57,8 +61,8 @@ export function SwipeableRow({ itemKey, leadingAction, trailingAction, children 
       rightThreshold={ACTION_THRESHOLD}
       overshootLeft={false}
       overshootRight={false}
-      renderLeftActions={leadingAction && (() => <ActionPanel action={leadingAction} />)}
-      renderRightActions={trailingAction && (() => <ActionPanel action={trailingAction} />)}
+      renderLeftActions={leadingAction && ((progress) => <ActionPanel action={leadingAction} progress={progress} />)}
+      renderRightActions={trailingAction && ((progress) => <ActionPanel action={trailingAction} progress={progress} />)}
       onSwipeableWillOpen={handleWillOpen}
       childrenContainerStyle={styles.content}
     >

@@ -19,6 +19,8 @@ export type RowProps = {
   accessibilityLabel?: string;
   /** When set, the row is a checkbox instead of a button. */
   isChecked?: boolean;
+  /** For a row that shows and hides the rows after it. */
+  isExpanded?: boolean;
   isDisabled?: boolean;
   /** Controls are siblings of the pressable area, because a screen reader cannot focus a control nested in it. */
   leadingControl?: ReactNode;
@@ -32,6 +34,7 @@ export function Row({
   longPressLabel,
   accessibilityLabel,
   isChecked,
+  isExpanded,
   isDisabled,
   leadingControl,
   trailingControl,
@@ -59,6 +62,7 @@ export function Row({
           <Pressable
             role={isChecked === undefined ? 'button' : 'checkbox'}
             aria-checked={isChecked}
+            aria-expanded={isExpanded}
             aria-label={accessibilityLabel}
             accessibilityActions={actions.map(({ name, label }) => ({ name, label }))}
             onAccessibilityAction={({ nativeEvent }) =>

@@ -5,7 +5,7 @@ import { MAX_COMPACT_FONT_SCALE } from './theme/metrics';
 
 type StatisticProps = { label: string; value: number | string; tone?: TextTone };
 
-/** A large number above its label. Several share the width of a horizontal parent. */
+/** A large number above its label. Give the parent row `flexWrap: 'wrap'`, so that no label is cut. */
 export function Statistic({ label, value, tone }: StatisticProps): ReactElement {
   return (
     <View accessible aria-label={`${label}: ${value}`} style={styles.statistic}>

@@ -1,11 +1,11 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
-import { useContext, useEffect, type ReactElement } from 'react';
+import { useContext, useEffect, useRef, type ReactElement } from 'react';
 import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import { Text } from '../Text';
 import { CARD_PADDING, spacing } from '../theme/metrics';
 import { useTheme } from '../theme/ThemeProvider';
-import { RegisterErrorViewContext } from './useScrollToError';
+import { RegisterErrorViewContext, type ViewInstance } from './useScrollToError';
 
 type FieldErrorProps = {
   /** Translated text. Nothing is drawn without it. */
@@ -18,6 +18,13 @@ type FieldErrorProps = {
 export function FieldError({ message, tone = 'danger' }: FieldErrorProps): ReactElement | null {
   const { fill, text } = useTheme().tints[tone];
   const registerErrorView = useContext(RegisterErrorViewContext);
+  const viewRef = useRef<ViewInstance>(null);
+  const isBlocking = Boolean(message) && tone === 'danger';
+
+  useEffect(
+    () => (isBlocking && viewRef.current ? registerErrorView?.(viewRef.current) : undefined),
+    [isBlocking, registerErrorView],
+  );
 
   useEffect(() => {
     if (message) {
@@ -30,12 +37,7 @@ export function FieldError({ message, tone = 'danger' }: FieldErrorProps): React
   }
   const Icon = tone === 'danger' ? CircleAlert : TriangleAlert;
   return (
-    <View
-      ref={tone === 'danger' ? registerErrorView : undefined}
-      accessible
-      role="alert"
-      style={[styles.band, { backgroundColor: fill }]}
-    >
+    <View ref={viewRef} accessible role="alert" style={[styles.band, { backgroundColor: fill }]}>
       <Icon size={16} color={text} />
       <Text variant="footnote" weight="medium" color={text} style={styles.message}>
         {message}

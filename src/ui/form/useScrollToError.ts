@@ -1,31 +1,25 @@
-import {
-  createContext,
-  useCallback,
-  useEffect,
-  useRef,
-  useState,
-  type ComponentRef,
-  type RefCallback,
-  type RefObject,
-} from 'react';
+import { createContext, useCallback, useEffect, useRef, useState, type ComponentRef, type RefObject } from 'react';
 import type { View } from 'react-native';
 import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
 import { useReducedMotion } from 'react-native-reanimated';
 
-type ViewInstance = ComponentRef<typeof View>;
+export type ViewInstance = ComponentRef<typeof View>;
+
+/** Returns the function that unregisters `view`. */
+type RegisterErrorView = (view: ViewInstance) => () => void;
 
 type ScrollToError = {
   scrollViewRef: RefObject<KeyboardAwareScrollViewRef | null>;
   /** For the view that holds all of the scroll view's content. */
   contentRef: RefObject<ViewInstance | null>;
-  registerErrorView: RefCallback<ViewInstance>;
+  registerErrorView: RegisterErrorView;
   scrollToFirstError: () => void;
 };
 
 /** Keeps the field above an error band visible. */
 const SPACE_ABOVE_ERROR = 120;
 
-export const RegisterErrorViewContext = createContext<RefCallback<ViewInstance> | undefined>(undefined);
+export const RegisterErrorViewContext = createContext<RegisterErrorView | undefined>(undefined);
 
 function measureTop(view: ViewInstance, ancestor: ViewInstance): Promise<number> {
   return new Promise((resolve) => view.measureLayout(ancestor, (_left, top) => resolve(top)));

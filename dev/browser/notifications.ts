@@ -15,6 +15,7 @@ const GRANTED: NotificationPermissionState = {
 const STATE_BY_NAME: Record<string, NotificationPermissionState> = {
   granted: GRANTED,
   undetermined: { ...GRANTED, isGranted: false, canAskAgain: true },
+  undeterminedInexact: { ...GRANTED, isGranted: false, canAskAgain: true, exactAlarms: 'denied' },
   denied: { ...GRANTED, isGranted: false },
   inexact: { ...GRANTED, exactAlarms: 'denied' },
   muted: { ...GRANTED, exactAlarms: 'granted', mutedChannels: ['course'] },

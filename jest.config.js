@@ -55,8 +55,6 @@ const nodeProject = {
   ...sharedOptions,
   displayName: 'node',
   testEnvironment: 'node',
-  // Reading a global through Jest's sandbox is slow, and drizzle reads this one for every column of every row.
-  sandboxInjectedGlobals: ['Object'],
   testMatch: ['<rootDir>/**/*.test.ts'],
   testPathIgnorePatterns: ['/node_modules/', DEVICE_DIRECTORY],
   transform: buildTransform({ platform: 'web', isServer: true }),

@@ -1,47 +1,58 @@
-import { and, eq, gt, gte, isNotNull, isNull, lte, sql } from 'drizzle-orm';
+import { and, eq, gt, gte, isNotNull, isNull, sql } from 'drizzle-orm';
 
 import type { ReminderSources } from '../domain/reminders/selectReminders';
 import { toLocalDate, type Instant } from '../domain/times';
-import { selectAssignments } from './assignments';
+import { buildAssignmentQuery } from './assignments';
 import { definePreparedQuery, runTransaction, type Database } from './database';
-import { selectPlans } from './plans';
+import { toPlan } from './plans';
 import { assignments, courseSlots, plans, reminders } from './schema';
 import { findActiveTimetable } from './timetables';
 import { upsertRows } from './upsertRows';
 
 export type ReminderRow = typeof reminders.$inferSelect;
 
-const getQueries = definePreparedQuery((database) => ({
-  all: database.select().from(reminders).prepare(),
-  deleteById: database
-    .delete(reminders)
-    .where(eq(reminders.id, sql.placeholder('id')))
-    .prepare(),
-  slotById: database
-    .select({ id: courseSlots.id })
-    .from(courseSlots)
-    .where(eq(courseSlots.id, sql.placeholder('slotId')))
-    .prepare(),
-}));
+const getQueries = definePreparedQuery((database) => {
+  const now = sql.placeholder('now');
+  const hasPlanReminder = isNotNull(plans.reminderOffsetMinutes);
+  return {
+    all: database.select().from(reminders).prepare(),
+    deleteById: database
+      .delete(reminders)
+      .where(eq(reminders.id, sql.placeholder('id')))
+      .prepare(),
+    slotById: database
+      .select({ id: courseSlots.id })
+      .from(courseSlots)
+      .where(eq(courseSlots.id, sql.placeholder('slotId')))
+      .prepare(),
+    assignmentsDueLater: buildAssignmentQuery(database)
+      .where(and(isNull(assignments.doneAt), gt(assignments.deadline, now)))
+      .prepare(),
+    assignmentsRemindedLater: buildAssignmentQuery(database).where(gt(assignments.customReminderAt, now)).prepare(),
+    timedPlans: database
+      .select()
+      .from(plans)
+      .where(and(hasPlanReminder, gt(plans.endAt, now)))
+      .prepare(),
+    allDayPlans: database
+      .select()
+      .from(plans)
+      .where(and(hasPlanReminder, gte(plans.endDate, sql.placeholder('today'))))
+      .prepare(),
+  };
+});
 
 /** Loads the records that can have a reminder after `now`. Each query is an index range, so it reads no history. */
 export function loadReminderSources(database: Database, now: Instant): ReminderSources {
-  const isIncomplete = isNull(assignments.doneAt);
-  const hasPlanReminder = isNotNull(plans.reminderOffsetMinutes);
+  const queries = getQueries(database);
   return {
     timetable: findActiveTimetable(database),
     assignments: [
-      ...selectAssignments(database, and(isIncomplete, gt(assignments.deadline, now))),
-      // The unary plus keeps SQLite from scanning the past deadlines instead of the custom reminder index.
-      ...selectAssignments(
-        database,
-        and(isIncomplete, gt(assignments.customReminderAt, now), lte(sql`+${assignments.deadline}`, now)),
-      ),
+      ...queries.assignmentsDueLater.all({ now }),
+      // A custom reminder can be later than the deadline.
+      ...queries.assignmentsRemindedLater.all({ now }).filter(({ deadline }) => deadline <= now),
     ],
-    plans: [
-      ...selectPlans(database, and(hasPlanReminder, gt(plans.endAt, now))),
-      ...selectPlans(database, and(hasPlanReminder, gte(plans.endDate, toLocalDate(now)))),
-    ],
+    plans: [...queries.timedPlans.all({ now }), ...queries.allDayPlans.all({ today: toLocalDate(now) })].map(toPlan),
   };
 }
 

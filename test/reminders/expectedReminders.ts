@@ -11,13 +11,22 @@ import type { FakeDelivery } from '../fakes/FakeNotificationScheduler';
 /** `room` is null for anything but a session whose text names a room. */
 type Delivery = { time: number; title: string; room: string | null };
 
+type Records = ReturnType<typeof readAllRecords>;
+
 function getTimeBefore(time: number | string, offsetMinutes: number) {
   const date = new Date(time);
   return offsetMinutes === 1440 ? date.setDate(date.getDate() - 1) : date.getTime() - offsetMinutes * 60_000;
 }
 
-function listSessionDeliveries(database: Database, after: number, until: number): Delivery[] {
-  const timetable = findActiveTimetable(database);
+export function readAllRecords(database: Database) {
+  return {
+    timetable: findActiveTimetable(database),
+    assignments: selectAssignments(database, undefined),
+    plans: selectPlans(database, undefined),
+  };
+}
+
+function listSessionDeliveries({ timetable }: Records, after: number, until: number): Delivery[] {
   if (timetable === null) return [];
   return listSessions(timetable, { from: toLocalDate(after), to: addDays(toLocalDate(until), 1) })
     .filter(({ course, slot, isCancelled }) => course.notifyEnabled && slot.notify && !isCancelled)
@@ -28,8 +37,8 @@ function listSessionDeliveries(database: Database, after: number, until: number)
     }));
 }
 
-function listAssignmentDeliveries(database: Database): Delivery[] {
-  return selectAssignments(database, undefined)
+function listAssignmentDeliveries({ assignments }: Records): Delivery[] {
+  return assignments
     .filter(({ doneAt }) => doneAt === null)
     .flatMap(({ title, deadline, reminderOffsetsMinutes, customReminderAt }) => {
       const times = new Set([
@@ -40,8 +49,8 @@ function listAssignmentDeliveries(database: Database): Delivery[] {
     });
 }
 
-function listPlanDeliveries(database: Database): Delivery[] {
-  return selectPlans(database, undefined).flatMap(({ title, timing, reminderOffsetMinutes }) => {
+function listPlanDeliveries({ plans }: Records): Delivery[] {
+  return plans.flatMap(({ title, timing, reminderOffsetMinutes }) => {
     const start = timing.kind === 'timed' ? timing.start : `${timing.startDate}T09:00`;
     return reminderOffsetMinutes === null
       ? []
@@ -56,11 +65,11 @@ function formatDeliveries(deliveries: Delivery[], after: number, until: number) 
     .sort();
 }
 
-export function listExpectedDeliveries(database: Database, after: number, until: number) {
+export function listExpectedDeliveries(records: Records, after: number, until: number) {
   const deliveries = [
-    ...listSessionDeliveries(database, after, until),
-    ...listAssignmentDeliveries(database),
-    ...listPlanDeliveries(database),
+    ...listSessionDeliveries(records, after, until),
+    ...listAssignmentDeliveries(records),
+    ...listPlanDeliveries(records),
   ];
   return formatDeliveries(deliveries, after, until);
 }

@@ -1,7 +1,7 @@
 import type { CallFailure } from '../fakes/FakeNotificationScheduler';
 import type { SeededRandom } from '../SeededRandom';
 import { setTimeZone } from '../timeZone/setTimeZone';
-import { listActualDeliveries, listExpectedDeliveries } from './expectedReminders';
+import { listActualDeliveries, listExpectedDeliveries, readAllRecords } from './expectedReminders';
 import { applyRandomEdit } from './randomEdits';
 import type { ReminderHarness } from './ReminderHarness';
 
@@ -26,6 +26,7 @@ export async function simulateReminders(harness: ReminderHarness, random: Seeded
     failedCallCount: 0,
     zoneChangeCount: 0,
   };
+  let records = readAllRecords(database);
   let isReconciled = true;
   let isGranted = true;
   let isRunning = true;
@@ -37,7 +38,7 @@ export async function simulateReminders(harness: ReminderHarness, random: Seeded
     const deliveries = listActualDeliveries(scheduler.delivered, after, until);
     if (!isReconciled) return;
     result.actualDeliveries.push(...deliveries);
-    if (isGranted) result.expectedDeliveries.push(...listExpectedDeliveries(database, after, until));
+    if (isGranted) result.expectedDeliveries.push(...listExpectedDeliveries(records, after, until));
   }
 
   async function reconcileWithFailures(reconcile: () => Promise<void>) {
@@ -59,6 +60,7 @@ export async function simulateReminders(harness: ReminderHarness, random: Seeded
     for (let remainingEditCount = random.getInteger(0, 3); remainingEditCount > 0; remainingEditCount -= 1) {
       advanceClock(clock.now + random.getInteger(0, 20) * MINUTE);
       await reconcileWithFailures(() => harness.commit((_database, now) => applyRandomEdit(database, now, random)));
+      records = readAllRecords(database);
     }
   }
 

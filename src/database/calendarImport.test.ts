@@ -1,0 +1,297 @@
+import { buildCourse, buildHoliday, buildSlot, buildTimetable, buildWeeklyRecurrence } from '../../test/builders';
+import { buildAllDayEvent, buildCalendar, buildEvent, buildMeeting, buildWeeklyMeeting } from '../../test/calendars';
+import { importCalendar } from '../../test/importCalendar';
+import { createTestDatabase } from '../../test/sqlite/createTestDatabase';
+import { listSessions } from '../domain/sessions';
+import { toInstant } from '../domain/times';
+import { completeAssignment, upsertAssignments } from './assignments';
+import { upsertAttendanceRecords } from './attendanceRecords';
+import { loadExportRecords } from './calendarImport';
+import { upsertCourse } from './courses';
+import { updatePreferences } from './preferences';
+import { findActiveTimetable, insertTimetable, listTimetableSummaries } from './timetables';
+
+const MONDAYS = ['2026-09-07', '2026-09-14', '2026-09-21', '2026-09-28'];
+const [MONDAY] = MONDAYS;
+const GENETICS = buildWeeklyMeeting('Genetics', MONDAY, '09:00-10:30', { LOCATION: 'B201' });
+const ESSAY = buildAllDayEvent('Essay [Genetics]', '2026-09-18', { UID: 'essay' });
+const FAIR = buildMeeting('Careers fair', '2026-09-16', '14:00-17:00', { UID: 'fair' });
+
+let database;
+beforeEach(async () => {
+  database = await createTestDatabase();
+});
+
+const importEvents = (components, options?) => importCalendar(database, buildCalendar(...components), options);
+const getTimetable = () => findActiveTimetable(database);
+const getCourse = () => getTimetable().courses[0];
+const getRecords = () => loadExportRecords(database);
+const listAllSessions = () => listSessions(getTimetable(), { from: '2026-01-01', to: '2027-12-31' });
+const listSessionDates = (name = 'Genetics') =>
+  listAllSessions()
+    .filter(({ course }) => course.name === name)
+    .map(({ date }) => date);
+const chooseKind = (groupId, kind) => ({ choices: new Map([[groupId, { kind }]]) });
+
+describe('classes', () => {
+  test('the term runs from the first meeting to the last', () => {
+    importEvents([GENETICS]);
+    expect(getTimetable().term).toEqual({ from: MONDAY, to: '2026-09-28' });
+  });
+
+  test('one event per meeting becomes one every-week slot', () => {
+    importEvents(MONDAYS.map((date) => buildMeeting('Genetics', date)));
+    expect(getCourse().slots).toMatchObject([
+      { recurrence: buildWeeklyRecurrence(1), time: { kind: 'periods', periodFrom: 1 } },
+    ]);
+  });
+
+  test('a class in alternate weeks gets a week list', () => {
+    importEvents([buildWeeklyMeeting('Ecology', MONDAY, undefined, { RRULE: 'FREQ=WEEKLY;INTERVAL=2;COUNT=3' })]);
+    expect(getCourse().slots[0].recurrence.weekNumbers).toEqual([1, 3, 5]);
+  });
+
+  test('a week without any class becomes a break', () => {
+    importEvents([buildWeeklyMeeting('Genetics', MONDAY, undefined, { EXDATE: '20260921T090000' })]);
+    expect(getTimetable().holidays).toMatchObject([{ name: 'Break', startDate: '2026-09-21', endDate: '2026-09-27' }]);
+  });
+
+  test('a meeting in another room keeps that room', () => {
+    importEvents(
+      MONDAYS.map((date, index) =>
+        buildMeeting('Genetics', date, undefined, { LOCATION: index === 2 ? 'C12' : 'B201' }),
+      ),
+    );
+    expect(listAllSessions().map(({ room }) => room)).toEqual(['B201', 'B201', 'C12', 'B201']);
+  });
+
+  test('a meeting that starts later once is an override, not a slot', () => {
+    importEvents(
+      MONDAYS.map((date, index) => buildMeeting('Genetics', date, index === 1 ? '09:30-11:00' : '09:00-10:30')),
+    );
+    expect(getTimetable().overrides).toMatchObject([
+      { scheduledDate: MONDAYS[1], time: { startTime: '09:30', endTime: '11:00' } },
+    ]);
+  });
+
+  test('a cancelled meeting becomes a cancelled session', () => {
+    importEvents(
+      MONDAYS.map((date, index) =>
+        buildMeeting('Genetics', date, undefined, index === 1 ? { STATUS: 'CANCELLED' } : {}),
+      ),
+    );
+    expect(listAllSessions().map(({ isCancelled }) => isCancelled)).toEqual([false, true, false, false]);
+  });
+
+  test("an exam is a one-date slot that does not inherit the lecture's room", () => {
+    importEvents([GENETICS, buildMeeting('Genetics Exam', '2026-10-15')]);
+    expect(listAllSessions().at(-1)).toMatchObject({ date: '2026-10-15', room: null, slot: { isExam: true } });
+  });
+
+  describe('meetings with the same title and times', () => {
+    beforeEach(() => importEvents([GENETICS, buildWeeklyMeeting('Genetics', MONDAY, undefined, { LOCATION: 'C12' })]));
+
+    test('are one session in the first room', () => {
+      expect(listAllSessions().map(({ room }) => room)).toEqual(['B201', 'B201', 'B201', 'B201']);
+    });
+
+    test('leave their other rooms in the memo', () => {
+      expect(getCourse().memo).toBe('Other rooms: C12');
+    });
+  });
+
+  test('a name over the limit is shortened and kept in the memo', () => {
+    const name = '𠮷'.repeat(61);
+    importEvents([buildWeeklyMeeting(name, MONDAY)]);
+    expect(getCourse()).toMatchObject({ name: `${'𠮷'.repeat(59)}…`, memo: name });
+  });
+
+  test('a room over the limit is shortened to its first part and kept in the memo', () => {
+    const location = 'Hall 4 (second floor of the new science building)';
+    importEvents([buildWeeklyMeeting('Genetics', MONDAY, undefined, { LOCATION: location })]);
+    expect(getCourse()).toMatchObject({ room: 'Hall 4', memo: location });
+  });
+
+  test('an excluded component is not imported', () => {
+    importEvents([GENETICS, buildWeeklyMeeting('Genetics Lab', '2026-09-08')], {
+      choices: new Map([['course:genetics', { excludedLabels: ['Lab'] }]]),
+    });
+    expect(listSessionDates()).toEqual(MONDAYS);
+  });
+});
+
+describe('other events', () => {
+  test('a deadline without a time is due at 23:59', () => {
+    importEvents([ESSAY]);
+    expect(getRecords().assignments[0].deadline).toBe(toInstant('2026-09-18', '23:59'));
+  });
+
+  test('a deadline is linked to the class that it names', () => {
+    importEvents([GENETICS, ESSAY]);
+    expect(getRecords().assignments[0].courseId).toBe(getCourse().id);
+  });
+
+  test('a deadline feed links to a class that the student typed', () => {
+    const course = buildCourse({ name: 'Genetics' });
+    insertTimetable(database, buildTimetable({ courses: [course] }));
+    importEvents([ESSAY]);
+    expect(getRecords().assignments[0].courseId).toBe(course.id);
+  });
+
+  test('an all-day event cancels no class', () => {
+    importEvents([GENETICS, buildAllDayEvent('Founders Day', MONDAYS[1])]);
+    expect(listSessionDates()).toEqual(MONDAYS);
+  });
+
+  test('an event chosen as a holiday cancels classes', () => {
+    importEvents([GENETICS, buildAllDayEvent('Founders Day', MONDAYS[1])], chooseKind('event:Founders Day', 'holiday'));
+    expect(listSessionDates()).not.toContain(MONDAYS[1]);
+  });
+
+  test('a file of plans creates no timetable', () => {
+    importEvents([FAIR]);
+    expect(listTimetableSummaries(database)).toEqual([]);
+  });
+
+  test('records take the default reminder offsets', () => {
+    updatePreferences(database, {
+      defaultCourseOffsetMinutes: 5,
+      defaultAssignmentOffsetsMinutes: [60],
+      defaultPlanOffsetMinutes: 30,
+    });
+    importEvents([GENETICS, ESSAY, FAIR]);
+    expect(getRecords()).toMatchObject({
+      timetable: { courses: [{ notifyEnabled: true, notifyMinutesBefore: 5 }] },
+      assignments: [{ reminderOffsetsMinutes: [60] }],
+      plans: [{ reminderOffsetMinutes: 30 }],
+    });
+  });
+});
+
+describe('an existing timetable', () => {
+  function insertTypedTimetable(overrides) {
+    const timetable = buildTimetable({ courses: [buildCourse({ slots: [buildSlot()] })], ...overrides });
+    insertTimetable(database, timetable);
+    return { timetableId: timetable.id };
+  }
+
+  test('keeps the dates of its own classes when the term grows', () => {
+    importEvents([GENETICS], insertTypedTimetable({ term: { from: MONDAYS[1], to: '2026-09-25' } }));
+    expect(listSessionDates('Statistics')).toEqual([MONDAYS[1], MONDAYS[2]]);
+  });
+
+  test('applies its holidays to imported classes', () => {
+    importEvents([GENETICS], insertTypedTimetable({ holidays: [buildHoliday({ startDate: MONDAYS[1] })] }));
+    expect(listSessionDates()).not.toContain(MONDAYS[1]);
+  });
+
+  test('refuses classes that would extend its term past 60 weeks', () => {
+    const target = insertTypedTimetable({ term: { from: '2025-04-07', to: '2025-07-25' } });
+    expect(importEvents([GENETICS], target)).toEqual({ kind: 'termTooLong' });
+  });
+});
+
+describe('importing again', () => {
+  beforeEach(() => importEvents([GENETICS, ESSAY, FAIR]));
+
+  function recordFirstSession() {
+    const record = { slotId: getCourse().slots[0].id, scheduledDate: MONDAY, status: 'attended' };
+    upsertAttendanceRecords(database, [record], 0);
+    return record;
+  }
+
+  test('the same file changes nothing', () => {
+    const records = getRecords();
+    importEvents([GENETICS, ESSAY, FAIR]);
+    expect(getRecords()).toEqual(records);
+  });
+
+  test('a moved deadline updates its assignment', () => {
+    importEvents([buildAllDayEvent('Essay [Genetics]', '2026-11-20', { UID: 'essay' })]);
+    expect(getRecords().assignments.map(({ deadline }) => deadline)).toEqual([toInstant('2026-11-20', '23:59')]);
+  });
+
+  test('an event with a new UID but the same title and start is not duplicated', () => {
+    importEvents([FAIR.replace('UID:fair', 'UID:regenerated')]);
+    expect(getRecords().plans).toHaveLength(1);
+  });
+
+  test('a changed room updates the class', () => {
+    importEvents([GENETICS.replace('B201', 'C12')]);
+    expect(getTimetable().courses.map(({ room }) => room)).toEqual(['C12']);
+  });
+
+  test('a done assignment stays done', () => {
+    completeAssignment(database, getRecords().assignments[0].id, 1000);
+    importEvents([ESSAY]);
+    expect(getRecords().assignments[0].doneAt).toBe(1000);
+  });
+
+  test('the colour and reminder settings of a class stay', () => {
+    const settings = { color: 'pink', notifyEnabled: true, notifyMinutesBefore: 30 };
+    upsertCourse(database, { ...getCourse(), ...settings });
+    importEvents([GENETICS.replace('B201', 'C12')]);
+    expect(getCourse()).toMatchObject(settings);
+  });
+
+  test('an edited class is left unchanged', () => {
+    upsertCourse(database, { ...getCourse(), room: 'My room', isUserEdited: true });
+    importEvents([GENETICS.replace('B201', 'C12')]);
+    expect(getTimetable().courses.map(({ room }) => room)).toEqual(['My room']);
+  });
+
+  test('an edited assignment is left unchanged', () => {
+    const [{ course: _, ...assignment }] = getRecords().assignments;
+    upsertAssignments(database, [{ ...assignment, title: 'My essay', isUserEdited: true }]);
+    importEvents([ESSAY]);
+    expect(getRecords().assignments.map(({ title }) => title)).toEqual(['My essay']);
+  });
+
+  test('attendance stays when a class moves to another hour', () => {
+    recordFirstSession();
+    importEvents([buildWeeklyMeeting('Genetics', MONDAY, '13:00-14:30')]);
+    expect(listAllSessions()[0]).toMatchObject({ startTime: '13:00', attendanceStatus: 'attended' });
+  });
+
+  test('attendance stays when a class moves to another weekday', () => {
+    const record = recordFirstSession();
+    importEvents([buildWeeklyMeeting('Genetics', '2026-09-08')]);
+    expect(getTimetable().attendanceRecords).toEqual([record]);
+  });
+
+  test('a slot that the file no longer has is removed', () => {
+    importEvents([buildWeeklyMeeting('Genetics', '2026-09-08')]);
+    expect(getCourse().slots.map(({ recurrence }) => recurrence.weekday)).toEqual([2]);
+  });
+
+  test('a feed that omits past weeks keeps their sessions', () => {
+    importEvents([buildWeeklyMeeting('Genetics', MONDAYS[2], undefined, { LOCATION: 'B201' })]);
+    expect(listSessionDates()).toEqual([...MONDAYS, '2026-10-05', '2026-10-12']);
+  });
+
+  test('a meeting added inside an inferred break is held', () => {
+    const ecology = buildWeeklyMeeting('Ecology', '2027-04-05');
+    importEvents([buildWeeklyMeeting('Ecology', '2027-04-05', undefined, { EXDATE: '20270419T090000' })]);
+    importEvents([ecology]);
+    expect(listSessionDates('Ecology')).toContain('2027-04-19');
+  });
+
+  test('a class renamed in the preview keeps its name', () => {
+    importEvents([GENETICS], { choices: new Map([['course:genetics', { name: 'Genes' }]]) });
+    importEvents([GENETICS]);
+    expect(getTimetable().courses.map(({ name }) => name)).toEqual(['Genes']);
+  });
+
+  test('a weekly event imported as plans is proposed as plans', () => {
+    const choir = buildWeeklyMeeting('Choir', MONDAY, '19:00-21:00');
+    importEvents([choir], chooseKind('course:choir', 'plan'));
+    expect(importEvents([choir]).previews[0].defaultChoice.kind).toBe('plan');
+  });
+
+  test('events that share one UID stay separate', () => {
+    importEvents(
+      ['Quiz', 'Poster'].map((title) => buildEvent({ UID: 'shared', SUMMARY: title, DTSTART: '20260910T120000' })),
+    );
+    expect(getRecords().assignments).toHaveLength(3);
+  });
+});

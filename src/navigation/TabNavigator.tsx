@@ -22,6 +22,9 @@ import { TabStack } from './TabStack';
 
 const MAX_BADGE_COUNT = 99;
 
+/** The default position covers half of the icon. */
+const BADGE_LAYOUT = { end: -9, top: -4, fontSize: typography.caption.fontSize, fontWeight: '600' } as const;
+
 const Tab = createBottomTabNavigator<TabParamList>();
 
 function buildTabOptions(title: string, Icon: IconComponent): BottomTabNavigationOptions {
@@ -40,7 +43,7 @@ export function TabNavigator(): ReactElement {
   const dueCountOptions = dueCount > 0 && {
     tabBarAccessibilityLabel: t('assignments.tabWithDueCount', { count: dueCount }),
     tabBarBadge: dueCount > MAX_BADGE_COUNT ? `${MAX_BADGE_COUNT}+` : dueCount,
-    tabBarBadgeStyle: { backgroundColor: colors.danger, color: colors.onAccent },
+    tabBarBadgeStyle: { ...BADGE_LAYOUT, backgroundColor: colors.danger, color: colors.onAccent },
   };
   return (
     <Tab.Navigator

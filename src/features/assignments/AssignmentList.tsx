@@ -47,7 +47,7 @@ export function AssignmentList({ status, courseId, emptyState }: AssignmentListP
       case 'assignment':
         return (
           <CardSegment isFirst={item.isFirst} isLast={item.isLast}>
-            <SwipeableAssignmentRow assignment={item.assignment} />
+            <SwipeableAssignmentRow assignment={item.assignment} showsTimeOnly={item.group === 'today'} />
           </CardSegment>
         );
     }

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { isOverdue } from '../../domain/assignments/deadlines';
 import type { AssignmentWithCourse } from '../../domain/model';
+import { toTimeOfDay } from '../../domain/times';
 import { useLocalization } from '../../i18n/I18nProvider';
 import { useNow } from '../../services/NowProvider';
 import { CheckCircle } from '../../ui/CheckCircle';
@@ -16,13 +17,15 @@ import { describeDeadline } from './describeDeadline';
 import { KIND_ICONS } from './kindIcons';
 import { useAssignmentActions } from './useAssignmentActions';
 
-type AssignmentRowProps = {
+export type AssignmentRowProps = {
   assignment: AssignmentWithCourse;
   /** `course` falls back to the kind when the assignment has no course. */
   subtitle?: 'course' | 'kind';
+  /** For a row under a heading that names the day. */
+  showsTimeOnly?: boolean;
 };
 
-export function AssignmentRow({ assignment, subtitle = 'course' }: AssignmentRowProps): ReactElement {
+export function AssignmentRow({ assignment, subtitle = 'course', showsTimeOnly }: AssignmentRowProps): ReactElement {
   const localization = useLocalization();
   const { t, format } = localization;
   const { tints } = useTheme();
@@ -77,7 +80,7 @@ export function AssignmentRow({ assignment, subtitle = 'course' }: AssignmentRow
         maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
         style={styles.deadline}
       >
-        {deadlineText}
+        {showsTimeOnly ? format.time(toTimeOfDay(assignment.deadline)) : deadlineText}
       </Text>
     </Row>
   );

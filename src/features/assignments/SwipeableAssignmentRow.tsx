@@ -3,13 +3,12 @@ import Trash from 'lucide-react-native/icons/trash';
 import Undo2 from 'lucide-react-native/icons/undo-2';
 import type { ReactElement } from 'react';
 
-import type { AssignmentWithCourse } from '../../domain/model';
 import { useTranslation } from '../../i18n/I18nProvider';
 import { SwipeableRow } from '../../ui/SwipeableRow';
-import { AssignmentRow } from './AssignmentRow';
+import { AssignmentRow, type AssignmentRowProps } from './AssignmentRow';
 import { useAssignmentActions } from './useAssignmentActions';
 
-export function SwipeableAssignmentRow({ assignment }: { assignment: AssignmentWithCourse }): ReactElement {
+export function SwipeableAssignmentRow({ assignment, ...rowProps }: AssignmentRowProps): ReactElement {
   const { t } = useTranslation();
   const { toggleDone, deleteWithUndo } = useAssignmentActions();
   const toggleAction =
@@ -29,7 +28,7 @@ export function SwipeableAssignmentRow({ assignment }: { assignment: AssignmentW
         onAction: () => void deleteWithUndo(assignment),
       }}
     >
-      <AssignmentRow assignment={assignment} />
+      <AssignmentRow assignment={assignment} {...rowProps} />
     </SwipeableRow>
   );
 }

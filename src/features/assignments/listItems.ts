@@ -6,7 +6,13 @@ import type { Instant } from '../../domain/times';
 export type AssignmentListItem = { key: string } & (
   | { kind: 'header'; group: AssignmentGroupKind; assignmentCount: number | undefined }
   | { kind: 'showOlder'; omittedCount: number }
-  | { kind: 'assignment'; assignment: AssignmentWithCourse; isFirst: boolean; isLast: boolean }
+  | {
+      kind: 'assignment';
+      group: AssignmentGroupKind;
+      assignment: AssignmentWithCourse;
+      isFirst: boolean;
+      isLast: boolean;
+    }
 );
 
 function buildGroupItems(
@@ -21,6 +27,7 @@ function buildGroupItems(
   const assignmentItems = assignments.map((assignment, index): AssignmentListItem => ({
     kind: 'assignment',
     key: assignment.id,
+    group,
     assignment,
     isFirst: index === 0 && omittedCount === 0,
     isLast: index === assignments.length - 1,

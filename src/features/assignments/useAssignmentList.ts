@@ -7,7 +7,7 @@ import { useNow, useToday } from '../../services/NowProvider';
 import { buildListItems, type AssignmentListItem } from './listItems';
 
 /** A short first page keeps today's assignments near the top of the list. */
-const INITIAL_OVERDUE_LIMIT = 5;
+const INITIAL_OVERDUE_LIMIT = 10;
 const PAGE_SIZE = 50;
 
 type PagedAssignmentList = { items: AssignmentListItem[]; loadMoreOverdue(): void; loadMoreEarlier(): void };

@@ -5,7 +5,7 @@ export const search = {
   plans: 'Plans',
   bestMatches: 'Best {{count}} matches',
   emptyTitle: 'Search everything',
-  emptyMessage: 'Find a class, assignment or plan from any term.',
+  emptyMessage: 'Find your classes, assignments and plans, from this term or an earlier one.',
   noResultsTitle: 'No results',
   noResultsMessage: 'Nothing matches “{{query}}”. Check the spelling or try fewer words.',
 } as const;

@@ -94,6 +94,7 @@ export function buildLongTextSample(today: LocalDate, phrase: string): SampleDat
         name: fillField('courseName'),
         room: fillField('room'),
         instructor: fillField('instructor'),
+        notifyEnabled: true,
         memo,
         slots: course.slots.map((slot) => ({ ...slot, label: fillField('slotLabel') })),
       })),

@@ -35,25 +35,24 @@ export function useToastMessage(): ToastMessage | null {
 export function ToastView({ message }: { message: ToastMessage }): ReactElement {
   const styles = useStyles();
   return (
-    <View role="alert" style={styles.toast}>
-      <Text variant="label" weight="semibold" tone={message.tone} isCentered>
-        {message.text}
-      </Text>
+    <View style={styles.row}>
+      <View role="alert" style={styles.toast}>
+        <Text variant="label" weight="semibold" tone={message.tone} isCentered>
+          {message.text}
+        </Text>
+      </View>
     </View>
   );
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
+  row: { position: 'absolute', top: TOP_OFFSET, left: 0, right: 0, alignItems: 'center', pointerEvents: 'none' },
   toast: {
-    position: 'absolute',
-    top: TOP_OFFSET,
-    alignSelf: 'center',
     maxWidth: '86%',
     paddingHorizontal: spacing.xl,
     paddingVertical: spacing.md,
     borderRadius: radius.hero,
     backgroundColor: colors.surfaceRaised,
     boxShadow: '0 4px 20px rgba(0, 0, 0, 0.22)',
-    pointerEvents: 'none',
   },
 }));

@@ -6,6 +6,7 @@ import type {
   CourseSlot,
   Holiday,
   Plan,
+  PlanTiming,
   SessionKey,
   SessionOverride,
   SlotRecurrence,
@@ -13,6 +14,8 @@ import type {
   Timetable,
 } from '../src/domain/model';
 import { DEFAULT_PERIOD_COUNT, DEFAULT_PERIODS } from '../src/domain/periods';
+import type { PlanInput } from '../src/domain/planForm';
+import type { PlanSchedule } from '../src/domain/planSchedule';
 import { toInstant } from '../src/domain/times';
 
 export function buildWeeklyRecurrence(weekday: Weekday, weekNumbers: number[] | null = null): SlotRecurrence {
@@ -119,4 +122,22 @@ export function buildPlan(overrides: Partial<Plan> = {}): Plan {
     isUserEdited: false,
     ...overrides,
   };
+}
+
+/** `start` and `end` are local times as `YYYY-MM-DDTHH:mm`. */
+export function buildTimedTiming(start: string, end: string): PlanTiming {
+  return { kind: 'timed', start: new Date(start).getTime(), end: new Date(end).getTime() };
+}
+
+/** Monday 2025-05-12, 18:00–22:00. */
+export function buildPlanSchedule(overrides: Partial<PlanSchedule> = {}): PlanSchedule {
+  const startDate = overrides.startDate ?? '2025-05-12';
+  return { isAllDay: false, startDate, startTime: '18:00', endDate: startDate, endTime: '22:00', ...overrides };
+}
+
+/** The validated form values of `buildPlan()`. */
+export function buildPlanInput(overrides: Partial<PlanInput> = {}): PlanInput {
+  const { title, category, location, memo, reminderOffsetMinutes } = buildPlan();
+  const schedule = buildPlanSchedule();
+  return { title, category, location, memo, reminderOffsetMinutes, schedule, repeat: null, ...overrides };
 }

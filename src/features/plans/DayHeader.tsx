@@ -1,3 +1,4 @@
+import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -6,8 +7,12 @@ import type { LocalDate } from '../../domain/dates';
 import type { Translate } from '../../i18n/catalog';
 import { useLocalization } from '../../i18n/I18nProvider';
 import { useToday } from '../../services/NowProvider';
+import { IconButton } from '../../ui/IconButton';
 import { Text } from '../../ui/Text';
 import { CARD_PADDING, MAX_COMPACT_FONT_SCALE, MIN_TOUCH_SIZE, spacing } from '../../ui/theme/metrics';
+import { describeDay } from '../timetables/describeDay';
+import { useDayMenu } from '../timetables/useDayMenu';
+import { useTimetableSummaries } from '../timetables/useTimetables';
 
 function describeCounts({ sessions, assignments, plans }: Agenda, t: Translate): string {
   const counts = [
@@ -24,6 +29,9 @@ function describeCounts({ sessions, assignments, plans }: Agenda, t: Translate):
 export function DayHeader({ date, agenda }: { date: LocalDate; agenda: Agenda }): ReactElement {
   const { t, format } = useLocalization();
   const today = useToday();
+  const openDayMenu = useDayMenu();
+  const hasTimetable = useTimetableSummaries().length > 0;
+  const dayLabel = describeDay({ holiday: agenda.holidays[0], substituteDay: agenda.substituteDays[0] }, { t, format });
 
   return (
     <View style={styles.header}>
@@ -34,7 +42,21 @@ export function DayHeader({ date, agenda }: { date: LocalDate; agenda: Agenda })
         <Text variant="footnote" tone="secondary" maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}>
           {describeCounts(agenda, t)}
         </Text>
+        {dayLabel !== null && (
+          <Text variant="label" tone="warning" maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE} style={styles.dayLabel}>
+            {dayLabel}
+          </Text>
+        )}
       </View>
+      {hasTimetable && (
+        <IconButton
+          icon={Ellipsis}
+          label={t('plans.day.menu')}
+          variant="plain"
+          color="textSecondary"
+          onPress={() => openDayMenu(date)}
+        />
+      )}
     </View>
   );
 }

@@ -1,0 +1,18 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+import { MONTH_HEIGHT } from '../src/features/plans/calendar/monthGeometry';
+import { flushUpdates } from './createUser';
+import { renderApp, type RenderAppOptions } from './renderApp';
+
+export async function renderPlansTab(options: RenderAppOptions = {}) {
+  const app = await renderApp(options);
+  await app.press('Plans');
+  return app;
+}
+
+/** Scrolls the month list to `monthCount` month heights below the offset at which it opened. */
+export async function scrollMonthList(monthCount: number) {
+  const monthList = screen.getByLabelText('Months');
+  const offset = monthList.props.contentOffset.y + monthCount * MONTH_HEIGHT;
+  await fireEvent.scroll(monthList, { nativeEvent: { contentOffset: { x: 0, y: offset } } });
+  await flushUpdates();
+}

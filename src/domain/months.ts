@@ -15,8 +15,10 @@ import {
 /** `year * 12 + month - 1`, so consecutive months have consecutive numbers. */
 export type MonthNumber = number;
 
+export type WeekCount = 4 | 5 | 6;
+
 /** `firstColumn` is the zero-based column of day 1. */
-export type MonthLayout = { firstColumn: number; dayCount: number; weekCount: number };
+export type MonthLayout = { firstColumn: number; dayCount: number; weekCount: WeekCount };
 
 export const MONTHS_PER_YEAR = 12;
 
@@ -45,7 +47,7 @@ export function countDaysInMonth(monthNumber: MonthNumber): number {
 export function getMonthLayout(monthNumber: MonthNumber, weekStart: Weekday): MonthLayout {
   const firstColumn = toWeekday(getWeekday(getDateInMonth(monthNumber, 1)) - weekStart);
   const dayCount = countDaysInMonth(monthNumber);
-  return { firstColumn, dayCount, weekCount: Math.ceil((firstColumn + dayCount) / DAYS_PER_WEEK) };
+  return { firstColumn, dayCount, weekCount: Math.ceil((firstColumn + dayCount) / DAYS_PER_WEEK) as WeekCount };
 }
 
 /** `firstMonth` and `lastMonth` are inclusive. */

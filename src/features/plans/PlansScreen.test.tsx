@@ -183,6 +183,17 @@ describe("the day's list", () => {
     expect(screen.getByText('Follows Mon 5 May')).toBeOnTheScreen();
   });
 
+  test('adds a holiday on the selected day', async () => {
+    const app = await renderTimetable({ courses: [buildCourse()] });
+    await app.press('Monday 19 May, classes');
+
+    await app.press('Holiday or day change');
+    await app.press('Add holiday');
+    await app.press('Save');
+
+    expect(getButton('Monday 19 May, holiday')).toBeOnTheScreen();
+  });
+
   test('has no day menu without a timetable', async () => {
     await renderPlansTab();
 

@@ -78,4 +78,4 @@ export function PlansScreen(): ReactElement {
   );
 }
 
-const styles = StyleSheet.create({ calendar: { paddingHorizontal: spacing.xs, paddingBottom: spacing.xxs } });
+const styles = StyleSheet.create({ calendar: { paddingBottom: spacing.xs } });

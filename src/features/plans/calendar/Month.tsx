@@ -62,7 +62,7 @@ export const Month = memo(function Month({
         day={day}
         label={describeDay(date, mask)}
         isSelected={day === selectedDay}
-        style={dayStyles[getTone(day, mask)]}
+        style={dayStyles[layout.weekCount][getTone(day, mask)]}
         onSelect={onSelectDate}
         onPressedDayChange={setPressedDay}
       />
@@ -82,7 +82,7 @@ export const Month = memo(function Month({
 });
 
 const useStyles = createThemedStyles(({ colors }) => ({
-  month: { height: MONTH_HEIGHT, flexDirection: 'row', flexWrap: 'wrap', alignContent: 'stretch' },
+  month: { height: MONTH_HEIGHT, flexDirection: 'row', flexWrap: 'wrap' },
   circle: {
     position: 'absolute',
     width: DAY_CIRCLE_SIZE,

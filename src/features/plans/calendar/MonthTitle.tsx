@@ -1,5 +1,5 @@
 import { useState, type ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 
 import type { DateRange, LocalDate } from '../../../domain/dates';
 import { getDateInMonth, toMonthNumber, type MonthNumber } from '../../../domain/months';
@@ -7,7 +7,7 @@ import { useLocalization } from '../../../i18n/I18nProvider';
 import { useServices } from '../../../services/ServicesProvider';
 import { PressableOpacity } from '../../../ui/PressableOpacity';
 import { Text } from '../../../ui/Text';
-import { MIN_TOUCH_SIZE } from '../../../ui/theme/metrics';
+import { MAX_COMPACT_FONT_SCALE, MIN_TOUCH_SIZE } from '../../../ui/theme/metrics';
 
 type MonthTitleProps = {
   month: MonthNumber;
@@ -17,11 +17,19 @@ type MonthTitleProps = {
   onDateChange: (date: LocalDate) => void;
 };
 
+/** Below this window width at the normal text size, "September 2025" does not fit beside the Today button. */
+const MIN_LARGE_TITLE_WINDOW_WIDTH = 375;
+
 /** Opens a date picker. Its accessibility actions replace scrolling. */
 export function MonthTitle({ month, selectedDate, range, onMonthChange, onDateChange }: MonthTitleProps): ReactElement {
   const { t, format } = useLocalization();
   const { DatePicker } = useServices().pickers;
   const [isPickerOpen, setIsPickerOpen] = useState(false);
+  const { width, fontScale } = useWindowDimensions();
+  const textProps = {
+    variant: width / fontScale < MIN_LARGE_TITLE_WINDOW_WIDTH ? 'title' : 'largeTitle',
+    maxFontSizeMultiplier: MAX_COMPACT_FONT_SCALE,
+  } as const;
   const firstDate = getDateInMonth(month, 1);
   const title = format.monthYear(firstDate);
   const year = format.year(firstDate);
@@ -47,10 +55,10 @@ export function MonthTitle({ month, selectedDate, range, onMonthChange, onDateCh
         onPress={() => setIsPickerOpen(true)}
         style={styles.target}
       >
-        <Text variant="largeTitle" numberOfLines={1} adjustsFontSizeToFit>
+        <Text {...textProps} numberOfLines={1} adjustsFontSizeToFit>
           {textBeforeYear}
           {textAfterYear !== undefined && (
-            <Text variant="largeTitle" weight="regular" tone="secondary">
+            <Text {...textProps} weight="regular" tone="secondary">
               {year}
             </Text>
           )}

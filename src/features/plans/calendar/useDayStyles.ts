@@ -1,13 +1,14 @@
 import { useMemo } from 'react';
 import { useWindowDimensions, type StyleProp, type TextStyle } from 'react-native';
 
+import type { WeekCount } from '../../../domain/months';
 import { createThemedStyles } from '../../../ui/theme/createThemedStyles';
 import { MAX_COMPACT_FONT_SCALE, typography } from '../../../ui/theme/metrics';
-import { DAY_CIRCLE_SIZE, DAY_PADDING_TOP } from './monthGeometry';
+import { DAY_CIRCLE_SIZE, DAY_PADDING_TOP, MONTH_HEIGHT } from './monthGeometry';
 
 export type DayTone = 'weekday' | 'weekend' | 'holiday' | 'today' | 'selected';
 
-export type DayStyles = Record<DayTone, StyleProp<TextStyle>>;
+export type DayStyles = Record<WeekCount, Record<DayTone, StyleProp<TextStyle>>>;
 
 /** The font size follows the phone's setting while the line height stays fixed, so the number stays in its circle. */
 export function useDayStyles(): DayStyles {
@@ -15,14 +16,17 @@ export function useDayStyles(): DayStyles {
   const fontSize = typography.body.fontSize * Math.min(useWindowDimensions().fontScale, MAX_COMPACT_FONT_SCALE);
 
   return useMemo(() => {
-    const buildStyle = (tone: DayTone): StyleProp<TextStyle> => [styles.day, styles[tone], { fontSize }];
-    return {
-      weekday: buildStyle('weekday'),
-      weekend: buildStyle('weekend'),
-      holiday: buildStyle('holiday'),
-      today: buildStyle('today'),
-      selected: buildStyle('selected'),
-    };
+    function buildStyles(weekCount: WeekCount): DayStyles[WeekCount] {
+      const size = { fontSize, paddingBottom: MONTH_HEIGHT / weekCount - DAY_PADDING_TOP - DAY_CIRCLE_SIZE };
+      return {
+        weekday: [styles.day, styles.weekday, size],
+        weekend: [styles.day, styles.weekend, size],
+        holiday: [styles.day, styles.holiday, size],
+        today: [styles.day, styles.today, size],
+        selected: [styles.day, styles.selected, size],
+      };
+    }
+    return { 4: buildStyles(4), 5: buildStyles(5), 6: buildStyles(6) };
   }, [styles, fontSize]);
 }
 
@@ -34,7 +38,6 @@ const useStyles = createThemedStyles(({ colors }) => ({
     lineHeight: DAY_CIRCLE_SIZE,
     textAlign: 'center',
     fontWeight: '500',
-    position: 'relative',
   },
   weekday: { color: colors.text },
   weekend: { color: colors.textSecondary },

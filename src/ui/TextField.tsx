@@ -16,8 +16,16 @@ export type TextFieldProps = Omit<ComponentProps<typeof TextInput>, 'style' | 'm
   error?: string;
 };
 
-/** A row of a card. */
-export function TextField({ label, variant = 'inline', error, ...inputProps }: TextFieldProps): ReactElement {
+const LINE_BREAK_PATTERN = /[\r\n]+/g;
+
+/** A row of a card. A `title` wraps, but only a `multiline` field accepts line breaks. */
+export function TextField({
+  label,
+  variant = 'inline',
+  error,
+  onChangeText,
+  ...inputProps
+}: TextFieldProps): ReactElement {
   const styles = useStyles();
   const { colors, scheme } = useTheme();
   const isMultiline = variant === 'multiline';
@@ -34,7 +42,9 @@ export function TextField({ label, variant = 'inline', error, ...inputProps }: T
           cursorColor={colors.accent}
           keyboardAppearance={scheme}
           maxFontSizeMultiplier={MAX_FONT_SCALE}
-          multiline={isMultiline}
+          multiline={variant !== 'inline'}
+          submitBehavior={isMultiline ? 'newline' : 'blurAndSubmit'}
+          onChangeText={(text) => onChangeText?.(isMultiline ? text : text.replace(LINE_BREAK_PATTERN, ' '))}
           enterKeyHint={isMultiline ? undefined : 'done'}
           {...inputProps}
           style={[styles.input, styles[variant]]}
@@ -60,7 +70,13 @@ const useStyles = createThemedStyles(({ colors }) => ({
     outlineStyle: 'solid',
     outlineWidth: 0,
   },
-  title: { minHeight: 58, fontSize: typography.title.fontSize, fontWeight: typography.title.fontWeight },
+  title: {
+    minHeight: 58,
+    paddingTop: spacing.lg,
+    paddingBottom: spacing.lg,
+    fontSize: typography.title.fontSize,
+    fontWeight: typography.title.fontWeight,
+  },
   inline: { minHeight: MIN_ROW_HEIGHT, textAlign: 'right' },
   multiline: { minHeight: 96, paddingTop: CARD_PADDING, textAlignVertical: 'top' },
 }));

@@ -64,6 +64,7 @@ export function TermSection({
         <ListRow
           title={t('timetables.holidaysAndSubstituteDays')}
           value={String(holidays.length + substituteDays.length)}
+          isExpanded={isListOpen}
           hasChevron={!isListOpen}
           trailing={isListOpen && <ChevronDown size={18} color={colors.textSecondary} />}
           onPress={() => setIsListOpen(!isListOpen)}

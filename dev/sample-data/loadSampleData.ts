@@ -7,6 +7,7 @@ import type { LocalDate } from '../../src/domain/dates';
 import { toLocalDate, type Instant } from '../../src/domain/times';
 import { buildTimetable } from '../../test/builders';
 import { buildCrowdedSample, buildLongTextSample, buildSingleItemSample } from './edgeCaseSamples';
+import { buildOverlappingSample } from './overlappingSample';
 import type { SampleData } from './sampleData';
 import { buildSemesterSample } from './semesterSample';
 
@@ -18,6 +19,7 @@ const SAMPLE_BUILDERS: Record<string, (today: LocalDate) => SampleData> = {
   emptyTimetable: () => ({ timetables: [buildTimetable({ title: 'Sample semester' })], assignments: [], plans: [] }),
   singleItem: buildSingleItemSample,
   crowded: buildCrowdedSample,
+  overlapping: buildOverlappingSample,
   longText: (today) => buildLongTextSample(today, 'Interdisciplinary Perspectives on Electromagnetism '),
   longJapaneseText: (today) => buildLongTextSample(today, '国際比較文化論と情報社会のデータサイエンス演習'),
 };

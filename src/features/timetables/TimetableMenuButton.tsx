@@ -10,6 +10,7 @@ import type { Timetable } from '../../domain/model';
 import { useTranslation } from '../../i18n/I18nProvider';
 import { IconButton } from '../../ui/IconButton';
 import { useSnackbar } from '../../ui/SnackbarProvider';
+import { useImportCalendarFile } from '../calendar-import/useImportCalendarFile';
 import { useAssignmentDeletionChoice } from '../courses/useAssignmentDeletionChoice';
 import { useActionMenu } from './useActionMenu';
 
@@ -20,6 +21,7 @@ export function TimetableMenuButton({ timetable: { id: timetableId, title } }: {
   const runCommand = useCommand();
   const snackbar = useSnackbar();
   const showActionMenu = useActionMenu();
+  const importCalendarFile = useImportCalendarFile();
   const chooseAssignmentDeletion = useAssignmentDeletionChoice();
 
   function openForm(section?: 'title' | 'periods' | 'holidays'): void {
@@ -57,6 +59,7 @@ export function TimetableMenuButton({ timetable: { id: timetableId, title } }: {
       { label: t('timetables.menu.rename'), onSelect: () => openForm('title') },
       { label: t('timetables.menu.duplicate'), onSelect: createCopy },
       { label: t('timetables.newTimetable'), onSelect: () => navigation.navigate('TimetableEdit', { kind: 'create' }) },
+      { label: t('timetables.menu.importFile'), onSelect: importCalendarFile },
       { label: t('common.delete'), isDestructive: true, onSelect: confirmDeletion },
     ]);
   }

@@ -10,8 +10,9 @@ import { useTheme } from '../../ui/theme/ThemeProvider';
 import { describeDay } from '../timetables/describeDay';
 import { CellText } from './CellText';
 import { fitText } from './fitText';
-import { CELL_GAP, MIN_FONT_SIZE, useGridFontScale } from './gridMetrics';
+import { CELL_GAP, MIN_FONT_SIZE, SMALL_FONT_SIZE } from './gridMetrics';
 import type { GridColumn } from './layOutGrid';
+import { useGridFontScale } from './useGridFontScale';
 
 const WEEKDAY_FONT_SIZE = 11;
 const DAY_FONT_SIZE = 16;
@@ -25,9 +26,9 @@ export function DayHeader({ column: { day, width }, isToday, onPress }: DayHeade
   const { t, format } = localization;
   const fontScale = useGridFontScale();
   const note = describeDay(day, localization);
-  const noteTint = day.substituteDay ? tints.warning : tints.success;
+  const noteTint = day.substituteDay ? tints.warning : tints.neutral;
   const noteWidth = width - CELL_GAP - 2 * spacing.xxs;
-  const fittedNote = note === null ? null : fitText(note, noteWidth, MIN_FONT_SIZE - 1, MIN_FONT_SIZE * fontScale);
+  const fittedNote = note === null ? null : fitText(note, noteWidth, MIN_FONT_SIZE, SMALL_FONT_SIZE * fontScale);
   const labelParts = [format.longDate(day.date), isToday ? t('common.today') : null, note];
 
   return (

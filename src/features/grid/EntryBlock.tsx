@@ -11,8 +11,10 @@ import { useTheme } from '../../ui/theme/ThemeProvider';
 import { describeEntry, describeEntryStatus, findEntryPeriods } from './describeEntry';
 import { EntryBlockText } from './EntryBlockText';
 import { CELL_GAP } from './gridMetrics';
+import { layOutBlockText } from './layOutBlockText';
 import type { GridBlock } from './layOutGrid';
 import type { GridActions } from './useGridActions';
+import { useGridFontScale } from './useGridFontScale';
 
 type EntryBlockProps = { block: GridBlock; date: LocalDate; isHighlighted: boolean; actions: GridActions };
 
@@ -27,9 +29,11 @@ export function EntryBlock({ block: { frame, entries }, date, isHighlighted, act
   const localization = useLocalization();
   const { t, format } = localization;
   const theme = useTheme();
+  const fontScale = useGridFontScale();
   const [entry] = entries;
   const { course, session, slot, room } = entry;
   const isGroup = entries.length > 1;
+  const title = isGroup ? `${t('grid.moreCourses', { count: entries.length - 1 })} ${course.name}` : course.name;
   const tint = getEntryTint(entry, isHighlighted, theme);
   const size = { width: frame.width - CELL_GAP, height: frame.height - 1 };
   const openSessionMenu = session === null || isGroup ? undefined : () => actions.showSessionMenu(session);
@@ -52,9 +56,7 @@ export function EntryBlock({ block: { frame, entries }, date, isHighlighted, act
     >
       {session === null && <View style={[styles.outline, { borderColor: theme.palette[course.color].marker }]} />}
       <EntryBlockText
-        {...size}
-        title={isGroup ? `${t('grid.moreCourses', { count: entries.length - 1 })} ${course.name}` : course.name}
-        details={isGroup ? [] : listDetails()}
+        layout={layOutBlockText(title, isGroup ? [] : listDetails(), size, fontScale)}
         color={tint.text}
         isStruckThrough={session?.isCancelled}
       />

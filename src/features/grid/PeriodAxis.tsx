@@ -5,7 +5,7 @@ import type { TimeRange } from '../../domain/times';
 import { useLocalization } from '../../i18n/I18nProvider';
 import { spacing } from '../../ui/theme/metrics';
 import { CellText } from './CellText';
-import { MIN_FONT_SIZE } from './gridMetrics';
+import { SMALL_FONT_SIZE } from './gridMetrics';
 import { getExtent, type TimeAxis } from './layOutGrid';
 
 const AXIS_WIDTH_24_HOUR = 38;
@@ -29,14 +29,14 @@ export function PeriodAxis({ periods, axis }: { periods: readonly TimeRange[]; a
         const label = format.compactList([t('grid.period', { period: index + 1 }), format.timeRange(range)]);
         return (
           <View key={index} accessible aria-label={label} style={[styles.period, extent]}>
-            <CellText fontSize={MIN_FONT_SIZE} weight="regular" tone="secondary" numberOfLines={1}>
+            <CellText fontSize={SMALL_FONT_SIZE} weight="regular" tone="secondary" numberOfLines={1}>
               {format.time(range.startTime)}
             </CellText>
             <CellText fontSize={PERIOD_FONT_SIZE} weight="bold">
               {index + 1}
             </CellText>
             {extent.height >= MIN_HEIGHT_WITH_END_TIME && (
-              <CellText fontSize={MIN_FONT_SIZE} weight="regular" tone="secondary" numberOfLines={1}>
+              <CellText fontSize={SMALL_FONT_SIZE} weight="regular" tone="secondary" numberOfLines={1}>
                 {format.time(range.endTime)}
               </CellText>
             )}

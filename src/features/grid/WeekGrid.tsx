@@ -7,10 +7,10 @@ import { useToday } from '../../services/NowProvider';
 import { spacing } from '../../ui/theme/metrics';
 import { DayColumn, TodayColumn } from './DayColumn';
 import { DayHeader } from './DayHeader';
-import { useGridFontScale } from './gridMetrics';
 import { layOutGrid } from './layOutGrid';
 import { PeriodAxis, useAxisWidth } from './PeriodAxis';
 import type { GridActions } from './useGridActions';
+import { useGridFontScale } from './useGridFontScale';
 
 /** The usual height of the status bar, the headers and the tab bar. It applies until the first layout. */
 const ESTIMATED_CHROME_HEIGHT = 244;

@@ -4,16 +4,20 @@
  */
 
 const ELLIPSIS = '…';
+const FONT_SIZE_STEP = 0.5;
 
 /** A run without a line-break opportunity. Thai, Chinese, Japanese and Korean text can break between characters. */
 const WORD_PATTERN = /[^\s\u0e00-\u0eff\u2e80-\uffff-]+-?/g;
 
-/** Advance widths in em, at or above those of the semibold system fonts. The first match applies. */
+/** Advance widths in em, close to those of the semibold system fonts. The first match applies. */
 const CHARACTER_WIDTHS: readonly [RegExp, number][] = [
-  [/[iíìîïjlI.,:;'!|]/, 0.29],
-  [/[frt()[\]/-]/, 0.41],
+  [/[iíìîïjlI.,:;'!|]/, 0.28],
+  [/[ft()[\]/]/, 0.38],
+  [/[r-]/, 0.43],
   [/[mwMW@%…жмшщюЖМШЩЮ]/, 0.92],
-  [/[acekszvxy]/, 0.58],
+  [/s/, 0.55],
+  [/[acekzvxy]/, 0.58],
+  [/[BEFJLPRST]/, 0.66],
   [/[a-zà-ÿ]/, 0.62],
   [/\d/, 0.65],
 ];
@@ -39,7 +43,7 @@ function shortenWord(word: string, maxWidthInEm: number): string {
 /** Uses the largest size from `minFontSize` to `maxFontSize` at which every word fits in `width`, in points. */
 export function fitText(text: string, width: number, minFontSize: number, maxFontSize: number): FittedText {
   const longestWordWidthInEm = Math.max(0, ...(text.match(WORD_PATTERN) ?? []).map(estimateWidthInEm));
-  const fittingFontSize = Math.floor((width / longestWordWidthInEm) * 2) / 2;
+  const fittingFontSize = Math.floor(width / longestWordWidthInEm / FONT_SIZE_STEP) * FONT_SIZE_STEP;
   if (fittingFontSize >= minFontSize) {
     return { text, fontSize: Math.min(fittingFontSize, maxFontSize), isShortened: false };
   }

@@ -65,6 +65,10 @@ test('consecutive sessions each have the full width', () => {
   expect(layOutMondayTimes(['09:00', '10:30'], ['10:30', '12:00']).frames.map(({ width }) => width)).toEqual([70, 70]);
 });
 
+test('a week with overlaps is taller than the visible height', () => {
+  expect(layOutMondayTimes(['09:00', '10:30'], ['09:00', '10:30']).axis.height).toBeGreaterThan(viewport.height);
+});
+
 test('a day with overlaps is wider than the others', () => {
   const { monday, columns } = layOutMondayTimes(['09:00', '10:30'], ['09:00', '10:30']);
 

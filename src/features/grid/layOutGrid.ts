@@ -10,11 +10,15 @@ import {
 
 const MIN_BLOCK_HEIGHT = 44;
 const MIN_PERIOD_HEIGHT = 60;
+/** Blocks that share a column are narrow, so their text needs more height. */
+const MIN_POINTS_PER_MINUTE_WITH_OVERLAPS = 1.15;
 const MAX_PERIOD_HEIGHT = 132;
 /** A shorter period does not stretch the axis further. */
 const MIN_SCALING_PERIOD_MINUTES = 30;
-const MIN_COLUMN_WIDTH = 44;
-const MIN_LANE_WIDTH = 32;
+const MIN_COLUMN_WIDTH = 60;
+/** Of an equal share. It leaves some width for the days with overlaps on a narrow screen. */
+const MAX_COLUMN_SHARE = 0.9;
+const MIN_LANE_WIDTH = 28;
 /** Two entries always share a column, however narrow it is. */
 const MIN_LANE_CAPACITY = 2;
 const MAX_COLUMN_WEIGHT = 3;
@@ -84,13 +88,23 @@ function endsBefore(first: Extent, second: Extent): boolean {
   return getBottom(first) <= second.top + 0.01;
 }
 
+/** Counts sessions only, so that the scale stays the same in a holiday week. */
+function hasOverlap({ entries }: GridDay): boolean {
+  const sessions = entries.flatMap((entry) => entry.session ?? []);
+  return sessions.some((session, index) => sessions.slice(index + 1).some((other) => doTimeRangesOverlap(session, other)));
+}
+
 function buildTimeAxis(days: readonly GridDay[], periods: readonly TimeRange[], viewport: GridViewport): TimeAxis {
   const ranges = [...periods, ...days.flatMap((day) => day.entries)];
   const startMinute = Math.min(...ranges.map((range) => toMinuteOfDay(range.startTime)));
   const spanMinutes = Math.max(...ranges.map((range) => toMinuteOfDay(range.endTime))) - startMinute;
   const periodMinutes = Math.max(Math.min(...periods.map(getDurationMinutes)), MIN_SCALING_PERIOD_MINUTES);
   const fittingScale = Math.min(viewport.height / spanMinutes, MAX_PERIOD_HEIGHT / periodMinutes);
-  const pointsPerMinute = Math.max(fittingScale, (MIN_PERIOD_HEIGHT * viewport.fontScale) / periodMinutes);
+  const readableScale = Math.max(
+    MIN_PERIOD_HEIGHT / periodMinutes,
+    days.some(hasOverlap) ? MIN_POINTS_PER_MINUTE_WITH_OVERLAPS : 0,
+  );
+  const pointsPerMinute = Math.max(fittingScale, readableScale * viewport.fontScale);
   return { startMinute, pointsPerMinute, height: spanMinutes * pointsPerMinute };
 }
 
@@ -127,7 +141,7 @@ function distributeWidth(totalWidth: number, laneCounts: readonly number[]): num
 
   // An extra lane counts as half a column, because it is needed for part of the day only.
   const proportionalWidth = totalWidth / (laneCounts.length + totalExtraWeight / 2);
-  const baseWidth = Math.max(proportionalWidth, Math.min(MIN_COLUMN_WIDTH, equalWidth));
+  const baseWidth = Math.max(proportionalWidth, Math.min(MIN_COLUMN_WIDTH, equalWidth * MAX_COLUMN_SHARE));
   const widthPerExtraLane = (totalWidth - baseWidth * laneCounts.length) / totalExtraWeight;
   return extraWeights.map((weight) => baseWidth + weight * widthPerExtraLane);
 }

@@ -55,7 +55,7 @@ export function useGridActions(timetable: Timetable): GridActions {
     showActionMenu(
       format.longDate(date),
       entries.map((entry) => ({
-        label: joinDetails([format.time(entry.startTime), entry.course.name, entry.room]),
+        label: joinDetails([format.time(entry.startTime), entry.course.name]),
         onSelect: () => openCourse(entry.course.id),
       })),
     );

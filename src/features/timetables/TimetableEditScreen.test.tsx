@@ -176,6 +176,15 @@ describe('an existing timetable', () => {
     expect(screen.getByRole('alert')).toHaveTextContent('Choose a date within the term');
   });
 
+  test('renaming reveals an error in a field that the rename form hides', async () => {
+    const app = await openTimetableTab({ term, substituteDays: [{ date: '2025-08-07', sourceDate: '2025-07-14' }] });
+    await app.chooseMenuItem('Rename');
+
+    await app.press('Save');
+
+    expect(screen.getByRole('alert')).toHaveTextContent('Choose a date within the term');
+  });
+
   test('a removed substitute day is deleted on save', async () => {
     const app = await openTimetableTab({ substituteDays: [{ date: '2025-07-24', sourceDate: '2025-07-14' }] });
     await app.chooseMenuItem('Holidays and day changes');

@@ -1,6 +1,6 @@
 import { valibotResolver } from '@hookform/resolvers/valibot';
-import type { ReactElement } from 'react';
-import { useForm } from 'react-hook-form';
+import { useState, type ReactElement } from 'react';
+import { useForm, useFormState } from 'react-hook-form';
 
 import type { LocalDate } from '../../domain/dates';
 import type { Timetable } from '../../domain/model';
@@ -30,6 +30,8 @@ const SCREEN_TITLE_KEYS = {
   holidays: 'timetables.holidaysTitle',
 } as const;
 
+const SECTION_FIELDS = { title: ['title'], periods: ['periods'], holidays: ['holidays', 'substituteDays'] };
+
 export function TimetableEditScreen({ route: { params } }: ScreenProps<'TimetableEdit'>): ReactElement {
   const timetable = useTimetable(params.kind === 'create' ? null : params.timetableId);
   if (params.kind !== 'create' && timetable === null) return <TimetableNotFound />;
@@ -52,8 +54,14 @@ function TimetableForm({ params, timetable }: TimetableFormProps): ReactElement 
   });
   const { control } = form;
   const editedTimetable = params.kind === 'edit' ? timetable : null;
-  const section = params.kind === 'edit' ? params.section : undefined;
+  const { errors } = useFormState({ control });
+  const [section, setSection] = useState(params.kind === 'edit' ? params.section : undefined);
   const saveTimetable = useSaveTimetable(editedTimetable, form.setError);
+
+  // Imported or restored data can be invalid in a field that the section hides, so the whole form opens.
+  if (section !== undefined && Object.keys(errors).some((field) => !SECTION_FIELDS[section].includes(field))) {
+    setSection(undefined);
+  }
 
   return (
     <FormScreen title={t(SCREEN_TITLE_KEYS[section ?? params.kind])} form={form} onSubmit={saveTimetable}>

@@ -17,7 +17,7 @@ export const timetables = {
     dates: 'Dates',
     remove: 'Remove term dates',
     footnote: 'Classes and reminders stop outside these dates.',
-    unsetFootnote: 'Optional. Without dates, your classes repeat every week.',
+    unsetFootnote: 'Optional. Without dates, every week repeats.',
   },
   weekListPolicy: {
     title: 'Week 1 is changing',

@@ -41,7 +41,11 @@ export const scenarios: Scenario[] = [
     },
   },
   { name: 'rename', options, steps: (page, t) => openMenu(page, t, t('timetables.menu.rename')) },
-  { name: 'periods', options: { sample: 'crowded' }, steps: (page, t) => openMenu(page, t, t('timetables.periodTimes')) },
+  {
+    name: 'periods',
+    options: { sample: 'crowded' },
+    steps: (page, t) => openMenu(page, t, t('timetables.periodTimes')),
+  },
   {
     name: 'period-length',
     options,
@@ -92,6 +96,10 @@ export const scenarios: Scenario[] = [
     },
   },
   { name: 'day-menu', options: { sample: 'holiday' }, steps: openDayMenu },
-  { name: 'holiday', options: { sample: 'holiday' }, steps: (page, t) => openDayMenu(page, t, t('timetables.holiday.edit')) },
+  {
+    name: 'holiday',
+    options: { sample: 'holiday' },
+    steps: (page, t) => openDayMenu(page, t, t('timetables.holiday.edit')),
+  },
   { name: 'day-change', options, steps: (page, t) => openDayMenu(page, t, t('timetables.substituteDay.add')) },
 ];

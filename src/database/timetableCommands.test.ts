@@ -1,4 +1,13 @@
-import { buildAssignment, buildCourse, buildHoliday, buildOverride, buildPeriodTime, buildSlot, buildTimetable, buildWeeklyRecurrence } from '../../test/builders';
+import {
+  buildAssignment,
+  buildCourse,
+  buildHoliday,
+  buildOverride,
+  buildPeriodTime,
+  buildSlot,
+  buildTimetable,
+  buildWeeklyRecurrence,
+} from '../../test/builders';
 import { createTestDatabase } from '../../test/sqlite/createTestDatabase';
 import type { CourseSlot, Timetable } from '../domain/model';
 import { listSessions } from '../domain/sessions';
@@ -23,7 +32,10 @@ beforeEach(async () => {
 
 function insertWithSlot(slot: Partial<CourseSlot> = {}, overrides: Partial<Timetable> = {}) {
   const courses = [buildCourse({ id: 'course', slots: [buildSlot({ id: 'slot', ...slot })] })];
-  insertTimetable(database, buildTimetable({ id: 'timetable', term, courses, attendanceRecords: [record], ...overrides }));
+  insertTimetable(
+    database,
+    buildTimetable({ id: 'timetable', term, courses, attendanceRecords: [record], ...overrides }),
+  );
 }
 
 function loadTimetable(timetableId = 'timetable') {
@@ -133,7 +145,13 @@ describe('updateTimetable', () => {
 
 describe('duplicateTimetable', () => {
   test('the copy has the same sessions, holidays and substitute days included', () => {
-    insertWithSlot({}, { holidays: [buildHoliday({ startDate: '2025-05-05' })], substituteDays: [{ date: '2025-05-08', sourceDate: '2025-05-05' }] });
+    insertWithSlot(
+      {},
+      {
+        holidays: [buildHoliday({ startDate: '2025-05-05' })],
+        substituteDays: [{ date: '2025-05-08', sourceDate: '2025-05-05' }],
+      },
+    );
 
     const copy = createCopy();
 
@@ -203,7 +221,10 @@ describe('deleteTimetable', () => {
 
   test('deleting assignments removes only those of the timetable', () => {
     insertWithSlot();
-    upsertAssignments(database, [buildAssignment({ id: 'linked', courseId: 'course' }), buildAssignment({ id: 'other' })]);
+    upsertAssignments(database, [
+      buildAssignment({ id: 'linked', courseId: 'course' }),
+      buildAssignment({ id: 'other' }),
+    ]);
 
     deleteTimetable(database, 'timetable', 'delete');
 

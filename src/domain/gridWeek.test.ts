@@ -4,8 +4,14 @@ import { buildGridWeek, findInitialGridDate, type GridWeek } from './gridWeek';
 import type { Timetable } from './model';
 
 const term = { from: '2025-04-07', to: '2025-07-25' } as const;
-const oddWeekCourse = buildCourse({ name: 'Odd', slots: [buildSlot({ recurrence: buildWeeklyRecurrence(1, [1, 3, 5]) })] });
-const evenWeekCourse = buildCourse({ name: 'Even', slots: [buildSlot({ recurrence: buildWeeklyRecurrence(1, [2, 4, 6]) })] });
+const oddWeekCourse = buildCourse({
+  name: 'Odd',
+  slots: [buildSlot({ recurrence: buildWeeklyRecurrence(1, [1, 3, 5]) })],
+});
+const evenWeekCourse = buildCourse({
+  name: 'Even',
+  slots: [buildSlot({ recurrence: buildWeeklyRecurrence(1, [2, 4, 6]) })],
+});
 
 function buildWeekSix(overrides: Partial<Timetable>, showWeekend = false) {
   return buildGridWeek(buildTimetable({ term, ...overrides }), '2025-05-12', showWeekend);
@@ -33,11 +39,15 @@ describe('columns', () => {
 
 describe('a course that does not meet in the week', () => {
   test('has an entry without a session where its cell is free', () => {
-    expect(buildWeekSix({ courses: [oddWeekCourse] }).days[0]?.entries).toMatchObject([{ course: { name: 'Odd' }, session: null }]);
+    expect(buildWeekSix({ courses: [oddWeekCourse] }).days[0]?.entries).toMatchObject([
+      { course: { name: 'Odd' }, session: null },
+    ]);
   });
 
   test('has no entry where another course meets', () => {
-    expect(buildWeekSix({ courses: [oddWeekCourse, evenWeekCourse] }).days[0]?.entries).toMatchObject([{ course: { name: 'Even' } }]);
+    expect(buildWeekSix({ courses: [oddWeekCourse, evenWeekCourse] }).days[0]?.entries).toMatchObject([
+      { course: { name: 'Even' } },
+    ]);
   });
 
   test('is unlisted where another course meets', () => {
@@ -66,7 +76,10 @@ test.each([
 });
 
 describe('findInitialGridDate', () => {
-  const timetable = buildTimetable({ term, holidays: [buildHoliday({ startDate: '2025-07-21', endDate: '2025-07-25' })] });
+  const timetable = buildTimetable({
+    term,
+    holidays: [buildHoliday({ startDate: '2025-07-21', endDate: '2025-07-25' })],
+  });
 
   test('is today inside the term', () => {
     expect(findInitialGridDate(timetable, '2025-07-22')).toBe('2025-07-22');

@@ -10,11 +10,23 @@ function formatPeriods(periods: TimeRange[]) {
 }
 
 test('a new timetable has six periods of 90 minutes', () => {
-  expect(formatPeriods(defaultPeriods)).toEqual(['09:00-10:30', '10:40-12:10', '13:00-14:30', '14:40-16:10', '16:20-17:50', '18:00-19:30']);
+  expect(formatPeriods(defaultPeriods)).toEqual([
+    '09:00-10:30',
+    '10:40-12:10',
+    '13:00-14:30',
+    '14:40-16:10',
+    '16:20-17:50',
+    '18:00-19:30',
+  ]);
 });
 
 test('default periods 7 to 10 last 50 minutes', () => {
-  expect(formatPeriods(setPeriodCount(defaultPeriods, 10).slice(6))).toEqual(['19:40-20:30', '20:40-21:30', '21:40-22:30', '22:40-23:30']);
+  expect(formatPeriods(setPeriodCount(defaultPeriods, 10).slice(6))).toEqual([
+    '19:40-20:30',
+    '20:40-21:30',
+    '21:40-22:30',
+    '22:40-23:30',
+  ]);
 });
 
 test('a period added to edited periods repeats their length and shortest break', () => {
@@ -28,7 +40,10 @@ test('a period added to edited periods repeats their length and shortest break',
 });
 
 test('an added period does not cross midnight', () => {
-  expect(setPeriodCount([{ startTime: '21:30', endTime: '23:00' }], 2).at(-1)).toEqual({ startTime: '23:10', endTime: '23:59' });
+  expect(setPeriodCount([{ startTime: '21:30', endTime: '23:00' }], 2).at(-1)).toEqual({
+    startTime: '23:10',
+    endTime: '23:59',
+  });
 });
 
 test('a smaller count removes the last periods', () => {

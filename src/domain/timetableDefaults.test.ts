@@ -1,5 +1,11 @@
 import { buildHoliday, buildTimetable } from '../../test/builders';
-import { buildNextTermInput, setRangeStart, suggestHolidayDate, suggestSourceDate, suggestTerm } from './timetableDefaults';
+import {
+  buildNextTermInput,
+  setRangeStart,
+  suggestHolidayDate,
+  suggestSourceDate,
+  suggestTerm,
+} from './timetableDefaults';
 
 const term = { from: '2025-10-01', to: '2026-02-16' } as const;
 const holidays = [buildHoliday({ startDate: '2025-10-13' })];
@@ -19,7 +25,10 @@ test('a start inside a range keeps the end', () => {
 });
 
 test('a start after the end keeps the length', () => {
-  expect(setRangeStart({ from: '2025-11-01', to: '2025-11-04' }, '2025-11-10')).toEqual({ from: '2025-11-10', to: '2025-11-13' });
+  expect(setRangeStart({ from: '2025-11-01', to: '2025-11-04' }, '2025-11-10')).toEqual({
+    from: '2025-11-10',
+    to: '2025-11-13',
+  });
 });
 
 test('a one-day range stays one day long when its start moves back', () => {
@@ -39,7 +48,11 @@ test('the suggested source date is the nearest class day lost to a holiday', () 
 });
 
 test('a holiday that is already replaced is not suggested again', () => {
-  const timetable = buildTimetable({ term, holidays, substituteDays: [{ date: '2025-10-16', sourceDate: '2025-10-13' }] });
+  const timetable = buildTimetable({
+    term,
+    holidays,
+    substituteDays: [{ date: '2025-10-16', sourceDate: '2025-10-13' }],
+  });
 
   expect(suggestSourceDate(timetable, '2025-10-22')).toBe('2025-10-21');
 });

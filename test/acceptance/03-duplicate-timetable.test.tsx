@@ -9,7 +9,9 @@ const COURSE_NAMES = ['Statistics', 'Algorithms', 'Economics'];
 async function duplicateAndOpenCopy() {
   const app = await openTimetableTab({
     title: 'Spring 2025',
-    courses: COURSE_NAMES.map((name, index) => buildCourse({ name, slots: [buildSlot({ id: name, time: buildPeriodTime(index + 1) })] })),
+    courses: COURSE_NAMES.map((name, index) =>
+      buildCourse({ name, slots: [buildSlot({ id: name, time: buildPeriodTime(index + 1) })] }),
+    ),
     attendanceRecords: COURSE_NAMES.map((slotId) => ({ slotId, scheduledDate: '2025-05-05', status: 'attended' })),
   });
   await app.chooseMenuItem('Duplicate');
@@ -28,7 +30,9 @@ describe('3. Duplicate a timetable', () => {
   test('the copy has 3 classes', async () => {
     await duplicateAndOpenCopy();
 
-    expect(screen.getAllByRole('button', { name: /^Monday, period \d, (Statistics|Algorithms|Economics)/ })).toHaveLength(3);
+    expect(
+      screen.getAllByRole('button', { name: /^Monday, period \d, (Statistics|Algorithms|Economics)/ }),
+    ).toHaveLength(3);
   });
 
   test('the copy has 0 attendance records', async () => {

@@ -26,14 +26,26 @@ export function EntryBlockText({ layout, color, isStruckThrough }: EntryBlockTex
       <View style={contentSize}>
         <View style={titleSize}>
           <View style={isTitleRotated && buildRotatedStyle(titleSize)}>
-            <CellText fontSize={title.fontSize} color={color} numberOfLines={titleLineCount} isStruckThrough={isStruckThrough}>
+            <CellText
+              fontSize={title.fontSize}
+              color={color}
+              numberOfLines={titleLineCount}
+              isStruckThrough={isStruckThrough}
+            >
               {title.text}
             </CellText>
           </View>
         </View>
         {details.map((detail, index) => (
           // A room usually ends in its number, so the ellipsis is in the middle.
-          <CellText key={index} fontSize={detailFontSize} weight="medium" color={color} numberOfLines={1} ellipsizeMode="middle">
+          <CellText
+            key={index}
+            fontSize={detailFontSize}
+            weight="medium"
+            color={color}
+            numberOfLines={1}
+            ellipsizeMode="middle"
+          >
             {detail}
           </CellText>
         ))}

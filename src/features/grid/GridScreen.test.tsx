@@ -6,7 +6,10 @@ import { renderApp, type TestApp } from '../../../test/renderApp';
 
 const term = { from: '2025-04-07', to: '2025-07-25' } as const;
 const courses = [buildCourse({ slots: [buildSlot({ id: 'slot' })] })];
-const oddWeekCourse = buildCourse({ name: 'Physics', slots: [buildSlot({ recurrence: buildWeeklyRecurrence(1, [1, 3, 5, 7]) })] });
+const oddWeekCourse = buildCourse({
+  name: 'Physics',
+  slots: [buildSlot({ recurrence: buildWeeklyRecurrence(1, [1, 3, 5, 7]) })],
+});
 const STATISTICS_CELL = 'Monday, period 2, Statistics, B201';
 
 function changeWeek(app: TestApp, actionLabel: string) {
@@ -74,7 +77,10 @@ test('a substitute day is labelled', async () => {
 });
 
 test('a cancelled session says so', async () => {
-  await openTimetableTab({ courses, overrides: [buildOverride({ slotId: 'slot', scheduledDate: '2025-05-12', isCancelled: true })] });
+  await openTimetableTab({
+    courses,
+    overrides: [buildOverride({ slotId: 'slot', scheduledDate: '2025-05-12', isCancelled: true })],
+  });
 
   expect(screen.getByRole('button', { name: `${STATISTICS_CELL}, Cancelled` })).toBeOnTheScreen();
 });

@@ -11,7 +11,7 @@ const WORD_PATTERN = /[^\s\u0e00-\u0eff\u2e80-\uffff-]+-?/g;
 
 /** Advance widths in em, close to those of the semibold system fonts. The first match applies. */
 const CHARACTER_WIDTHS: readonly [RegExp, number][] = [
-  [/[iíìîïjlI.,:;'!|]/, 0.28],
+  [/[iíìîïjlI.,:;'!| ]/, 0.28],
   [/[ft()[\]/]/, 0.38],
   [/[r-]/, 0.43],
   [/[mwMW@%…жмшщюЖМШЩЮ]/, 0.92],
@@ -20,13 +20,14 @@ const CHARACTER_WIDTHS: readonly [RegExp, number][] = [
   [/[BEFJLPRST]/, 0.66],
   [/[a-zà-ÿ]/, 0.62],
   [/\d/, 0.65],
+  [/[\u2e80-\uffff]/, 1],
 ];
 const DEFAULT_CHARACTER_WIDTH = 0.72;
 
 export type FittedText = { text: string; fontSize: number; isShortened: boolean };
 
-function estimateWidthInEm(word: string): number {
-  return Array.from(word).reduce(
+export function estimateWidthInEm(text: string): number {
+  return Array.from(text).reduce(
     (total, character) =>
       total + (CHARACTER_WIDTHS.find(([pattern]) => pattern.test(character))?.[1] ?? DEFAULT_CHARACTER_WIDTH),
     0,

@@ -4,11 +4,17 @@ const defaultCell = { width: 67, height: 84 };
 const sevenDayCell = { width: 47, height: 107 };
 
 test('a common name is whole and horizontal in a seven-day week', () => {
-  expect(layOutBlockText('Statistics', [], sevenDayCell, 1)).toMatchObject({ title: { text: 'Statistics' }, isTitleRotated: false });
+  expect(layOutBlockText('Statistics', [], sevenDayCell, 1)).toMatchObject({
+    title: { text: 'Statistics' },
+    isTitleRotated: false,
+  });
 });
 
 test('a long word in a narrow block is rotated instead of shortened', () => {
-  expect(layOutBlockText('Thermodynamics', ['B201'], sevenDayCell, 1)).toMatchObject({ title: { text: 'Thermodynamics' }, isTitleRotated: true });
+  expect(layOutBlockText('Thermodynamics', ['B201'], sevenDayCell, 1)).toMatchObject({
+    title: { text: 'Thermodynamics' },
+    isTitleRotated: true,
+  });
 });
 
 test('a long word in a default cell stays horizontal', () => {
@@ -25,4 +31,8 @@ test('a tall block keeps every detail', () => {
 
 test('the font scale enlarges a title that has room', () => {
   expect(layOutBlockText('Art', [], defaultCell, 1.2).title.fontSize).toBeCloseTo(13.8);
+});
+
+test('a detail that does not fit below a rotated title is omitted', () => {
+  expect(layOutBlockText('Thermodynamics', ['Science Centre 104'], sevenDayCell, 1).details).toEqual([]);
 });

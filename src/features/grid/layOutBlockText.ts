@@ -1,11 +1,12 @@
-import { fitText, type FittedText } from './fitText';
+import { estimateWidthInEm, fitText, type FittedText } from './fitText';
 import { LINE_HEIGHT_RATIO, MIN_FONT_SIZE, SMALL_FONT_SIZE } from './gridMetrics';
 
 const TITLE_FONT_SIZE = 11.5;
 const DETAIL_FONT_SIZE = 10.5;
 /** In a narrower block, a title whose words do not fit runs from top to bottom. */
 const NARROW_BLOCK_WIDTH = 50;
-const NARROW_HORIZONTAL_PADDING = 2.5;
+const COMPACT_BLOCK_WIDTH = 60;
+const COMPACT_HORIZONTAL_PADDING = 2;
 const HORIZONTAL_PADDING = 4;
 const VERTICAL_PADDING = 5;
 /** The title gets this many lines before a second detail is shown. */
@@ -34,18 +35,24 @@ function countLines(length: number, fontSize: number): number {
 /** `details` take one line each, the most important last. Those that do not fit are omitted from the start. */
 export function layOutBlockText(title: string, details: string[], blockSize: Size, fontScale: number): BlockTextLayout {
   const isNarrow = blockSize.width < NARROW_BLOCK_WIDTH;
-  const width = blockSize.width - 2 * (isNarrow ? NARROW_HORIZONTAL_PADDING : HORIZONTAL_PADDING);
+  const padding = blockSize.width < COMPACT_BLOCK_WIDTH ? COMPACT_HORIZONTAL_PADDING : HORIZONTAL_PADDING;
+  const width = blockSize.width - 2 * padding;
   const height = blockSize.height - 2 * VERTICAL_PADDING;
   const maxFontSize = isNarrow ? SMALL_FONT_SIZE : TITLE_FONT_SIZE * fontScale;
   const horizontalTitle = fitText(title, width, MIN_FONT_SIZE, maxFontSize);
   const isTitleRotated = isNarrow && horizontalTitle.isShortened && height > width;
 
-  const detailFontSize = Math.min(DETAIL_FONT_SIZE * fontScale, horizontalTitle.fontSize);
+  // Below a rotated title, a shortened detail would keep two or three letters.
+  const legibleDetails = details.filter(
+    (detail) => !isTitleRotated || estimateWidthInEm(detail) * MIN_FONT_SIZE <= width,
+  );
+  const maxDetailFontSize = Math.min(DETAIL_FONT_SIZE * fontScale, horizontalTitle.fontSize);
+  const detailFontSize = fitText(legibleDetails.join(' '), width, MIN_FONT_SIZE, maxDetailFontSize).fontSize;
   const preferredTitleHeight = PREFERRED_TITLE_LINE_COUNT * horizontalTitle.fontSize * LINE_HEIGHT_RATIO;
   const detailCapacity = isTitleRotated
     ? Math.min(1, countLines(height - MIN_ROTATED_TITLE_LENGTH, detailFontSize))
     : Math.max(1, countLines(height - preferredTitleHeight, detailFontSize));
-  const detailCount = Math.min(details.length, detailCapacity);
+  const detailCount = Math.min(legibleDetails.length, detailCapacity);
   const titleHeight = height - detailCount * detailFontSize * LINE_HEIGHT_RATIO;
   const fittedTitle = isTitleRotated ? fitText(title, titleHeight, MIN_FONT_SIZE, maxFontSize) : horizontalTitle;
 
@@ -55,7 +62,7 @@ export function layOutBlockText(title: string, details: string[], blockSize: Siz
     titleSize: { width, height: titleHeight },
     titleLineCount: Math.max(1, countLines(isTitleRotated ? width : titleHeight, fittedTitle.fontSize)),
     isTitleRotated,
-    details: details.slice(details.length - detailCount),
+    details: legibleDetails.slice(legibleDetails.length - detailCount),
     detailFontSize,
   };
 }

@@ -16,14 +16,18 @@ function layOutWeek(overrides: Partial<Timetable>, height = viewport.height) {
 }
 
 function layOutMondayTimes(...times: [TimeOfDay, TimeOfDay][]) {
-  const courses = times.map(([startTime, endTime]) => buildCourse({ slots: [buildSlot({ time: { kind: 'customTime', startTime, endTime } })] }));
+  const courses = times.map(([startTime, endTime]) =>
+    buildCourse({ slots: [buildSlot({ time: { kind: 'customTime', startTime, endTime } })] }),
+  );
   const { axis, columns } = layOutWeek({ courses });
   return { axis, columns, monday: columns[0]!, frames: columns[0]!.blocks.map(({ frame }) => frame) };
 }
 
 function doFramesOverlap(first: Frame, second: Frame) {
-  const overlapWidth = Math.min(first.left + first.width, second.left + second.width) - Math.max(first.left, second.left);
-  const overlapHeight = Math.min(first.top + first.height, second.top + second.height) - Math.max(first.top, second.top);
+  const overlapWidth =
+    Math.min(first.left + first.width, second.left + second.width) - Math.max(first.left, second.left);
+  const overlapHeight =
+    Math.min(first.top + first.height, second.top + second.height) - Math.max(first.top, second.top);
   return overlapWidth > 0.1 && overlapHeight > 0.1;
 }
 
@@ -48,7 +52,14 @@ test('the axis starts at a session that is earlier than the first period', () =>
 });
 
 test('only the cells that no entry overlaps are free', () => {
-  expect(layOutMondayTimes(['11:00', '13:30']).monday.cells.map(({ isFree }) => isFree)).toEqual([true, false, false, true, true, true]);
+  expect(layOutMondayTimes(['11:00', '13:30']).monday.cells.map(({ isFree }) => isFree)).toEqual([
+    true,
+    false,
+    false,
+    true,
+    true,
+    true,
+  ]);
 });
 
 test('a short session is tall enough to press', () => {
@@ -101,7 +112,9 @@ describe('for random times', () => {
     const property = fc.property(timesArbitrary, (times) => {
       const { frames } = layOutMondayTimes(...times);
 
-      expect(frames.filter((frame) => frames.some((other) => other !== frame && doFramesOverlap(frame, other)))).toEqual([]);
+      expect(
+        frames.filter((frame) => frames.some((other) => other !== frame && doFramesOverlap(frame, other))),
+      ).toEqual([]);
     });
 
     fc.assert(property, { seed: 1 });

@@ -91,7 +91,9 @@ function endsBefore(first: Extent, second: Extent): boolean {
 /** Counts sessions only, so that the scale stays the same in a holiday week. */
 function hasOverlap({ entries }: GridDay): boolean {
   const sessions = entries.flatMap((entry) => entry.session ?? []);
-  return sessions.some((session, index) => sessions.slice(index + 1).some((other) => doTimeRangesOverlap(session, other)));
+  return sessions.some((session, index) =>
+    sessions.slice(index + 1).some((other) => doTimeRangesOverlap(session, other)),
+  );
 }
 
 function buildTimeAxis(days: readonly GridDay[], periods: readonly TimeRange[], viewport: GridViewport): TimeAxis {

@@ -66,6 +66,7 @@ export function TermSection({
           value={String(holidays.length + substituteDays.length)}
           isExpanded={isListOpen}
           hasChevron={!isListOpen}
+          isExpanded={isListOpen}
           trailing={isListOpen && <ChevronDown size={18} color={colors.textSecondary} />}
           onPress={() => setIsListOpen(!isListOpen)}
         />

@@ -6,7 +6,10 @@ import { findAssignment, upsertAssignments } from '../../database/assignments';
 import { findActiveTimetable, insertTimetable } from '../../database/timetables';
 
 test('deleting the active timetable shows the remaining one', async () => {
-  const app = await openTimetableTab({}, { seed: (database) => insertTimetable(database, buildTimetable({ title: 'Fall', isActive: false })) });
+  const app = await openTimetableTab(
+    {},
+    { seed: (database) => insertTimetable(database, buildTimetable({ title: 'Fall', isActive: false })) },
+  );
   await app.chooseMenuItem('Delete');
 
   await app.press('Delete');

@@ -65,7 +65,9 @@ test('a substitute day that follows itself is refused with the cause', async () 
 });
 
 test('a substitute day does not replace the one on another date', async () => {
-  const app = await chooseDayAction('Add day change', { substituteDays: [{ date: '2025-05-16', sourceDate: '2025-05-12' }] });
+  const app = await chooseDayAction('Add day change', {
+    substituteDays: [{ date: '2025-05-16', sourceDate: '2025-05-12' }],
+  });
   await app.pickValue('Date', '2025-05-16');
 
   await app.press('Save');

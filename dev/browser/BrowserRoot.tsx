@@ -20,6 +20,7 @@ const SMALL_PHONE_INSETS = { top: 20, bottom: 0, left: 0, right: 0 };
 const PAGE_STYLE = `
   body * { font-family: -apple-system, Inter, Roboto, system-ui, sans-serif !important; scrollbar-width: none; }
   input:focus, textarea:focus { outline: none; }
+  textarea { field-sizing: content; }
 `;
 
 const options = readPreviewOptions();

@@ -34,6 +34,7 @@ function PromptButton({ item, isCancel }: { item: PromptItem; isCancel?: boolean
         weight={isCancel ? 'semibold' : 'regular'}
         tone={item.isDestructive ? 'danger' : 'accent'}
         isCentered
+        style={styles.label}
       >
         {item.label}
       </Text>
@@ -97,6 +98,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
   card: { flexShrink: 1, overflow: 'hidden', borderRadius: radius.card, backgroundColor: colors.surface },
   alertCard: { width: ALERT_WIDTH },
   header: { gap: spacing.xs, padding: spacing.lg },
+  label: { flexShrink: 1 },
   button: {
     minHeight: MIN_ROW_HEIGHT,
     flexDirection: 'row',

@@ -82,9 +82,13 @@ test('an assignment reminder names its class and offers Done', () => {
 
 test('a plan reminder names the start and the location', () => {
   expect(getPlanContent({ reminderOffsetMinutes: 30, location: 'Café' })).toMatchObject({
-    body: 'Starts today at 18:00 · Café',
+    body: 'Starts at 18:00 · Café',
     channel: 'plan',
   });
+});
+
+test('a plan reminder on the day before names the day', () => {
+  expect(getPlanContent({ reminderOffsetMinutes: 1440 })?.body).toBe('Starts tomorrow at 18:00');
 });
 
 test('an all-day plan reminder names no time', () => {

@@ -52,7 +52,7 @@ export function buildReminderContent(
       return {
         ...identity,
         title: reminder.plan.title,
-        body: describePlan(reminder.plan, today, localization),
+        body: describePlan(reminder.plan, reminder.fireAt, today, localization),
         category: null,
         payload: { kind: 'plan', planId: reminder.plan.id },
       };
@@ -112,7 +112,7 @@ function joinDetails(details: readonly (string | null)[]): string {
 
 /** States the start time and not the offset, so the text stays true when it is delivered or read late. */
 function describeSession({ course, slot, startTime, room }: Session, { t, format }: Localization): string {
-  const startKey = slot.isExam ? 'reminders.notification.examStarts' : 'reminders.notification.classStarts';
+  const startKey = slot.isExam ? 'reminders.notification.examStarts' : 'reminders.notification.startsAt';
   return joinDetails([
     t(startKey, { time: format.time(startTime) }),
     course.notifyIncludeRoom ? room : null,
@@ -129,10 +129,21 @@ function describeAssignment(
   return joinDetails([localization.t('reminders.notification.due', { when }), course?.name ?? null]);
 }
 
-function describePlan({ timing, location }: Plan, today: LocalDate, localization: Localization): string {
+function describePlan(
+  { timing, location }: Plan,
+  fireAt: Instant,
+  today: LocalDate,
+  localization: Localization,
+): string {
   const { t, format } = localization;
   if (timing.kind === 'allDay') {
     return joinDetails([format.relativeDay(timing.startDate, today), t('common.allDay'), location]);
+  }
+  if (toLocalDate(timing.start) === toLocalDate(fireAt)) {
+    return joinDetails([
+      t('reminders.notification.startsAt', { time: format.time(toTimeOfDay(timing.start)) }),
+      location,
+    ]);
   }
   const when = describeInstant(timing.start, today, localization);
   return joinDetails([t('reminders.notification.planStarts', { when }), location]);

@@ -66,7 +66,7 @@ describe('Upcoming reminders', () => {
   test('lists a reminder with its time and text', async () => {
     await openScreen(/Upcoming reminders/, { seed: seedPlans(1) });
 
-    expect(screen.getByRole('button', { name: /17:30.*Part-time shift.*Starts today at 18:00/ })).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: /17:30.*Part-time shift.*Starts at 18:00/ })).toBeOnTheScreen();
   });
 
   test('drops a reminder once its time has passed', async () => {

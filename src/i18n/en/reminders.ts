@@ -2,7 +2,7 @@ export const reminders = {
   ownerTypes: { course: 'Classes', assignment: 'Assignments', plan: 'Plans' },
   actions: { attended: 'Attended', absent: 'Absent', done: 'Done' },
   notification: {
-    classStarts: 'Starts at {{time}}',
+    startsAt: 'Starts at {{time}}',
     examStarts: 'Exam at {{time}}',
     due: 'Due {{when}}',
     planStarts: 'Starts {{when}}',
@@ -53,8 +53,7 @@ export const reminders = {
   },
   defaults: {
     title: 'Default reminders',
-    description:
-      'New classes, assignments and plans start with these reminders. The ones you already have stay as they are.',
+    description: 'New classes, assignments and plans start with these reminders. Existing ones keep theirs.',
     course: 'Before a class',
     assignment: 'Before a deadline',
     plan: 'Before a plan',
@@ -66,7 +65,7 @@ export const reminders = {
     allCovered: 'All your reminders are set',
     allCoveredMessage: 'They arrive even when the app is closed.',
     coveredUntil: 'Covered until {{when}}',
-    coveredUntilMessage: "Later ones are added each time you open the app. If they run out, you'll get a notice.",
+    coveredUntilMessage: "Opening the app adds more. You'll be told before they run out.",
     failedTitle: "Some reminders couldn't be set",
     failedMessage: 'They are still saved.',
     weekly: 'Weekly',

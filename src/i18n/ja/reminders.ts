@@ -5,7 +5,7 @@ export const reminders: JapaneseCatalog<typeof english> = {
   ownerTypes: { course: '授業', assignment: '課題', plan: '予定' },
   actions: { attended: '出席', absent: '欠席', done: '完了' },
   notification: {
-    classStarts: '{{time}}開始',
+    startsAt: '{{time}}開始',
     examStarts: '{{time}}から試験',
     due: '締切：{{when}}',
     planStarts: '{{when}}から',
@@ -68,7 +68,7 @@ export const reminders: JapaneseCatalog<typeof english> = {
     allCovered: 'すべての通知を設定済み',
     allCoveredMessage: 'アプリを閉じていても届きます。',
     coveredUntil: '{{when}}まで設定済み',
-    coveredUntilMessage: 'その先の通知は、アプリを開くたびに追加されます。なくなるときはお知らせします。',
+    coveredUntilMessage: '続きはアプリを開くと追加されます。なくなる前にお知らせします。',
     failedTitle: '一部の通知を設定できませんでした',
     failedMessage: 'リマインダーは保存されています。',
     weekly: '毎週',

@@ -16,7 +16,7 @@ function getBarColor(reminder: Reminder, { colors, palette }: Theme): string {
   if (reminder.ownerType === 'assignment' && reminder.assignment.course !== null) {
     return palette[reminder.assignment.course.color].marker;
   }
-  return colors.textSecondary;
+  return reminder.ownerType === 'plan' ? colors.planMarker : colors.textSecondary;
 }
 
 export function UpcomingReminderRow({ reminder }: { reminder: Reminder }): ReactElement {

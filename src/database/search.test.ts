@@ -98,6 +98,15 @@ describe('ranking', () => {
     expect(searchRecords(database, 'shift', now)?.plans.items.map(({ id }) => id)).toEqual(['today', 'near', 'far']);
   });
 
+  test('an upcoming plan precedes a nearer one that has ended', () => {
+    upsertPlans(database, [
+      buildPlan({ id: 'ended', timing: { kind: 'timed', start: now - 2000, end: now - 1000 } }),
+      buildPlan({ id: 'upcoming', timing: { kind: 'allDay', startDate: '2025-08-01', endDate: '2025-08-01' } }),
+    ]);
+
+    expect(searchRecords(database, 'shift', now)?.plans.items.map(({ id }) => id)).toEqual(['upcoming', 'ended']);
+  });
+
   test('a course of the active timetable is first', () => {
     insertTimetable(database, buildTimetable({ title: 'Active', courses: [buildCourse()] }));
     insertTimetable(database, buildTimetable({ isActive: false, createdAt: now, courses: [buildCourse()] }));

@@ -2,7 +2,7 @@ import { and, desc, eq, isNotNull, sql, type SQL, type SQLWrapper } from 'drizzl
 
 import type { AssignmentWithCourse, Course, Plan } from '../domain/model';
 import { normalizeSearchText } from '../domain/text';
-import type { Instant } from '../domain/times';
+import { toLocalDate, type Instant } from '../domain/times';
 import { buildAssignmentQuery } from './assignments';
 import type { Database } from './database';
 import { toPlan } from './plans';
@@ -63,11 +63,12 @@ function searchAssignments(database: Database, terms: readonly string[], now: In
 
 function searchPlans(database: Database, terms: readonly string[], now: Instant): Plan[] {
   const start = sql`coalesce(${plans.startAt}, unixepoch(${plans.startDate}) * 1000)`;
+  const hasEnded = sql`coalesce(${plans.endAt} < ${now}, ${plans.endDate} < ${toLocalDate(now)})`;
   return database
     .select()
     .from(plans)
     .where(containsTerms(plans.searchText, terms))
-    .orderBy(orderTitleMatchesFirst(plans.searchText, terms), sql`abs(${start} - ${now})`)
+    .orderBy(orderTitleMatchesFirst(plans.searchText, terms), hasEnded, sql`abs(${start} - ${now})`)
     .limit(MAX_SEARCH_RESULT_COUNT + 1)
     .all()
     .map(toPlan);
@@ -75,7 +76,8 @@ function searchPlans(database: Database, terms: readonly string[], now: Instant)
 
 /**
  * Finds the records that contain every word of `query`, or returns null when `query` has none. Title matches are first;
- * then the active timetable's courses, incomplete assignments, and dates nearest to `now` take precedence.
+ * then the active timetable's courses, incomplete assignments and plans that have not ended; then the dates
+ * nearest to `now`.
  */
 export function searchRecords(database: Database, query: string, now: Instant): SearchResults | null {
   const terms = normalizeSearchText(query).match(/\S+/g)?.slice(0, MAX_TERM_COUNT);

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { isOverdue } from '../../domain/assignments/deadlines';
 import type { AssignmentWithCourse } from '../../domain/model';
@@ -30,6 +30,7 @@ export function AssignmentRow({ assignment, subtitle = 'course', showsTimeOnly }
   const { t, format } = localization;
   const { tints } = useTheme();
   const navigation = useNavigation();
+  const { fontScale } = useWindowDimensions();
   const now = useNow();
   const { toggleDone } = useAssignmentActions();
 
@@ -47,6 +48,17 @@ export function AssignmentRow({ assignment, subtitle = 'course', showsTimeOnly }
     isLate ? t('assignments.groups.overdue') : undefined,
     t('assignments.deadline.due', { deadline: deadlineText }),
   ];
+  // Beside large text, the deadline would leave too little width for the title's words.
+  const isDeadlineBelowTitle = fontScale > MAX_COMPACT_FONT_SCALE;
+  const deadlineLabel = (
+    <Text
+      variant="footnote"
+      tone={isLate ? 'danger' : 'secondary'}
+      style={!isDeadlineBelowTitle && styles.trailingDeadline}
+    >
+      {showsTimeOnly ? format.time(toTimeOfDay(assignment.deadline)) : deadlineText}
+    </Text>
+  );
 
   return (
     <Row
@@ -66,22 +78,18 @@ export function AssignmentRow({ assignment, subtitle = 'course', showsTimeOnly }
         tone={isLate ? 'danger' : 'primary'}
         isStruckThrough={isDone}
         subtitle={
-          <View style={styles.subtitle}>
-            <KindIcon size={13} color={subtitleColor} />
-            <Text variant="footnote" color={subtitleColor} numberOfLines={1} style={styles.subtitleText}>
-              {subtitle === 'course' && course !== null ? course.name : kindLabel}
-            </Text>
-          </View>
+          <>
+            <View style={styles.subtitle}>
+              <KindIcon size={13} color={subtitleColor} />
+              <Text variant="footnote" color={subtitleColor} numberOfLines={1} style={styles.subtitleText}>
+                {subtitle === 'course' && course !== null ? course.name : kindLabel}
+              </Text>
+            </View>
+            {isDeadlineBelowTitle && deadlineLabel}
+          </>
         }
       />
-      <Text
-        variant="footnote"
-        tone={isLate ? 'danger' : 'secondary'}
-        maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
-        style={styles.deadline}
-      >
-        {showsTimeOnly ? format.time(toTimeOfDay(assignment.deadline)) : deadlineText}
-      </Text>
+      {!isDeadlineBelowTitle && deadlineLabel}
     </Row>
   );
 }
@@ -89,5 +97,5 @@ export function AssignmentRow({ assignment, subtitle = 'course', showsTimeOnly }
 const styles = StyleSheet.create({
   subtitle: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
   subtitleText: { flex: 1 },
-  deadline: { maxWidth: '40%', textAlign: 'right' },
+  trailingDeadline: { maxWidth: '40%', textAlign: 'right' },
 });

@@ -53,7 +53,7 @@ export const assignments: JapaneseCatalog<typeof english> = {
     presets: { nextSession: '次の授業', tomorrow: '明日', inOneWeek: '1週間後' },
     pastDeadline: 'この期限はすでに過ぎています',
     eachSession: '授業ごと',
-    repeatSummary: 'あと{{count}}件追加します。最後の期限は{{lastDeadline}}です。',
+    repeatSummary: 'あと{{count}}件追加（最後は{{lastDeadline}}）',
     noRepeats: 'この日までに繰り返しはありません。',
     inSeries: 'この課題は繰り返しの一部です。',
     reminders: '期限前の通知',

@@ -36,10 +36,10 @@ export function DayHeader({ date, agenda }: { date: LocalDate; agenda: Agenda })
   return (
     <View style={styles.header}>
       <View style={styles.texts}>
-        <Text role="heading" variant="headline" maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}>
+        <Text role="heading" variant="headline" maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE} style={styles.text}>
           {format.longDate(date, today)}
         </Text>
-        <Text variant="footnote" tone="secondary" maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}>
+        <Text variant="footnote" tone="secondary" maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE} style={styles.text}>
           {describeCounts(agenda, t)}
         </Text>
         {dayLabel !== null && (
@@ -81,5 +81,6 @@ const styles = StyleSheet.create({
     paddingBottom: spacing.sm,
     paddingRight: spacing.xs,
   },
+  text: { flexShrink: 1 },
   dayLabel: { width: '100%' },
 });

@@ -7,7 +7,7 @@ const { session, plan, holiday } = MARKER_BITS;
 test('two dots are centred below the number of their day', () => {
   const paths = buildMarkerPaths([session | plan], { firstColumn: 1, dayCount: 30, weekCount: 5 }, WIDTH);
 
-  expect(paths).toMatchObject({ session: 'M70.5 40h0.01', deadline: '', plan: 'M79.5 40h0.01' });
+  expect(paths).toMatchObject({ session: 'M70.5 37h0.01', deadline: '', plan: 'M79.5 37h0.01' });
 });
 
 test('a holiday band starts again in the next week', () => {

@@ -6,7 +6,7 @@ export const DOT_KINDS = ['session', 'deadline', 'plan'] as const;
 export const DOT_SIZE = 6;
 
 const DOT_PITCH = 9;
-const DOT_OFFSET = DAY_CIRCLE_SIZE / 2 + 6;
+const DOT_OFFSET = DAY_CIRCLE_SIZE / 2 + 4;
 const RING_RADIUS = DAY_CIRCLE_SIZE / 2 - 1;
 
 /** A round line cap turns this very short line into a disc as wide as the stroke. */

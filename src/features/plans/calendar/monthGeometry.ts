@@ -6,8 +6,8 @@ const MAX_WEEK_COUNT = 6;
 
 /** Every month has this height and its weeks share it, so a scroll offset maps to a month by division. */
 export const MONTH_HEIGHT = MAX_WEEK_COUNT * MIN_TOUCH_SIZE;
-export const DAY_CIRCLE_SIZE = 32;
-export const DAY_PADDING_TOP = 2;
+export const DAY_CIRCLE_SIZE = 30;
+export const DAY_PADDING_TOP = 3;
 
 export type Point = { left: number; top: number };
 

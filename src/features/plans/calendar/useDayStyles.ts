@@ -3,17 +3,20 @@ import { useWindowDimensions, type StyleProp, type TextStyle } from 'react-nativ
 
 import type { WeekCount } from '../../../domain/months';
 import { createThemedStyles } from '../../../ui/theme/createThemedStyles';
-import { MAX_COMPACT_FONT_SCALE, typography } from '../../../ui/theme/metrics';
+import { typography } from '../../../ui/theme/metrics';
 import { DAY_CIRCLE_SIZE, DAY_PADDING_TOP, MONTH_HEIGHT } from './monthGeometry';
 
 export type DayTone = 'weekday' | 'weekend' | 'holiday' | 'today' | 'selected';
 
 export type DayStyles = Record<WeekCount, Record<DayTone, StyleProp<TextStyle>>>;
 
+/** The largest scale at which two bold digits fit in the circle. */
+const MAX_DAY_FONT_SCALE = 1.25;
+
 /** The font size follows the phone's setting while the line height stays fixed, so the number stays in its circle. */
 export function useDayStyles(): DayStyles {
   const styles = useStyles();
-  const fontSize = typography.body.fontSize * Math.min(useWindowDimensions().fontScale, MAX_COMPACT_FONT_SCALE);
+  const fontSize = typography.body.fontSize * Math.min(useWindowDimensions().fontScale, MAX_DAY_FONT_SCALE);
 
   return useMemo(() => {
     function buildStyles(weekCount: WeekCount): DayStyles[WeekCount] {

@@ -1,6 +1,6 @@
 import History from 'lucide-react-native/icons/history';
 import { useState, type ReactElement } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { useDatabaseQuery } from '../../../commands/useDatabaseQuery';
 import { listRecentPlans } from '../../../database/plans';
@@ -13,10 +13,11 @@ import { Chip } from '../../../ui/Chip';
 import { CARD_PADDING, spacing } from '../../../ui/theme/metrics';
 
 const RECENT_PLAN_COUNT = 40;
-const MAX_CHIP_WIDTH = 260;
+const MAX_CHIP_WIDTH = 280;
 
 export function PlanTemplates({ onSelect }: { onSelect: (template: Plan) => void }): ReactElement | null {
   const { t, format } = useLocalization();
+  const { fontScale } = useWindowDimensions();
   const recentPlans = useDatabaseQuery(['recentPlans'], (database) => listRecentPlans(database, RECENT_PLAN_COUNT));
   // Saving must not add a chip while the form closes.
   const [templates] = useState(() => selectTemplates(recentPlans));
@@ -37,7 +38,7 @@ export function PlanTemplates({ onSelect }: { onSelect: (template: Plan) => void
         contentContainerStyle={styles.chips}
       >
         {templates.map((template) => (
-          <View key={template.id} style={styles.chip}>
+          <View key={template.id} style={{ maxWidth: MAX_CHIP_WIDTH * fontScale }}>
             <Chip icon={History} label={describeTemplate(template)} onPress={() => onSelect(template)} />
           </View>
         ))}
@@ -48,5 +49,4 @@ export function PlanTemplates({ onSelect }: { onSelect: (template: Plan) => void
 
 const styles = StyleSheet.create({
   chips: { gap: 6, paddingHorizontal: CARD_PADDING, paddingVertical: spacing.sm },
-  chip: { maxWidth: MAX_CHIP_WIDTH },
 });

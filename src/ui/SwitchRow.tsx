@@ -17,7 +17,9 @@ export function SwitchRow({ label, value, onChange, ...rowProps }: SwitchRowProp
       title={label}
       trailingControl={
         <Switch
-          aria-label={label}
+          // Unlike View and Pressable, the native Switch does not translate aria-label.
+          accessibilityLabel={label}
+          accessible
           value={value}
           onValueChange={onChange}
           trackColor={{ true: colors.accent, false: colors.control }}

@@ -6,8 +6,8 @@ export const series: JapaneseCatalog<typeof english> = {
   never: 'なし',
   weekly: '毎週',
   until: '終了日',
-  saveTitle: '繰り返しのどれを変更しますか？',
-  deleteTitle: '繰り返しのどれを削除しますか？',
+  saveTitle: 'どの回を変更しますか？',
+  deleteTitle: 'どの回を削除しますか？',
   single: 'この回のみ',
   following: 'この回以降すべて',
 };

@@ -36,17 +36,17 @@ export function EntryBlockText({ layout, color, isStruckThrough }: EntryBlockTex
             </CellText>
           </View>
         </View>
-        {details.map((detail, index) => (
-          // A room usually ends in its number, so the ellipsis is in the middle.
+        {details.map(({ text, lineCount }, index) => (
+          // A room usually ends in its number, so the ellipsis is in the middle. Android allows that on one line only.
           <CellText
             key={index}
             fontSize={detailFontSize}
             weight="medium"
             color={color}
-            numberOfLines={1}
-            ellipsizeMode="middle"
+            numberOfLines={lineCount}
+            ellipsizeMode={lineCount === 1 ? 'middle' : 'tail'}
           >
-            {detail}
+            {text}
           </CellText>
         ))}
       </View>

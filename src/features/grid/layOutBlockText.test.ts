@@ -22,7 +22,9 @@ test('a long word in a default cell stays horizontal', () => {
 });
 
 test('a short block keeps only the last detail', () => {
-  expect(layOutBlockText('Art', ['9:15', 'Lab', 'B201'], { width: 67, height: 44 }, 1).details).toEqual(['B201']);
+  expect(layOutBlockText('Art', ['9:15', 'Lab', 'B201'], { width: 67, height: 44 }, 1).details).toEqual([
+    { text: 'B201', lineCount: 1 },
+  ]);
 });
 
 test('a tall block keeps every detail', () => {
@@ -35,4 +37,10 @@ test('the font scale enlarges a title that has room', () => {
 
 test('a detail that does not fit below a rotated title is omitted', () => {
   expect(layOutBlockText('Thermodynamics', ['Science Centre 104'], sevenDayCell, 1).details).toEqual([]);
+});
+
+test('a long room takes a second line before another detail is shown', () => {
+  expect(layOutBlockText('Art', ['9:15', 'Frami A350.3'], defaultCell, 1).details).toEqual([
+    { text: 'Frami A350.3', lineCount: 2 },
+  ]);
 });

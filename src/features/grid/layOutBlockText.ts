@@ -16,6 +16,8 @@ const MIN_ROTATED_TITLE_LENGTH = 72;
 
 type Size = { width: number; height: number };
 
+type FittedDetail = { text: string; lineCount: number };
+
 export type BlockTextLayout = {
   /** The block without its padding. */
   contentSize: Size;
@@ -24,7 +26,7 @@ export type BlockTextLayout = {
   titleSize: Size;
   titleLineCount: number;
   isTitleRotated: boolean;
-  details: string[];
+  details: FittedDetail[];
   detailFontSize: number;
 };
 
@@ -32,7 +34,22 @@ function countLines(length: number, fontSize: number): number {
   return Math.max(0, Math.floor(length / (fontSize * LINE_HEIGHT_RATIO)));
 }
 
-/** `details` take one line each, the most important last. Those that do not fit are omitted from the start. */
+/** Distributes `lineCapacity` lines from the last detail to the first. A long detail takes two. */
+function fitDetails(details: string[], width: number, fontSize: number, lineCapacity: number): FittedDetail[] {
+  const fittedDetails: FittedDetail[] = [];
+  let freeLineCount = lineCapacity;
+  for (const detail of [...details].reverse()) {
+    if (freeLineCount === 0) break;
+    const isLong = estimateWidthInEm(detail) * fontSize > width;
+    const canWrap = freeLineCount > 1 && !fitText(detail, width, fontSize, fontSize).isShortened;
+    const lineCount = isLong && canWrap ? 2 : 1;
+    fittedDetails.unshift({ text: detail, lineCount });
+    freeLineCount -= lineCount;
+  }
+  return fittedDetails;
+}
+
+/** The most important of `details` is last. Those that do not fit are omitted from the start. */
 export function layOutBlockText(title: string, details: string[], blockSize: Size, fontScale: number): BlockTextLayout {
   const isNarrow = blockSize.width < NARROW_BLOCK_WIDTH;
   const padding = blockSize.width < COMPACT_BLOCK_WIDTH ? COMPACT_HORIZONTAL_PADDING : HORIZONTAL_PADDING;
@@ -52,8 +69,9 @@ export function layOutBlockText(title: string, details: string[], blockSize: Siz
   const detailCapacity = isTitleRotated
     ? Math.min(1, countLines(height - MIN_ROTATED_TITLE_LENGTH, detailFontSize))
     : Math.max(1, countLines(height - preferredTitleHeight, detailFontSize));
-  const detailCount = Math.min(legibleDetails.length, detailCapacity);
-  const titleHeight = height - detailCount * detailFontSize * LINE_HEIGHT_RATIO;
+  const fittedDetails = fitDetails(legibleDetails, width, detailFontSize, detailCapacity);
+  const detailLineCount = fittedDetails.reduce((total, { lineCount }) => total + lineCount, 0);
+  const titleHeight = height - detailLineCount * detailFontSize * LINE_HEIGHT_RATIO;
   const fittedTitle = isTitleRotated ? fitText(title, titleHeight, MIN_FONT_SIZE, maxFontSize) : horizontalTitle;
 
   return {
@@ -62,7 +80,7 @@ export function layOutBlockText(title: string, details: string[], blockSize: Siz
     titleSize: { width, height: titleHeight },
     titleLineCount: Math.max(1, countLines(isTitleRotated ? width : titleHeight, fittedTitle.fontSize)),
     isTitleRotated,
-    details: legibleDetails.slice(legibleDetails.length - detailCount),
+    details: fittedDetails,
     detailFontSize,
   };
 }

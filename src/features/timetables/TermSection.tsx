@@ -64,7 +64,6 @@ export function TermSection({
         <ListRow
           title={t('timetables.holidaysAndSubstituteDays')}
           value={String(holidays.length + substituteDays.length)}
-          isExpanded={isListOpen}
           hasChevron={!isListOpen}
           isExpanded={isListOpen}
           trailing={isListOpen && <ChevronDown size={18} color={colors.textSecondary} />}

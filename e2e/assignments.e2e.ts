@@ -22,7 +22,8 @@ async function openTasksWithEssay(): Promise<Page> {
   await press(page, 'Add assignment');
   await typeText(page, 'Title', 'Essay');
   await press(page, 'Save');
-  await findEssayRow(page).waitFor();
+  // A trial click waits until the row has stopped moving and receives pointer events.
+  await findEssayRow(page).click({ trial: true });
   return page;
 }
 

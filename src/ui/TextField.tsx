@@ -5,7 +5,14 @@ import { FieldError } from './form/FieldError';
 import { LinkRows } from './LinkedText';
 import { Text } from './Text';
 import { createThemedStyles } from './theme/createThemedStyles';
-import { CARD_PADDING, MAX_FONT_SCALE, MIN_ROW_HEIGHT, spacing, typography } from './theme/metrics';
+import {
+  CARD_PADDING,
+  MAX_COMPACT_FONT_SCALE,
+  MAX_FONT_SCALE,
+  MIN_ROW_HEIGHT,
+  spacing,
+  typography,
+} from './theme/metrics';
 import { useTheme } from './theme/ThemeProvider';
 
 export type TextFieldProps = Omit<ComponentProps<typeof TextInput>, 'style' | 'multiline'> & {
@@ -41,7 +48,7 @@ export function TextField({
           placeholderTextColor={colors.textSecondary}
           cursorColor={colors.accent}
           keyboardAppearance={scheme}
-          maxFontSizeMultiplier={MAX_FONT_SCALE}
+          maxFontSizeMultiplier={variant === 'title' ? MAX_COMPACT_FONT_SCALE : MAX_FONT_SCALE}
           multiline={variant !== 'inline'}
           submitBehavior={isMultiline ? 'newline' : 'blurAndSubmit'}
           onChangeText={(text) => onChangeText?.(isMultiline ? text : text.replace(LINE_BREAK_PATTERN, ' '))}

@@ -72,7 +72,7 @@ function toSlotRow(courseId: string, { time, recurrence, ...slot }: CourseSlot):
   };
 }
 
-function toSlot(row: SlotRow): CourseSlot {
+export function toSlot(row: SlotRow): CourseSlot {
   const { id, label, room, isExam, notify, effectiveFrom, effectiveUntil } = row;
   return {
     id,

@@ -82,7 +82,7 @@ function toPlanRow({ timing, ...plan }: Plan): PlanRow {
   };
 }
 
-export function toPlan(row: PlanRow): Plan {
+export function toPlan(row: Omit<PlanRow, 'searchText'>): Plan {
   const { id, title, category, location, memo, reminderOffsetMinutes, seriesId, importKey, isUserEdited } = row;
   return {
     id,

@@ -24,7 +24,7 @@ function startsAfterPreviousPeriod({ startTime }: TimeRange, index: number, peri
   return previousPeriod === undefined || startTime >= previousPeriod.endTime;
 }
 
-const periodsSchema = v.pipe(
+export const periodsSchema = v.pipe(
   v.array(timeRangeSchema),
   v.minLength(1),
   v.maxLength(MAX_PERIOD_COUNT),

@@ -3,6 +3,7 @@ import type { ComponentType, ReactElement } from 'react';
 
 import { AttendanceBackfillScreen } from '../features/attendance/AttendanceBackfillScreen';
 import { AttendanceOverviewScreen } from '../features/attendance/AttendanceOverviewScreen';
+import { BackupScreen } from '../features/backup/BackupScreen';
 import { CourseDetailScreen } from '../features/course-detail/CourseDetailScreen';
 import { DefaultRemindersScreen } from '../features/reminders/DefaultRemindersScreen';
 import { UpcomingRemindersScreen } from '../features/reminders/UpcomingRemindersScreen';
@@ -42,6 +43,7 @@ export function TabStack({ name, component }: TabStackProps): ReactElement {
         component={UpcomingRemindersScreen}
         options={{ title: t('reminders.upcoming.title') }}
       />
+      <Stack.Screen name="Backup" component={BackupScreen} options={{ title: t('settings.backup') }} />
     </Stack.Navigator>
   );
 }

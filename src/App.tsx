@@ -1,18 +1,19 @@
-import { useEffect, useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 
-import { createStore, type Store } from './commands/store';
 import { StoreProvider } from './commands/StoreProvider';
-import { initializeDatabase } from './database/initializeDatabase';
 import { usePreferences } from './features/preferences/usePreferences';
+import { ErrorBoundary } from './features/recovery/ErrorBoundary';
+import { RecoveryScreen } from './features/recovery/RecoveryScreen';
+import { useStartup } from './features/recovery/useStartup';
 import { RemindersProvider } from './features/reminders/RemindersProvider';
 import { I18nProvider } from './i18n/I18nProvider';
 import { RootNavigator } from './navigation/RootNavigator';
 import { NowProvider } from './services/NowProvider';
 import type { Services } from './services/services';
-import { ServicesProvider, useServices } from './services/ServicesProvider';
+import { ServicesProvider } from './services/ServicesProvider';
 import { SnackbarProvider } from './ui/SnackbarProvider';
 import { SystemAppearance } from './ui/theme/SystemAppearance';
 import { ThemeProvider } from './ui/theme/ThemeProvider';
@@ -34,20 +35,23 @@ export function App({ services }: { services: Services }): ReactElement {
 
 /** Renders nothing, under the splash screen, until the database is open. */
 function Startup(): ReactElement | null {
-  const { openDatabase, clock } = useServices();
-  const [store, setStore] = useState<Store | null>(null);
+  const { state, retryCount, retryStartup, reportRenderError } = useStartup();
 
-  useEffect(() => {
-    void openDatabase()
-      .then(initializeDatabase)
-      .then((database) => setStore(createStore(database, clock)));
-  }, [openDatabase, clock]);
-
-  if (store === null) return null;
+  if (state.kind === 'opening') return null;
+  if (state.kind === 'failed') {
+    return (
+      <ThemeProvider appearance="system">
+        <SystemAppearance appearance="system" />
+        <RecoveryScreen failure={state.failure} hasRetried={retryCount > 0} onRetry={retryStartup} />
+      </ThemeProvider>
+    );
+  }
   return (
-    <StoreProvider store={store}>
-      <Planner />
-    </StoreProvider>
+    <ErrorBoundary onError={reportRenderError}>
+      <StoreProvider store={state.store}>
+        <Planner />
+      </StoreProvider>
+    </ErrorBoundary>
   );
 }
 

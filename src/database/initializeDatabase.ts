@@ -26,6 +26,15 @@ export class NewerSchemaError extends Error {
   }
 }
 
+export class MigrationError extends Error {
+  constructor(storedVersion: number, supportedVersion: number, cause: unknown) {
+    super(`migration from schema version ${storedVersion} to ${supportedVersion} failed and was rolled back`, {
+      cause,
+    });
+    this.name = 'MigrationError';
+  }
+}
+
 /** Configures `connection` and applies pending migrations. The app, tests and scripts all use this routine. */
 export async function initializeDatabase(
   connection: SqliteConnection,
@@ -41,7 +50,9 @@ export async function initializeDatabase(
   if (storedVersion < supportedVersion) {
     // With foreign keys on, a table rebuild would cascade-delete every child row.
     connection.execSync('PRAGMA foreign_keys = OFF;');
-    await migrate(database, appendForeignKeyAssertion(migrationSet));
+    await migrate(database, appendForeignKeyAssertion(migrationSet)).catch((cause: unknown) => {
+      throw new MigrationError(storedVersion, supportedVersion, cause);
+    });
   }
   connection.execSync('PRAGMA foreign_keys = ON;');
   return database;

@@ -1,9 +1,7 @@
 import { useRef, useState, type ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 
-import { useDatabaseQuery } from '../../commands/useDatabaseQuery';
 import { createId } from '../../database/createId';
-import { findTimetable } from '../../database/timetables';
 import type { CourseSlot, Timetable } from '../../domain/model';
 import { buildAdditionalSlot, toSlotFormInput } from '../../domain/slotForm';
 import { useTranslation } from '../../i18n/I18nProvider';
@@ -14,6 +12,7 @@ import { FormScreen } from '../../ui/form/FormScreen';
 import { FormSection } from '../../ui/FormSection';
 import { SegmentedControl } from '../../ui/SegmentedControl';
 import { SwitchRow } from '../../ui/SwitchRow';
+import { useTimetable } from '../timetables/useTimetables';
 import { MissingRecordScreen } from './MissingRecordScreen';
 import { SlotConflictMessage } from './SlotConflictMessage';
 import { SlotDateField, SlotTextFields, SlotTimeSection, SlotWeekdaySection } from './SlotFormSections';
@@ -22,8 +21,7 @@ import { useSlotForm } from './useSlotForm';
 
 export function SlotEditScreen(props: ScreenProps<'SlotEdit'>): ReactElement {
   const { t } = useTranslation();
-  const { timetableId } = props.route.params.course;
-  const timetable = useDatabaseQuery(['timetable', timetableId], (database) => findTimetable(database, timetableId));
+  const timetable = useTimetable(props.route.params.course.timetableId);
   if (timetable === null) {
     return <MissingRecordScreen title={t('courses.notFound')} message={t('courses.notFoundMessage')} />;
   }

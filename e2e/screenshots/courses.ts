@@ -92,7 +92,8 @@ export const scenarios: Scenario[] = [
     name: 'delete-dialog',
     options: { sample: 'semester' },
     steps: async (page, t) => {
-      await openCourseEdit(page, t);
+      await press(page, /^Statistics, \d/);
+      await press(page, t('common.edit'));
       await press(page, t('courses.delete'));
     },
   },

@@ -1,7 +1,6 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
 import { buildAssignment, buildCourse, buildTimetable } from '../../../test/builders';
-import { flushUpdates } from '../../../test/createUser';
 import { renderApp, type TestApp } from '../../../test/renderApp';
 import { findAssignment, upsertAssignments } from '../../database/assignments';
 import { deleteCourse } from '../../database/deleteCourse';
@@ -91,8 +90,11 @@ describe('a new course', () => {
     const app = await openNewCourse();
     const saveButton = screen.getByRole('button', { name: 'Save' });
 
-    await Promise.all([fireEvent.press(saveButton), fireEvent.press(saveButton)]);
-    await flushUpdates();
+    // emitEvent defers rendering, so both presses reach the open form.
+    await app.emitEvent(async () => {
+      await fireEvent.press(saveButton);
+      await fireEvent.press(saveButton);
+    });
 
     expect(listCourses(app)).toHaveLength(2);
   });

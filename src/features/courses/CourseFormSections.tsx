@@ -112,7 +112,7 @@ export function CourseReminderSection({ control }: SectionProps): ReactElement {
 export function AbsenceLimitSection({ control }: SectionProps): ReactElement {
   const { t } = useTranslation();
   return (
-    <FormSection footnote={t('courses.absenceLimitHint')}>
+    <FormSection label={t('attendance.title')} footnote={t('courses.absenceLimitHint')}>
       <FormField
         control={control}
         name="absenceLimit"

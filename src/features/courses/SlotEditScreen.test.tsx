@@ -138,6 +138,16 @@ describe('an impossible entry', () => {
     expect(screen.getByRole('alert')).toHaveTextContent(/end must be later than the start/);
   });
 
+  test('names every cause at once', async () => {
+    const app = await openSlotEditor();
+
+    await app.press('Monday');
+    await app.press('Choose');
+    await app.press('Done');
+
+    expect(screen.getAllByRole('alert')).toHaveLength(2);
+  });
+
   test('has a week list without term dates', async () => {
     const app = await openSlotEditor({ term: null });
 

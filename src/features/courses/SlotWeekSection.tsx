@@ -21,6 +21,7 @@ type SlotWeekSectionProps = {
 };
 
 const WEEK_COLUMN_COUNT = 6;
+const NO_BREAK_SPACE = '\u00a0';
 
 export function SlotWeekSection({ form, term, dates }: SlotWeekSectionProps): ReactElement {
   const { t, format } = useLocalization();
@@ -30,7 +31,7 @@ export function SlotWeekSection({ form, term, dates }: SlotWeekSectionProps): Re
     name: ['weekPattern', 'chosenWeekNumbers', 'weekdays'],
   });
   const patternOptions = WEEK_PATTERNS.map((value) => ({ value, label: t(`courses.slot.weekPatterns.${value}`) }));
-  const dateLabels = dates.map((date) => format.shortDate(date));
+  const dateLabels = dates.map((date) => format.shortDate(date).replaceAll(' ', NO_BREAK_SPACE));
   const [firstDateLabel] = dateLabels;
   const summary =
     firstDateLabel === undefined

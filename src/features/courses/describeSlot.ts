@@ -29,9 +29,11 @@ export function describeWeeks({ t, format }: TextTools, weekNumbers: number[] | 
   return t('courses.slot.chosenWeeks', { count: weekNumbers?.length ?? 0, weeks: format.compactList(runs) });
 }
 
-/** The slot's label, otherwise "Exam" for an exam. */
-export function describeSlotKind({ t }: TextTools, slot: CourseSlot): string | null {
-  return slot.label ?? (slot.isExam ? t('courses.slot.exam') : null);
+/** The slot's label, preceded by "Exam" for an exam whose label lacks that word. */
+export function describeSlotKind({ t }: TextTools, { label, isExam }: CourseSlot): string | null {
+  const examLabel = t('courses.slot.exam');
+  if (!isExam || label?.toLowerCase().includes(examLabel.toLowerCase())) return label;
+  return joinDetails([examLabel, label]);
 }
 
 /** One line, such as "Mon · Period 2 · 10:40", "Lab · Tue · 13:15–15:00 · odd weeks" or "Exam · Fri 25 Jul · 9:00–11:00". */

@@ -35,7 +35,12 @@ export function useSlotForm({ timetable, course, baseSlot, defaultValues }: Slot
   const today = useToday();
   const { term } = timetable;
   const hasAttendance = timetable.attendanceRecords.some(({ slotId }) => slotId === baseSlot.id);
-  const form = useForm({ resolver: valibotResolver(buildSlotFormSchema(term, hasAttendance)), defaultValues });
+  const form = useForm({
+    resolver: valibotResolver(buildSlotFormSchema(term, hasAttendance)),
+    // Without it, the resolver stops at the first failed check.
+    criteriaMode: 'all',
+    defaultValues,
+  });
   // Text does not affect the preview, so typing does not recompute it.
   const schedule = useWatch({
     control: form.control,

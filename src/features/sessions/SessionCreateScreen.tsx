@@ -1,6 +1,8 @@
 import { useState, type ReactElement } from 'react';
+import { useFormState } from 'react-hook-form';
 
 import { createId } from '../../database/createId';
+import { getLaterDate } from '../../domain/dates';
 import { buildAdditionalSlot, toSlotFormInput, type SlotFormOutput } from '../../domain/slotForm';
 import { listCurrentSlots } from '../../domain/slots';
 import { useTranslation } from '../../i18n/I18nProvider';
@@ -32,15 +34,17 @@ function OneDateSlotForm({ timetable, course, isExam }: CourseEditTarget & { isE
   const saveCourse = useSaveCourse();
   const [baseSlot] = useState(() => buildAdditionalSlot(createId(), course));
   const slotValues = toSlotFormInput(baseSlot, timetable, today);
+  const termEnd = getLaterDate(timetable.term?.to ?? today, today);
   const { form, conflict, otherSlots, buildSlots } = useSlotForm({
     timetable,
     course: { ...course, slots: listCurrentSlots(course) },
     baseSlot,
     defaultValues: isExam
-      ? { ...slotValues, recurrenceKind: 'oneDate', isExam, timeKind: 'customTime' }
+      ? { ...slotValues, recurrenceKind: 'oneDate', isExam, timeKind: 'customTime', date: termEnd }
       : { ...slotValues, recurrenceKind: 'oneDate', label: t('sessions.makeUpLabel') },
   });
   const { control } = form;
+  const { isDirty } = useFormState({ control });
 
   function submitSlot(values: SlotFormOutput): boolean {
     return saveCourse({ ...course, slots: [...otherSlots, ...buildSlots(values)] }, 'update');
@@ -53,7 +57,7 @@ function OneDateSlotForm({ timetable, course, isExam }: CourseEditTarget & { isE
         <SlotDateField control={control} />
       </FormSection>
       <SlotTimeSection control={control} periods={timetable.periods}>
-        <SlotConflictMessage conflict={conflict} courseId={course.id} />
+        {isDirty && <SlotConflictMessage conflict={conflict} courseId={course.id} />}
       </SlotTimeSection>
       <FormSection>
         <SlotTextFields control={control} courseRoom={course.room} />

@@ -6,12 +6,11 @@ import type { Timetable } from '../src/domain/model';
 import { DEFAULT_PERIOD_COUNT } from '../src/domain/periods';
 import { listSessions } from '../src/domain/sessions';
 import { renderApp, type TestApp } from './renderApp';
-import { readExpectedSessions, readSemester, type Semester } from './semesters';
+import { readExpectedSessions, readSemester, SEMESTER_NAMES, type Semester } from './semesters';
 
 type SemesterCourse = Semester['courses'][number];
 type SemesterSlot = SemesterCourse['slots'][number];
 
-const TIMEOUT_MILLISECONDS = 600_000;
 const WEEKDAY_NAMES = ['Sunday', 'Monday', 'Tuesday', 'Wednesday', 'Thursday', 'Friday', 'Saturday'] as const;
 
 async function enterPeriods(app: TestApp, { periodTimes }: Semester) {
@@ -82,24 +81,20 @@ async function enterCourse(app: TestApp, { name, room, slots }: SemesterCourse) 
   await app.press('Save');
 }
 
-test.each(['valparaiso', 'dresden', 'tsukuba'] as const)(
-  'the %s semester, entered through the screens, has the expected sessions',
-  async (name) => {
-    const semester = readSemester(name);
-    const app = await renderApp({ now: `${semester.termStart}T07:00` });
+test.each(SEMESTER_NAMES)('the %s semester, entered through the screens, has the expected sessions', async (name) => {
+  const semester = readSemester(name);
+  const app = await renderApp({ now: `${semester.termStart}T07:00` });
 
-    await enterTimetable(app, semester);
-    await app.press('Timetable');
-    for (const course of semester.courses) await enterCourse(app, course);
+  await enterTimetable(app, semester);
+  await app.press('Timetable');
+  for (const course of semester.courses) await enterCourse(app, course);
 
-    const timetable = findActiveTimetable(app.database) as Timetable;
-    const sessions = listSessions(timetable, { from: semester.termStart, to: semester.termEnd }).map((session) => ({
-      title: session.course.name,
-      start: `${session.date}T${session.startTime}`,
-      end: `${session.date}T${session.endTime}`,
-      location: session.room,
-    }));
-    expect(sessions).toEqual(readExpectedSessions(name));
-  },
-  TIMEOUT_MILLISECONDS,
-);
+  const timetable = findActiveTimetable(app.database) as Timetable;
+  const sessions = listSessions(timetable, { from: semester.termStart, to: semester.termEnd }).map((session) => ({
+    title: session.course.name,
+    start: `${session.date}T${session.startTime}`,
+    end: `${session.date}T${session.endTime}`,
+    location: session.room,
+  }));
+  expect(sessions).toEqual(readExpectedSessions(name));
+});

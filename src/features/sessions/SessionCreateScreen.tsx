@@ -1,8 +1,7 @@
 import { useState, type ReactElement } from 'react';
-import { useFormState } from 'react-hook-form';
 
 import { createId } from '../../database/createId';
-import { getLaterDate } from '../../domain/dates';
+import { addDays, getLaterDate } from '../../domain/dates';
 import { buildAdditionalSlot, toSlotFormInput, type SlotFormOutput } from '../../domain/slotForm';
 import { listCurrentSlots } from '../../domain/slots';
 import { useTranslation } from '../../i18n/I18nProvider';
@@ -33,18 +32,18 @@ function OneDateSlotForm({ timetable, course, isExam }: CourseEditTarget & { isE
   const today = useToday();
   const saveCourse = useSaveCourse();
   const [baseSlot] = useState(() => buildAdditionalSlot(createId(), course));
-  const slotValues = toSlotFormInput(baseSlot, timetable, today);
-  const termEnd = getLaterDate(timetable.term?.to ?? today, today);
+  const tomorrow = addDays(today, 1);
+  const slotValues = toSlotFormInput(baseSlot, timetable, tomorrow);
+  const examDate = getLaterDate(timetable.term?.to ?? tomorrow, tomorrow);
   const { form, conflict, otherSlots, buildSlots } = useSlotForm({
     timetable,
     course: { ...course, slots: listCurrentSlots(course) },
     baseSlot,
     defaultValues: isExam
-      ? { ...slotValues, recurrenceKind: 'oneDate', isExam, timeKind: 'customTime', date: termEnd }
+      ? { ...slotValues, recurrenceKind: 'oneDate', isExam, timeKind: 'customTime', date: examDate }
       : { ...slotValues, recurrenceKind: 'oneDate', label: t('sessions.makeUpLabel') },
   });
   const { control } = form;
-  const { isDirty } = useFormState({ control });
 
   function submitSlot(values: SlotFormOutput): boolean {
     return saveCourse({ ...course, slots: [...otherSlots, ...buildSlots(values)] }, 'update');
@@ -57,7 +56,7 @@ function OneDateSlotForm({ timetable, course, isExam }: CourseEditTarget & { isE
         <SlotDateField control={control} />
       </FormSection>
       <SlotTimeSection control={control} periods={timetable.periods}>
-        {isDirty && <SlotConflictMessage conflict={conflict} courseId={course.id} />}
+        <SlotConflictMessage conflict={conflict} courseId={course.id} />
       </SlotTimeSection>
       <FormSection>
         <SlotTextFields control={control} courseRoom={course.room} />

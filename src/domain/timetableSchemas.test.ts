@@ -1,6 +1,7 @@
 import * as v from 'valibot';
 
-import { DEFAULT_TIMETABLE_INPUT } from './timetableDefaults';
+import { buildSemesterTimetable, readSemester, SEMESTER_NAMES } from '../../test/semesters';
+import { DEFAULT_TIMETABLE_INPUT, toTimetableInput } from './timetableDefaults';
 import { timetableSchema, type TimetableInput } from './timetableSchemas';
 
 const term = { from: '2025-10-01', to: '2026-02-16' } as const;
@@ -27,6 +28,7 @@ test.each<[string, Partial<TimetableInput>]>([
     'a substitute day on the last day of the term',
     { term, substituteDays: [{ date: '2026-02-16', sourceDate: '2026-02-11' }] },
   ],
+  ['a source date before the term', { term, substituteDays: [{ date: '2025-10-01', sourceDate: '2025-09-29' }] }],
   ['a substitute day without a term', { substituteDays: [{ date: '2025-10-16', sourceDate: '2025-10-13' }] }],
 ])('accepts %s', (_description, overrides) => {
   expect(listIssues(overrides)).toEqual([]);
@@ -74,11 +76,6 @@ test.each<[string, Partial<TimetableInput>, string]>([
     'substituteDays.0.date dateOutsideTerm',
   ],
   [
-    'a source date before the term',
-    { term, substituteDays: [{ date: '2025-10-02', sourceDate: '2025-09-30' }] },
-    'substituteDays.0.sourceDate dateOutsideTerm',
-  ],
-  [
     'two substitute days on one date',
     {
       substituteDays: [
@@ -90,4 +87,8 @@ test.each<[string, Partial<TimetableInput>, string]>([
   ],
 ])('rejects %s', (_description, overrides, expectedIssue) => {
   expect(listIssues(overrides)).toEqual([expectedIssue]);
+});
+
+test.each(SEMESTER_NAMES)('accepts the %s semester', (name) => {
+  expect(listIssues(toTimetableInput(buildSemesterTimetable(readSemester(name))))).toEqual([]);
 });

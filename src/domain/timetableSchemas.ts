@@ -44,6 +44,7 @@ export const holidaySchema = v.pipe(
   ),
 );
 
+/** `sourceDate` may be outside `term`: a term that starts on a Wednesday can open with that week's Monday classes. */
 export function buildSubstituteDaySchema(term: DateRange | null): v.GenericSchema<SubstituteDay> {
   return v.pipe(
     v.object({ date: localDateSchema, sourceDate: localDateSchema }),
@@ -53,10 +54,6 @@ export function buildSubstituteDaySchema(term: DateRange | null): v.GenericSchem
     ),
     v.forward(
       v.check(({ date, sourceDate }) => sourceDate !== date, 'substituteDayFollowsItself'),
-      ['sourceDate'],
-    ),
-    v.forward(
-      v.check(({ sourceDate }) => isDateInTerm(sourceDate, term), 'dateOutsideTerm'),
       ['sourceDate'],
     ),
   );

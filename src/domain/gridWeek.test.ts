@@ -50,6 +50,17 @@ describe('a course that does not meet in the week', () => {
     ]);
   });
 
+  test('yields a free cell to the course that meets in a nearer week', () => {
+    const laterCourse = buildCourse({
+      name: 'Later',
+      slots: [buildSlot({ recurrence: buildWeeklyRecurrence(1, [15]) })],
+    });
+
+    expect(buildWeekSix({ courses: [laterCourse, oddWeekCourse] }).days[0]?.entries).toMatchObject([
+      { course: { name: 'Odd' } },
+    ]);
+  });
+
   test('is unlisted where another course meets', () => {
     expect(buildWeekSix({ courses: [oddWeekCourse, evenWeekCourse] }).unlistedCourses).toMatchObject([{ name: 'Odd' }]);
   });

@@ -67,17 +67,16 @@ export function buildGridWeek(timetable: Timetable, firstDate: LocalDate, showWe
   const days = listDates(weekRange)
     .filter((date) => visibleWeekdays.includes(getWeekday(date)) || sessions.some((session) => session.date === date))
     .map((date) => {
-      const sessionEntries = sessions.filter((session) => session.date === date).map(toSessionEntry);
-      const inactiveEntries = listWeeklyEntries(timetable, date).filter(
-        (entry) =>
-          !meetingSlotIds.has(entry.slot.id) &&
-          !sessionEntries.some((sessionEntry) => doTimeRangesOverlap(sessionEntry, entry)),
-      );
+      const entries = sessions.filter((session) => session.date === date).map(toSessionEntry);
+      for (const entry of listWeeklyEntries(timetable, date)) {
+        const isTimeFree = !entries.some((other) => doTimeRangesOverlap(other, entry));
+        if (isTimeFree && !meetingSlotIds.has(entry.slot.id)) entries.push(entry);
+      }
       return {
         date,
         holiday: findHoliday(timetable.holidays, date),
         substituteDay: findSubstituteDay(timetable.substituteDays, date),
-        entries: [...sessionEntries, ...inactiveEntries],
+        entries,
       };
     });
 
@@ -102,10 +101,17 @@ function toSessionEntry(session: Session): GridEntry {
   return { id: getSessionId(session), course, slot, room, startTime, endTime, session };
 }
 
-/** Returns an entry without a session for each current weekly slot on the weekday of `date`. */
-function listWeeklyEntries({ courses, periods }: Timetable, date: LocalDate): GridEntry[] {
+/** Returns the number of weeks from `date` to the nearest listed week of `slot`; 0 when it has no week list. */
+function countWeeksToNearestMeeting({ recurrence }: CourseSlot, term: DateRange | null, date: LocalDate): number {
+  if (term === null || recurrence.kind === 'oneDate' || recurrence.weekNumbers === null) return 0;
+  return Math.min(...recurrence.weekNumbers.map((weekNumber) => Math.abs(weekNumber - getWeekNumber(term, date))));
+}
+
+/** Returns an entry without a session for each current weekly slot on the weekday of `date`, nearest meeting first. */
+function listWeeklyEntries({ courses, periods, term }: Timetable, date: LocalDate): GridEntry[] {
   const weekday = getWeekday(date);
-  return courses.flatMap((course) =>
+  const getDistance = ({ slot }: GridEntry): number => countWeeksToNearestMeeting(slot, term, date);
+  const entries = courses.flatMap((course) =>
     listCurrentSlots(course)
       .filter(({ recurrence }) => recurrence.kind === 'weekly' && recurrence.weekday === weekday)
       .map((slot) => ({
@@ -117,4 +123,5 @@ function listWeeklyEntries({ courses, periods }: Timetable, date: LocalDate): Gr
         session: null,
       })),
   );
+  return entries.sort((first, second) => getDistance(first) - getDistance(second));
 }

@@ -88,12 +88,8 @@ function endsBefore(first: Extent, second: Extent): boolean {
   return getBottom(first) <= second.top + 0.01;
 }
 
-/** Counts sessions only, so that the scale stays the same in a holiday week. */
 function hasOverlap({ entries }: GridDay): boolean {
-  const sessions = entries.flatMap((entry) => entry.session ?? []);
-  return sessions.some((session, index) =>
-    sessions.slice(index + 1).some((other) => doTimeRangesOverlap(session, other)),
-  );
+  return entries.some((entry, index) => entries.slice(index + 1).some((other) => doTimeRangesOverlap(entry, other)));
 }
 
 function buildTimeAxis(days: readonly GridDay[], periods: readonly TimeRange[], viewport: GridViewport): TimeAxis {

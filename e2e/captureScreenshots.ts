@@ -11,6 +11,7 @@ import { VARIANTS, type Scenario } from './harness/scenario';
 const USAGE = `Usage: npm run screenshots -- DIRECTORY [--only PATTERN] [--variants ${Object.keys(VARIANTS).join(',')}] [--skip-build] [--url DEV_SERVER_URL]`;
 const SCENARIO_DIRECTORY = path.join(__dirname, 'screenshots');
 const ANIMATION_MILLISECONDS = 500;
+const CONCURRENT_PAGE_COUNT = 3;
 
 function loadScenarios(): Scenario[] {
   return readdirSync(SCENARIO_DIRECTORY).flatMap((fileName) => {
@@ -69,11 +70,13 @@ async function captureScreenshots(): Promise<void> {
   }
   const preview = await startPreview(values.url);
   try {
-    for (const scenario of scenarios) {
-      for (const variant of variants) {
-        await captureScenario(preview, scenario, variant, outputDirectory);
+    const queue = scenarios.flatMap((scenario) => variants.map((variant) => ({ scenario, variant })));
+    const processQueue = async (): Promise<void> => {
+      for (let job = queue.shift(); job !== undefined; job = queue.shift()) {
+        await captureScenario(preview, job.scenario, job.variant, outputDirectory);
       }
-    }
+    };
+    await Promise.all(Array.from({ length: CONCURRENT_PAGE_COUNT }, processQueue));
   } finally {
     await preview.close();
   }

@@ -19,13 +19,13 @@ export const scenarios: Scenario[] = [
   { name: 'class-detail-no-records', options: { sample: 'singleItem' }, steps: openCourseDetail },
   { name: 'class-detail-long-text', options: { sample: 'longText' }, steps: openCourseDetail },
   {
-    name: 'attendance-overview',
+    name: 'overview',
     options: { sample: 'semester' },
     steps: (page, t) => press(page, t('attendance.title')),
   },
-  { name: 'attendance-catch-up', options: { sample: 'semester', now: '2025-05-15T10:00' }, steps: openBackfill },
+  { name: 'catch-up', options: { sample: 'semester', now: '2025-05-15T10:00' }, steps: openBackfill },
   {
-    name: 'attendance-catch-up-undo',
+    name: 'catch-up-undo',
     options: { sample: 'semester', now: '2025-05-15T10:00' },
     async steps(page, t) {
       await openBackfill(page, t);

@@ -10,7 +10,7 @@ async function pressSetting(page: Page, t: Translate, label: string): Promise<vo
 }
 
 export const scenarios: Scenario[] = [
-  { name: 'settings', options: { sample: 'semester' }, steps: (page, t) => press(page, t('navigation.settings')) },
-  { name: 'settings-week-start', steps: (page, t) => pressSetting(page, t, t('settings.weekStart')) },
-  { name: 'settings-delete-all', steps: (page, t) => pressSetting(page, t, t('settings.deleteAll.action')) },
+  { name: 'list', options: { sample: 'semester' }, steps: (page, t) => press(page, t('navigation.settings')) },
+  { name: 'week-start', steps: (page, t) => pressSetting(page, t, t('settings.weekStart')) },
+  { name: 'delete-all', steps: (page, t) => pressSetting(page, t, t('settings.deleteAll.action')) },
 ];

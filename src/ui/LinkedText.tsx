@@ -15,10 +15,10 @@ function useOpenLink(): (url: string) => void {
   };
 }
 
-export function LinkedText({ text }: { text: string }): ReactElement {
+export function LinkedText({ text, numberOfLines }: { text: string; numberOfLines?: number }): ReactElement {
   const openLink = useOpenLink();
   return (
-    <Text>
+    <Text numberOfLines={numberOfLines}>
       {splitLinks(text).map((segment, index) =>
         segment.kind === 'link' ? (
           <Text key={index} role="link" tone="accent" onPress={() => openLink(segment.text)} style={styles.link}>

@@ -20,6 +20,7 @@ import { useCourseTimetable } from '../attendance/useCourseTimetable';
 import { CourseAssignmentsSection } from './CourseAssignmentsSection';
 import { CourseInfoCard } from './CourseInfoCard';
 import { CourseSessionRow } from './CourseSessionRow';
+import { MemoCard } from './MemoCard';
 import { NoteRow } from './NoteRow';
 import { UpcomingSessionsSection } from './UpcomingSessionsSection';
 
@@ -67,6 +68,7 @@ function CourseDetailList({ timetable, course }: { timetable: Timetable; course:
           <>
             <View style={styles.sections}>
               <CourseInfoCard timetable={timetable} course={course} />
+              {course.memo !== null && <MemoCard memo={course.memo} />}
               <Section title={t('attendance.title')}>
                 <AttendanceSummaryCard timetable={timetable} course={course} />
               </Section>

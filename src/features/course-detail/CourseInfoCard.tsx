@@ -5,8 +5,6 @@ import type { Course, Timetable } from '../../domain/model';
 import { listCurrentSlots } from '../../domain/slots';
 import { useLocalization } from '../../i18n/I18nProvider';
 import { useToday } from '../../services/NowProvider';
-import { Card, CardContent } from '../../ui/Card';
-import { LinkedText } from '../../ui/LinkedText';
 import { Text } from '../../ui/Text';
 import { radius, spacing } from '../../ui/theme/metrics';
 import { useTheme } from '../../ui/theme/ThemeProvider';
@@ -29,41 +27,28 @@ export function CourseInfoCard({ timetable, course }: { timetable: Timetable; co
   const slots = listCurrentSlots(course).filter((slot) => slot.recurrence.kind === 'weekly' || slot.isExam);
 
   return (
-    <>
-      <View style={[styles.card, { backgroundColor: fill }]}>
-        <View>
-          <Text
-            role="heading"
-            variant={course.name.length > MAX_LARGE_NAME_LENGTH ? 'title' : 'largeTitle'}
-            color={text}
-          >
-            {course.name}
+    <View style={[styles.card, { backgroundColor: fill }]}>
+      <View>
+        <Text role="heading" variant={course.name.length > MAX_LARGE_NAME_LENGTH ? 'title' : 'largeTitle'} color={text}>
+          {course.name}
+        </Text>
+        {details !== '' && (
+          <Text variant="footnote" color={text}>
+            {details}
           </Text>
-          {details !== '' && (
-            <Text variant="footnote" color={text}>
-              {details}
-            </Text>
-          )}
-        </View>
-        {slots.map((slot) => (
-          <View key={slot.id} accessible style={styles.slot}>
-            <Text weight="medium" color={text} style={styles.slotText}>
-              {describeSlot(localization, slot, timetable, today)}
-            </Text>
-            <Text color={text} style={styles.slotText}>
-              {slot.room ?? course.room}
-            </Text>
-          </View>
-        ))}
+        )}
       </View>
-      {course.memo !== null && (
-        <Card>
-          <CardContent>
-            <LinkedText text={course.memo} />
-          </CardContent>
-        </Card>
-      )}
-    </>
+      {slots.map((slot) => (
+        <View key={slot.id} accessible style={styles.slot}>
+          <Text weight="medium" color={text} style={styles.slotText}>
+            {describeSlot(localization, slot, timetable, today)}
+          </Text>
+          <Text color={text} style={styles.slotText}>
+            {slot.room ?? course.room}
+          </Text>
+        </View>
+      ))}
+    </View>
   );
 }
 

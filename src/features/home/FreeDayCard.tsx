@@ -35,6 +35,11 @@ export function FreeDayCard({ timetable }: { timetable: Timetable }): ReactEleme
               label={t('home.freeDay.startNextTerm')}
               onPress={() => navigation.navigate('TimetableEdit', { kind: 'nextTerm', timetableId: timetable.id })}
             />
+            <Button
+              label={t('attendance.title')}
+              variant="plain"
+              onPress={() => navigation.navigate('AttendanceOverview')}
+            />
           </EmptyState>
         </Card>
       );

@@ -71,7 +71,9 @@ export function NextSessionCard({
         <View style={styles.line}>
           {room !== null && (
             <View style={styles.room}>
-              <MapPin size={24} color={colors.onSolid} />
+              <View>
+                <MapPin size={24} color={colors.onSolid} />
+              </View>
               <Text
                 variant={room.length > MAX_LARGE_ROOM_LENGTH ? 'headline' : 'largeTitle'}
                 color={colors.onSolid}

@@ -10,6 +10,7 @@ export const courseDetail = {
   addSession: 'Add exam or make-up',
   showAll: 'Show all {{total}}',
   showFewer: 'Show fewer',
+  showWholeMemo: 'Show whole memo',
   sessions: 'Sessions',
   noSessions: "This class hasn't met yet",
 } as const;

@@ -12,6 +12,7 @@ export const courseDetail: JapaneseCatalog<typeof english> = {
   addSession: '試験・補講を追加',
   showAll: '{{total}}件すべて表示',
   showFewer: '表示を減らす',
+  showWholeMemo: 'メモをすべて表示',
   sessions: 'これまでの授業',
   noSessions: 'まだ授業は行われていません',
 };

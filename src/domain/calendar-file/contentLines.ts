@@ -14,21 +14,16 @@ export class UnreadableEventError extends Error {
   }
 }
 
-/** Removes blank lines and joins folded ones. Lines of the result are separated by LF. */
+/** Joins folded lines, across blank ones too. The repeat is bounded to keep the search linear. */
 export function unfoldLines(text: string): string {
-  return text.replace(/[\r\n]+/g, '\n').replace(/\n[ \t]/g, '');
-}
-
-/** Builds the pattern with which `parseProperties` skips the lines that the app does not use. */
-export function buildLinePattern(propertyNames: readonly string[]): RegExp {
-  return new RegExp(`\\n(?:${propertyNames.join('|')})[;:][^\\n]*`, 'gi');
+  return text.replace(/[\r\n]{1,8}[ \t]/g, '');
 }
 
 function parseProperty(line: string): Property {
   // RFC 5545 makes rule parts case-insensitive, but ical.js accepts only upper case.
   const isRule = /^rrule/i.test(line);
   try {
-    return ICAL.parse.property(isRule ? line.toUpperCase().trim() : line) as Property;
+    return ICAL.parse.property(isRule ? line.toUpperCase() : line) as Property;
   } catch {
     throw new UnreadableEventError(isRule ? 'invalidRule' : 'malformed', line);
   }
@@ -36,15 +31,26 @@ function parseProperty(line: string): Property {
 
 export type PropertiesByName = Map<string, Property[]>;
 
-export function parseProperties(unfoldedText: string, linePattern: RegExp): PropertiesByName {
-  const propertiesByName: PropertiesByName = new Map();
-  for (const line of unfoldedText.match(linePattern) ?? []) {
-    const property = parseProperty(line.slice(1));
-    const namesakes = propertiesByName.get(property[0]);
-    if (namesakes) namesakes.push(property);
-    else propertiesByName.set(property[0], [property]);
-  }
-  return propertiesByName;
+export type ParseProperties = (unfoldedText: string) => PropertiesByName;
+
+/** The parser skips all other properties, and parses each distinct line once: a feed repeats most of its lines. */
+export function createPropertyParser(propertyNames: readonly string[]): ParseProperties {
+  const linePattern = new RegExp(`[\\r\\n](?:${propertyNames.join('|')})[;:][^\\r\\n]*`, 'gi');
+  const propertiesByLine = new Map<string, Property>();
+  return (unfoldedText) => {
+    const propertiesByName: PropertiesByName = new Map();
+    for (const line of unfoldedText.match(linePattern) ?? []) {
+      let property = propertiesByLine.get(line);
+      if (!property) {
+        property = parseProperty(line.trim());
+        propertiesByLine.set(line, property);
+      }
+      const namesakes = propertiesByName.get(property[0]);
+      if (namesakes) namesakes.push(property);
+      else propertiesByName.set(property[0], [property]);
+    }
+    return propertiesByName;
+  };
 }
 
 /** Returns the first value of the property, or an empty string. */

@@ -9,8 +9,11 @@ export const MILLISECONDS_PER_DAY = MINUTES_PER_DAY * MILLISECONDS_PER_MINUTE;
 /** Returns null when `timeZoneId` is unknown. */
 export type ResolveTimeZone = (timeZoneId: string) => TimeZone | null;
 
+const MIN_MONTH_LENGTH = 28;
+
 // ical.js returns a date that lacks VALUE=DATE with the suffix `T::`.
-const JCAL_DATE_PATTERN = /^([1-9]\d{3})-(\d\d)-(\d\d)(?:T::|T([01]\d|2[0-4]):([0-5]\d):(?:[0-5]\d|60)?(Z)?)?$/;
+const JCAL_DATE_PATTERN =
+  /^([1-9]\d{3})-(0[1-9]|1[0-2])-(0[1-9]|[1-3]\d)(?:T::|T([01]\d|2[0-4]):([0-5]\d):(?:[0-5]\d|60)?(Z)?)?$/;
 
 function convertFromUtc(wallClock: WallClock): Instant {
   return wallClock;
@@ -40,8 +43,10 @@ export function parseDateValue(jcalValue: unknown, zone: TimeZone | null): DateV
   const match = JCAL_DATE_PATTERN.exec(String(jcalValue));
   if (!match) throw new UnreadableEventError('invalidDate', jcalValue);
   const monthIndex = Number(match[2]) - 1;
-  const midnight = Date.UTC(Number(match[1]), monthIndex, Number(match[3]));
-  if (new Date(midnight).getUTCMonth() !== monthIndex) throw new UnreadableEventError('invalidDate', jcalValue);
+  const day = Number(match[3]);
+  const midnight = Date.UTC(Number(match[1]), monthIndex, day);
+  const overflowsMonth = day > MIN_MONTH_LENGTH && new Date(midnight).getUTCMonth() !== monthIndex;
+  if (overflowsMonth) throw new UnreadableEventError('invalidDate', jcalValue);
   if (match[4] === undefined) return { wallClock: midnight, isDate: true, zone: null };
   const wallClock = midnight + Number(match[4]) * MILLISECONDS_PER_HOUR + Number(match[5]) * MILLISECONDS_PER_MINUTE;
   return { wallClock, isDate: false, zone: match[6] ? convertFromUtc : zone };
@@ -49,8 +54,10 @@ export function parseDateValue(jcalValue: unknown, zone: TimeZone | null): DateV
 
 /** Returns the values of every property called `name`. A period contributes its start. */
 export function readDateValues(properties: PropertiesByName, name: string, resolveZone: ResolveTimeZone): DateValue[] {
+  const namedProperties = properties.get(name);
+  if (!namedProperties) return [];
   const dateValues: DateValue[] = [];
-  for (const property of properties.get(name) ?? []) {
+  for (const property of namedProperties) {
     const timeZoneId = property[1].tzid;
     const zone = timeZoneId ? resolveZone(timeZoneId) : null;
     for (const value of property.slice(3)) {

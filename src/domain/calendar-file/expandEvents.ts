@@ -30,8 +30,7 @@ function toStartValue(value: DateValue, eventStart: DateValue): StartValue {
   return getZone(eventStart)(value.wallClock + eventStart.wallClock - getStartOfDay(eventStart.wallClock));
 }
 
-function getLastRuleStart(until: DateValue | null, eventStart: DateValue): StartValue {
-  if (!until) return Infinity;
+function getLastRuleStart(until: DateValue, eventStart: DateValue): StartValue {
   if (eventStart.isDate) return until.wallClock;
   return until.isDate
     ? getZone(eventStart)(until.wallClock + MILLISECONDS_PER_DAY) - 1
@@ -48,8 +47,11 @@ export function listRuleStarts({ start, rule }: CalendarEvent, window: Expansion
 /** Converts `ruleStarts` from the event's zone, then applies UNTIL, RDATE and EXDATE. */
 export function resolveStarts(event: CalendarEvent, ruleStarts: WallClock[]): StartValue[] {
   const { start, rule, additionalStarts, excludedStarts } = event;
-  const lastStart = getLastRuleStart(rule?.until ?? null, start);
-  let starts = ruleStarts.map(start.isDate ? getStartOfDay : getZone(start)).filter((value) => value <= lastStart);
+  let starts = ruleStarts.map(start.isDate ? getStartOfDay : getZone(start));
+  if (rule?.until) {
+    const lastStart = getLastRuleStart(rule.until, start);
+    starts = starts.filter((value) => value <= lastStart);
+  }
   if (additionalStarts.length > 0) {
     starts = [...new Set([...starts, ...additionalStarts.map((value) => toStartValue(value, start))])];
   }

@@ -1,7 +1,7 @@
 /** Splits a file into components and parses them one by one, so that a damaged event does not affect the others. */
 import { forEachInBatches, scaleProgress, type BatchedTask } from './batchedTask';
 import { unfoldLines } from './contentLines';
-import { findRawTitle, parseEvent } from './parseEvent';
+import { createEventParser, findRawTitle } from './parseEvent';
 import { createIntlZone, parseTimeZone } from './timeZones';
 import { MAX_FILE_BYTES, type CalendarFile, type Refusal, type RefusalCause, type TimeZone } from './types';
 
@@ -45,7 +45,7 @@ function* splitComponents(text: string): BatchedTask<Component[]> {
 }
 
 function findCalendarName(text: string): string {
-  const name = /\n(?:X-WR-CALNAME|NAME)[^:\n]*:([^\n]*)/i.exec(unfoldLines(text.slice(0, HEAD_LENGTH)))?.[1] ?? '';
+  const name = /^(?:X-WR-CALNAME|NAME)\b[^:\r\n]*:(.*)/im.exec(unfoldLines(text.slice(0, HEAD_LENGTH)))?.[1] ?? '';
   return name.replace(/\\([,;\\])/g, '$1').trim();
 }
 
@@ -79,10 +79,12 @@ export function* parseCalendar(text: string): BatchedTask<ParseResult> {
     return zone;
   }
 
+  const parseEvent = createEventParser(resolveZone);
+
   function addEvent({ name, text: componentText, isClosed }: Component): void {
     const unfoldedText = unfoldLines(componentText);
     const result = isClosed
-      ? parseEvent(unfoldedText, name === 'VTODO', resolveZone)
+      ? parseEvent(unfoldedText, name === 'VTODO')
       : ({ title: findRawTitle(unfoldedText), reason: 'malformed' } as const);
     if ('reason' in result) calendar.skippedEvents.push(result);
     else calendar.events.push(result);

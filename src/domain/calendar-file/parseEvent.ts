@@ -1,11 +1,5 @@
 import ICAL from 'ical.js';
-import {
-  buildLinePattern,
-  getText,
-  parseProperties,
-  UnreadableEventError,
-  type PropertiesByName,
-} from './contentLines';
+import { createPropertyParser, getText, UnreadableEventError, type PropertiesByName } from './contentLines';
 import {
   MILLISECONDS_PER_DAY,
   MILLISECONDS_PER_SECOND,
@@ -23,13 +17,13 @@ import {
   type SkippedEvent,
 } from './types';
 
-const EVENT_LINES = buildLinePattern([
+const EVENT_PROPERTIES = [
   ...['uid', 'summary', 'location', 'description', 'categories', 'url', 'status'],
   ...['dtstart', 'dtend', 'due', 'duration', 'rrule', 'rdate', 'exdate', 'recurrence-id'],
   ...Object.values(RECORD_PROPERTY),
-]);
-const TITLE_LINE = /\nSUMMARY[^:\n]*:([^\n]*)/i;
-const ALARM_COMPONENT = /\nBEGIN:VALARM[^]*?(?:\nEND:VALARM|$)/gi;
+];
+const TITLE_LINE = /[\r\n]SUMMARY[^:\r\n]*:([^\r\n]*)/i;
+const ALARM_COMPONENT = /[\r\n]BEGIN:VALARM[^]*?(?:[\r\n]END:VALARM|$)/gi;
 const MAX_DURATION = 3660 * MILLISECONDS_PER_DAY;
 
 function parseDuration(text: string): number {
@@ -49,6 +43,7 @@ function readDuration(properties: PropertiesByName, start: DateValue, resolveZon
 }
 
 function readMetadata(properties: PropertiesByName): RecordMetadata | null {
+  if (!properties.has(RECORD_PROPERTY.kind)) return null;
   const kindText = getText(properties, RECORD_PROPERTY.kind);
   const kind = RECORD_KINDS.find((candidate) => candidate === kindText);
   if (!kind) return null;
@@ -93,16 +88,18 @@ export function findRawTitle(unfoldedText: string): string {
   );
 }
 
-export function parseEvent(
-  unfoldedText: string,
-  isTodo: boolean,
-  resolveZone: ResolveTimeZone,
-): CalendarEvent | SkippedEvent {
-  const text = unfoldedText.replace(ALARM_COMPONENT, '');
-  try {
-    return buildEvent(parseProperties(text, EVENT_LINES), isTodo, resolveZone);
-  } catch (error) {
-    if (error instanceof UnreadableEventError) return { title: findRawTitle(text), reason: error.reason };
-    throw error;
-  }
+type ParseEvent = (unfoldedText: string, isTodo: boolean) => CalendarEvent | SkippedEvent;
+
+/** Returns the parser for the events of one file. */
+export function createEventParser(resolveZone: ResolveTimeZone): ParseEvent {
+  const parseProperties = createPropertyParser(EVENT_PROPERTIES);
+  return (unfoldedText, isTodo) => {
+    const text = unfoldedText.replace(ALARM_COMPONENT, '');
+    try {
+      return buildEvent(parseProperties(text), isTodo, resolveZone);
+    } catch (error) {
+      if (error instanceof UnreadableEventError) return { title: findRawTitle(text), reason: error.reason };
+      throw error;
+    }
+  };
 }

@@ -1,7 +1,7 @@
 /** Resolves a TZID from the file's VTIMEZONE, or through Intl when the file has none. */
 import ICAL from 'ical.js';
 import type { Instant } from '../times';
-import { buildLinePattern, getText, parseProperties, UnreadableEventError } from './contentLines';
+import { createPropertyParser, getText, UnreadableEventError } from './contentLines';
 import { getStartOfDay, MILLISECONDS_PER_DAY, MILLISECONDS_PER_SECOND, readDateValues } from './dateValues';
 import { expandRule } from './expandRule';
 import { readRule } from './parseRule';
@@ -19,8 +19,7 @@ type Observance = {
   offsetTo: number;
 };
 
-const OBSERVANCE_LINES = buildLinePattern(['dtstart', 'rdate', 'rrule', 'tzoffsetfrom', 'tzoffsetto']);
-const TZID_LINE = buildLinePattern(['tzid']);
+const OBSERVANCE_PROPERTIES = ['dtstart', 'rdate', 'rrule', 'tzoffsetfrom', 'tzoffsetto'];
 const OFFSET_PATTERN = /^[+-]\d\d:\d\d/;
 const ONSET_LOOKBACK = 400 * MILLISECONDS_PER_DAY;
 const MAX_ONSET_COUNT = 12;
@@ -64,7 +63,7 @@ function parseOffset(text: string): number {
 }
 
 function parseObservance(text: string): Observance {
-  const properties = parseProperties(text, OBSERVANCE_LINES);
+  const properties = createPropertyParser(OBSERVANCE_PROPERTIES)(text);
   const onsets = ['dtstart', 'rdate'].flatMap((name) => readDateValues(properties, name, () => null));
   if (!onsets[0]) throw new UnreadableEventError('missingStart', text);
   return {
@@ -97,10 +96,10 @@ function getObservedOffset(observances: Observance[], instant: Instant): number 
 /** Returns null for an unreadable VTIMEZONE, whose TZID is then resolved through Intl. */
 export function parseTimeZone(unfoldedText: string): { id: string; zone: TimeZone } | null {
   try {
-    const [header = '', ...observanceTexts] = unfoldedText.split(/\nBEGIN:(?:STANDARD|DAYLIGHT)/i);
+    const [header = '', ...observanceTexts] = unfoldedText.split(/[\r\n]BEGIN:(?:STANDARD|DAYLIGHT)/i);
     const observances = observanceTexts.map(parseObservance);
     if (observances.length === 0) return null;
-    const id = getText(parseProperties(header, TZID_LINE), 'tzid');
+    const id = getText(createPropertyParser(['tzid'])(header), 'tzid');
     return { id, zone: createZone((instant) => getObservedOffset(observances, instant)) };
   } catch (error) {
     if (error instanceof UnreadableEventError) return null;

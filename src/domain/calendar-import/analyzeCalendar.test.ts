@@ -87,6 +87,8 @@ describe('proposed kinds', () => {
     ],
     ['an event without duration', 'assignment', [buildDeadline('Essay')]],
     ['a date that says it is due', 'assignment', [buildAllDayEvent('Essay due', MONDAY)]],
+    ['a timed event that says it is due', 'assignment', [buildMeeting('Essay due', MONDAY)]],
+    ['a weekly event about due diligence', 'course', [buildWeeklyMeeting('Due Diligence', MONDAY)]],
     ['a to-do', 'assignment', [buildComponent('VTODO', { SUMMARY: 'Essay', 'DUE;VALUE=DATE': '20260910' })]],
   ])('%s is proposed as %s', (_, kind, components) => {
     expect(listKinds(...components)).toEqual([kind]);

@@ -4,7 +4,7 @@ import { rankByFrequency } from './collections';
 import { findCourseCode, parseTitle } from './parseTitle';
 import { collapseWhitespace, normalizeTitle } from './text';
 import type { CourseReference, ImportItem } from './types';
-import { DEADLINE_PATTERN } from './vocabulary';
+import { DEADLINE_PATTERN, EXPLICIT_DEADLINE_PATTERN } from './vocabulary';
 
 const TRAILING_TAG = /\s\[([^[\]]{2,100})\]$/;
 /** Two or more lower-case words at the end, such as "is due". */
@@ -13,11 +13,11 @@ const MAX_AFFIX_WORD_COUNT = 8;
 const MIN_AFFIX_REPEAT_COUNT = 3;
 const SEGMENT_SEPARATOR = ' - ';
 
-/** A deadline is a to-do, an event without duration, or a single date that names a class or says that it is due. */
+/** A deadline is a to-do, an event without duration, one that says that it is due, or a single date that names a class. */
 export function isDeadline({ event, timing }: Occurrence): boolean {
   if (event.metadata) return event.metadata.kind === 'assignment';
   if (event.isTodo) return true;
-  if (timing.kind === 'timed') return timing.start === timing.end;
+  if (timing.kind === 'timed') return timing.start === timing.end || EXPLICIT_DEADLINE_PATTERN.test(event.title);
   if (timing.startDate !== timing.endDate) return false;
   return TRAILING_TAG.test(event.title) || DEADLINE_PATTERN.test(event.title) || DEADLINE_PATTERN.test(event.uid);
 }

@@ -1,5 +1,5 @@
 /** Reduces the meetings of one course to as few weekly patterns as possible. */
-import { getWeekday, type Weekday } from '../dates';
+import { countDaysBetween, DAYS_PER_WEEK, getWeekday, type Weekday } from '../dates';
 import { compareStrings } from '../text';
 import { doTimeRangesOverlap, type TimeRange } from '../times';
 import { listGroups, listUnique, type NonEmptyList } from './collections';
@@ -18,6 +18,13 @@ const MAX_EXAM_REPEAT_COUNT = 2;
 
 export function isWeeklyPattern(pattern: MeetingPattern): boolean {
   return pattern.meetings.length > 1;
+}
+
+/** True when every gap between the meetings is an even number of weeks. */
+export function isAlternateWeekPattern({ meetings }: MeetingPattern): boolean {
+  const hasEvenGap = ({ date }: Meeting): boolean =>
+    countDaysBetween(meetings[0].date, date) % (2 * DAYS_PER_WEEK) === 0;
+  return meetings.length > 2 && meetings.every(hasEvenGap);
 }
 
 /** Meetings with the same title and times are one meeting, in the room of the first. A cancelled copy never hides a held one. */

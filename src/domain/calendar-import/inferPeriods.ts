@@ -12,7 +12,7 @@ import {
 import { listGroups } from './collections';
 
 /** The file's own times serve as periods when at least this share of the meetings starts and ends on them. */
-const MIN_ALIGNED_SHARE = 0.8;
+const MIN_ALIGNED_SHARE = 2 / 3;
 const PERIOD_LENGTH_STEP_MINUTES = 30;
 
 /** Uses periods when `time` starts and ends on their boundaries, and a custom time otherwise. */

@@ -2,6 +2,7 @@ import { getEarlierDate, getLaterDate, MONDAY, type DateRange, type LocalDate } 
 import type { Course, Timetable } from '../model';
 import { listTermWeekNumbers } from '../slots';
 import { countTermWeeks, getDateInTermWeek, getWeekNumber } from '../terms';
+import { listUnique } from './collections';
 import { isWeeklyPattern, type MeetingPattern } from './inferPatterns';
 
 const SUNDAY = 0;
@@ -25,8 +26,10 @@ export function findTimetableSpan({ courses, overrides }: Timetable, term: DateR
 
 /** A break is a run of whole weeks without any meeting, next to two weeks in which some slot meets consecutively. */
 export function inferBreaks(patterns: readonly MeetingPattern[], term: DateRange): DateRange[] {
+  const dates = listUnique(patterns.flatMap((pattern) => pattern.meetings.map(({ date }) => date)));
+  const weeksByDate = new Map(dates.map((date) => [date, getWeekNumber(term, date)]));
   const listWeeks = (pattern: MeetingPattern): number[] =>
-    pattern.meetings.map(({ date }) => getWeekNumber(term, date));
+    pattern.meetings.map(({ date }) => weeksByDate.get(date) ?? 0);
   const teachingWeeks = [...new Set(patterns.filter((pattern) => !pattern.isExam).flatMap(listWeeks))].sort(
     (first, second) => first - second,
   );

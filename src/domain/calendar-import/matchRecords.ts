@@ -21,6 +21,10 @@ function getStart(timing: PlanTiming): Instant | string {
   return timing.kind === 'timed' ? timing.start : timing.startDate;
 }
 
+export function toCourseName(name: string): string {
+  return shortenText(name.trim(), MAX_TEXT_LENGTH.courseName);
+}
+
 /** Assignments and plans share one title limit. */
 export function toRecordTitle(title: string): string {
   return shortenText(collapseWhitespace(title), MAX_TEXT_LENGTH.assignmentTitle);

@@ -1,6 +1,6 @@
 /** Chooses a readable name for each course, and a label for each of its titles. */
 import { groupBy } from '../collections';
-import { findCourseCode, isComponentOnly, type ParsedTitle } from './parseTitle';
+import { findCourseCode, isComponentOnly, removeSection, type ParsedTitle } from './parseTitle';
 import { listTextLines, trimSeparators } from './text';
 import { COMPONENT_PATTERN } from './vocabulary';
 
@@ -95,7 +95,11 @@ export function nameCourses(courses: readonly CourseEvidence[]): Map<string, Cou
   const namings = courses.map((course) => {
     const code = course.titles[0]?.code;
     if (!code || !describedNames) return { course, ...buildTitleNaming(course) };
-    return { course, name: describedNames.get(course.key) ?? code, getLabel: (title: ParsedTitle) => title.text };
+    return {
+      course,
+      name: describedNames.get(course.key) ?? removeSection(code),
+      getLabel: (title: ParsedTitle) => title.text,
+    };
   });
 
   // Two courses with one name, such as two sections, keep the identifier that tells them apart.

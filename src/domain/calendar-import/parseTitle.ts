@@ -37,6 +37,11 @@ export function findCourseCode(text: string): string | null {
   return EMBEDDED_CODE.exec(text)?.[1] ?? null;
 }
 
+/** "CS-150_A" gives "CS-150". */
+export function removeSection(code: string): string {
+  return code.replace(/_[A-Z]$/, '');
+}
+
 export function isComponentOnly(text: string): boolean {
   return ONLY_COMPONENT.test(text);
 }
@@ -78,7 +83,7 @@ function parseCourseSegment(title: string): ParsedTitle | null {
 function parseLeadingCode(title: string): ParsedTitle | null {
   const [, code, remainder = ''] = LEADING_CODE.exec(title) ?? [];
   if (!code) return null;
-  const text = trimSeparators(remainder.replace(code.replace(/_[A-Z]$/, ''), ''));
+  const text = trimSeparators(remainder.replace(removeSection(code), ''));
   return { courseKey: normalizeTitle(code), code, ...splitComponent(text), text, room: '' };
 }
 

@@ -1,8 +1,9 @@
 /** Plans the changes to one timetable: its term, periods and holidays, and the imported courses. */
 import { forEachInBatches, scaleProgress, type BatchedTask } from '../calendar-file/batchedTask';
+import { groupBy } from '../collections';
 import { getDefaultCourseReminder } from '../courses';
 import { isDateInRange, type DateRange } from '../dates';
-import { MAX_TERM_WEEK_COUNT, MAX_TEXT_LENGTH } from '../limits';
+import { MAX_TERM_WEEK_COUNT } from '../limits';
 import type { Course, CourseColor, CourseSlot, Holiday, Preferences, SessionOverride, Timetable } from '../model';
 import { DEFAULT_PERIODS } from '../periods';
 import { listSessions } from '../sessions';
@@ -14,8 +15,8 @@ import { listMeetings } from './findOverlaps';
 import { inferPatterns, isWeeklyPattern, mergeDuplicates, type MeetingPattern } from './inferPatterns';
 import { inferPeriods } from './inferPeriods';
 import { findDateSpan, findTimetableSpan, inferBreaks, keepCourseDates } from './inferTerm';
-import { createCourseMatcher, isProtected } from './matchRecords';
-import { buildMemo, getDescription, getOverflowText, listTextLines, shortenText } from './text';
+import { createCourseMatcher, isProtected, toCourseName } from './matchRecords';
+import { buildMemo, getDescription, getOverflowText, listTextLines } from './text';
 import type { ChosenGroup, ImportTexts, Meeting } from './types';
 
 export type PlanContext = { range: DateRange; preferences: Preferences; texts: ImportTexts; createId: () => string };
@@ -121,12 +122,14 @@ function fitTimetable(
     ? timetable.courses.map((course) => keepCourseDates(course, oldTerm, term))
     : timetable.courses;
   if (!isUnconfigured(timetable)) return { ...timetable, term, days, courses };
-  const breaks = inferBreaks(patterns, term).map(({ from, to }): Holiday => ({
-    id: createId(),
-    name: texts.breakName,
-    startDate: from,
-    endDate: to,
-  }));
+  const breaks = inferBreaks(patterns, term)
+    .filter(({ from }) => !findHoliday(timetable.holidays, from))
+    .map(({ from, to }): Holiday => ({
+      id: createId(),
+      name: texts.breakName,
+      startDate: from,
+      endDate: to,
+    }));
   const periods = inferPeriods(weeklyPatterns.length > 0 ? listPatternMeetings(weeklyPatterns) : meetings);
   return { ...timetable, term, days, courses, periods, holidays: [...timetable.holidays, ...breaks] };
 }
@@ -167,12 +170,15 @@ export function* planCourses(
   context: PlanContext,
 ): BatchedTask<TimetableChanges | null> {
   const findCourse = createCourseMatcher(storedTimetable);
+  const overridesBySlotId = groupBy(storedTimetable.overrides, (override) => override.slotId);
   const drafts: CourseDraft[] = [];
   const claimedCourses = new Set<Course | undefined>();
   function addDraft(group: ChosenGroup): void {
     const match = findCourse(group);
     if (match && (isProtected(match) || group.items.length === 0)) return;
-    drafts.push(draftCourse(group, claimedCourses.has(match) ? undefined : match, storedTimetable, context));
+    const stored = claimedCourses.has(match) ? undefined : match;
+    const overrides = stored?.slots.flatMap((slot) => overridesBySlotId.get(slot.id) ?? []) ?? [];
+    drafts.push(draftCourse(group, stored, { ...storedTimetable, overrides }, context));
     claimedCourses.add(match);
   }
   yield* scaleProgress(forEachInBatches(groups, addDraft), 0, 0.4);
@@ -199,7 +205,7 @@ export function* planCourses(
         })
       : EMPTY_SCHEDULE;
     const slots = [...schedule.slots, ...retireSlots(stored, schedule, timetable)];
-    const name = shortenText(draft.group.name.trim(), MAX_TEXT_LENGTH.courseName) || context.texts.untitled;
+    const name = toCourseName(draft.group.name) || context.texts.untitled;
     const base = stored ?? createCourse(timetable.id, draft.group.color, context);
     const memo = buildCourseMemo(draft, name, context.texts);
     coursesById.set(base.id, { ...base, name, memo, slots, room: schedule.room, importKey: draft.group.courseKey });

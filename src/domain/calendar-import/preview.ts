@@ -9,7 +9,7 @@ import { doTimeRangesOverlap } from '../times';
 import { listMeetings } from './findOverlaps';
 import { findReferencedCourse } from './groupDeadlines';
 import { findDateSpan } from './inferTerm';
-import { createCourseMatcher, createRecordMatchers, isProtected } from './matchRecords';
+import { createCourseMatcher, createRecordMatchers, isProtected, toCourseName } from './matchRecords';
 import { normalizeTitle } from './text';
 import type {
   CalendarAnalysis,
@@ -120,7 +120,12 @@ export function buildGroupPreviews({ groups, range }: CalendarAnalysis, stored: 
     if (kind === 'course' && !course) usedColors.push(color);
     return {
       group,
-      defaultChoice: { isSelected: true, name: course?.name ?? group.name, kind, excludedLabels: [] },
+      defaultChoice: {
+        isSelected: true,
+        name: course && course.name !== toCourseName(group.name) ? course.name : group.name,
+        kind,
+        excludedLabels: [],
+      },
       color,
       storedCourse: course,
       protectedTitles: [...(course ? [{ ...course, title: course.name }] : []), ...assignments, ...plans]

@@ -40,6 +40,9 @@ export const COMPONENT_SOURCE = `(?:final |term )?(?:${toAlternatives(`${COMPONE
 export const EXAM_PATTERN = buildWordPattern(EXAM_WORDS);
 export const COMPONENT_PATTERN = buildWordPattern(COMPONENT_WORDS);
 export const DEADLINE_PATTERN = buildWordPattern(DEADLINE_WORDS);
+/** Unlike DEADLINE_PATTERN, it cannot match the name of a class: "due" must end a phrase. */
+export const EXPLICIT_DEADLINE_PATTERN =
+  /\b(?:deadline|abgabefrist|due date)\b|\bdue\s*(?:$|[:([\-–])|締切|締め切り|截止|마감/i;
 export const CANCELLATION_PATTERN = buildWordPattern('cancelled canceled entfällt annulé cancelado 休講');
 
 const ASSIGNMENT_KIND_PATTERNS = ASSIGNMENT_KIND_WORDS.map(([kind, words]) => ({

@@ -1,4 +1,7 @@
+import ChevronDown from 'lucide-react-native/icons/chevron-down';
+import ChevronUp from 'lucide-react-native/icons/chevron-up';
 import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { isProtected } from '../../domain/calendar-import/matchRecords';
 import type { GroupPreview } from '../../domain/calendar-import/preview';
@@ -9,6 +12,7 @@ import { CheckCircle } from '../../ui/CheckCircle';
 import { ColorBar } from '../../ui/ColorBar';
 import { ListRow } from '../../ui/ListRow';
 import { Text } from '../../ui/Text';
+import { spacing } from '../../ui/theme/metrics';
 import { useTheme } from '../../ui/theme/ThemeProvider';
 import { describeGroup } from './describeGroup';
 import { GroupEditor } from './GroupEditor';
@@ -46,6 +50,7 @@ export function GroupRow({
     plan: colors.planMarker,
     holiday: colors.control,
   }[choice.kind];
+  const Chevron = isExpanded ? ChevronUp : ChevronDown;
   const description = describeGroup(group, choice.kind, { t, format, today });
   const updateNote =
     storedCourse && t(isProtected(storedCourse) ? 'calendarImport.keptAsEdited' : 'calendarImport.updatesClass');
@@ -72,6 +77,7 @@ export function GroupRow({
           </>
         }
         leading={<ColorBar color={barColor} />}
+        trailing={<Chevron size={18} color={colors.textSecondary} style={styles.chevron} />}
         onPress={onToggleExpanded}
         trailingControl={
           <CheckCircle
@@ -85,3 +91,5 @@ export function GroupRow({
     </>
   );
 }
+
+const styles = StyleSheet.create({ chevron: { marginLeft: -spacing.sm, marginRight: -spacing.md } });

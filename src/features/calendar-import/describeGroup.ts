@@ -1,7 +1,12 @@
 import { toRoom } from '../../domain/calendar-import/buildSlots';
 import { listUnique, rankByFrequency } from '../../domain/calendar-import/collections';
 import { listMeetings } from '../../domain/calendar-import/findOverlaps';
-import { inferPatterns, isWeeklyPattern, mergeDuplicates } from '../../domain/calendar-import/inferPatterns';
+import {
+  inferPatterns,
+  isAlternateWeekPattern,
+  isWeeklyPattern,
+  mergeDuplicates,
+} from '../../domain/calendar-import/inferPatterns';
 import type { GroupKind, ImportGroup } from '../../domain/calendar-import/types';
 import type { LocalDate } from '../../domain/dates';
 import { getPlanDateRange } from '../../domain/plans';
@@ -30,11 +35,15 @@ function describeMeetings(group: ImportGroup, context: DescriptionContext): stri
     weeklyTimes.length > 0
       ? weeklyTimes
       : patterns.map((pattern) => format.weekdayDate(pattern.meetings[0].date, today));
-  const rooms = listUnique(
-    rankByFrequency(meetings.map(({ location }) => location)).flatMap((location) => toRoom(location) ?? []),
+  const locations = listUnique(
+    patterns.flatMap((pattern) => rankByFrequency(pattern.meetings.map(({ location }) => location))),
   );
+  const rooms = listUnique(locations.flatMap((location) => toRoom(location) ?? []));
+  const meetsInAlternateWeeks =
+    weeklyTimes.length > 0 && patterns.filter(isWeeklyPattern).every(isAlternateWeekPattern);
   return joinDetails([
     abbreviateList(listUnique(times), MAX_LISTED_TIME_COUNT, context),
+    meetsInAlternateWeeks && t('calendarImport.alternateWeeks'),
     abbreviateList(rooms, 1, context),
   ]);
 }

@@ -1,0 +1,144 @@
+import { buildAllDayEvent, buildCalendar, buildEvent, buildMeeting, buildWeeklyMeeting } from '../../test/calendars';
+import { importCalendar } from '../../test/importCalendar';
+import { createTestDatabase } from '../../test/sqlite/createTestDatabase';
+import { listSessions } from '../domain/sessions';
+import { toInstant } from '../domain/times';
+import { completeAssignment, upsertAssignments } from './assignments';
+import { upsertAttendanceRecords } from './attendanceRecords';
+import { loadExportRecords } from './calendarImport';
+import { upsertCourse } from './courses';
+import { findActiveTimetable } from './timetables';
+
+const MONDAYS = ['2026-09-07', '2026-09-14', '2026-09-21', '2026-09-28'];
+const [MONDAY] = MONDAYS;
+const GENETICS = buildWeeklyMeeting('Genetics', MONDAY, '09:00-10:30', { LOCATION: 'B201' });
+const ESSAY = buildAllDayEvent('Essay [Genetics]', '2026-09-18', { UID: 'essay' });
+const FAIR = buildMeeting('Careers fair', '2026-09-16', '14:00-17:00', { UID: 'fair' });
+
+let database;
+beforeEach(async () => {
+  database = await createTestDatabase();
+});
+
+const importEvents = (components, options?) => importCalendar(database, buildCalendar(...components), options);
+const getTimetable = () => findActiveTimetable(database);
+const getCourse = () => getTimetable().courses[0];
+const getRecords = () => loadExportRecords(database);
+const listAllSessions = () => listSessions(getTimetable(), { from: '2026-01-01', to: '2027-12-31' });
+const listSessionDates = (name = 'Genetics') =>
+  listAllSessions()
+    .filter(({ course }) => course.name === name)
+    .map(({ date }) => date);
+const chooseKind = (groupId, kind) => ({ choices: new Map([[groupId, { kind }]]) });
+
+describe('importing again', () => {
+  beforeEach(() => importEvents([GENETICS, ESSAY, FAIR]));
+
+  function recordFirstSession() {
+    const record = { slotId: getCourse().slots[0].id, scheduledDate: MONDAY, status: 'attended' };
+    upsertAttendanceRecords(database, [record], 0);
+    return record;
+  }
+
+  test('the same file changes nothing', () => {
+    const records = getRecords();
+    importEvents([GENETICS, ESSAY, FAIR]);
+    expect(getRecords()).toEqual(records);
+  });
+
+  test('a shortened name stays in full in the memo', () => {
+    const name = 'Genetics '.repeat(8).trim();
+    importEvents([buildWeeklyMeeting(name, MONDAY)]);
+    importEvents([buildWeeklyMeeting(name, MONDAY)]);
+    expect(getCourse().memo).toBe(name);
+  });
+
+  test('a moved deadline updates its assignment', () => {
+    importEvents([buildAllDayEvent('Essay [Genetics]', '2026-11-20', { UID: 'essay' })]);
+    expect(getRecords().assignments.map(({ deadline }) => deadline)).toEqual([toInstant('2026-11-20', '23:59')]);
+  });
+
+  test('an event with a new UID but the same title and start is not duplicated', () => {
+    importEvents([FAIR.replace('UID:fair', 'UID:regenerated')]);
+    expect(getRecords().plans).toHaveLength(1);
+  });
+
+  test('a changed room updates the class', () => {
+    importEvents([GENETICS.replace('B201', 'C12')]);
+    expect(getTimetable().courses.map(({ room }) => room)).toEqual(['C12']);
+  });
+
+  test('a done assignment stays done', () => {
+    completeAssignment(database, getRecords().assignments[0].id, 1000);
+    importEvents([ESSAY]);
+    expect(getRecords().assignments[0].doneAt).toBe(1000);
+  });
+
+  test('the colour and reminder settings of a class stay', () => {
+    const settings = { color: 'pink', notifyEnabled: true, notifyMinutesBefore: 30 };
+    upsertCourse(database, { ...getCourse(), ...settings });
+    importEvents([GENETICS.replace('B201', 'C12')]);
+    expect(getCourse()).toMatchObject(settings);
+  });
+
+  test('an edited class is left unchanged', () => {
+    upsertCourse(database, { ...getCourse(), room: 'My room', isUserEdited: true });
+    importEvents([GENETICS.replace('B201', 'C12')]);
+    expect(getTimetable().courses.map(({ room }) => room)).toEqual(['My room']);
+  });
+
+  test('an edited assignment is left unchanged', () => {
+    const [{ course: _, ...assignment }] = getRecords().assignments;
+    upsertAssignments(database, [{ ...assignment, title: 'My essay', isUserEdited: true }]);
+    importEvents([ESSAY]);
+    expect(getRecords().assignments.map(({ title }) => title)).toEqual(['My essay']);
+  });
+
+  test('attendance stays when a class moves to another hour', () => {
+    recordFirstSession();
+    importEvents([buildWeeklyMeeting('Genetics', MONDAY, '13:00-14:30')]);
+    expect(listAllSessions()[0]).toMatchObject({ startTime: '13:00', attendanceStatus: 'attended' });
+  });
+
+  test('attendance stays when a class moves to another weekday', () => {
+    const record = recordFirstSession();
+    importEvents([buildWeeklyMeeting('Genetics', '2026-09-08')]);
+    expect(getTimetable().attendanceRecords).toEqual([record]);
+  });
+
+  test('a slot that the file no longer has is removed', () => {
+    importEvents([buildWeeklyMeeting('Genetics', '2026-09-08')]);
+    expect(getCourse().slots.map(({ recurrence }) => recurrence.weekday)).toEqual([2]);
+  });
+
+  test('a feed that omits past weeks keeps their sessions', () => {
+    importEvents([buildWeeklyMeeting('Genetics', MONDAYS[2], undefined, { LOCATION: 'B201' })]);
+    expect(listSessionDates()).toEqual([...MONDAYS, '2026-10-05', '2026-10-12']);
+  });
+
+  test('a meeting added inside an inferred break is held', () => {
+    const ecology = buildWeeklyMeeting('Ecology', '2027-04-05');
+    importEvents([buildWeeklyMeeting('Ecology', '2027-04-05', undefined, { EXDATE: '20270419T090000' })]);
+    importEvents([ecology]);
+    expect(listSessionDates('Ecology')).toContain('2027-04-19');
+  });
+
+  test('a class renamed in the preview keeps its name', () => {
+    importEvents([GENETICS], { choices: new Map([['course:genetics', { name: 'Genes' }]]) });
+    importEvents([GENETICS]);
+    expect(getTimetable().courses.map(({ name }) => name)).toEqual(['Genes']);
+  });
+
+  test('a weekly event imported as plans is proposed as plans', () => {
+    const choir = buildWeeklyMeeting('Choir', MONDAY, '19:00-21:00');
+    importEvents([choir], chooseKind('course:choir', 'plan'));
+    expect(importEvents([choir]).previews[0].defaultChoice.kind).toBe('plan');
+  });
+
+  test('events that share one UID stay separate', () => {
+    importEvents(
+      ['Quiz', 'Poster'].map((title) => buildEvent({ UID: 'shared', SUMMARY: title, DTSTART: '20260910T120000' })),
+    );
+    expect(getRecords().assignments).toHaveLength(3);
+  });
+});

@@ -5,7 +5,7 @@ import { parseArgs } from 'node:util';
 import { loadAgenda } from '../src/database/agenda';
 import { runTransaction, type Database } from '../src/database/database';
 import { insertTimetable } from '../src/database/timetables';
-import type { Agenda } from '../src/domain/agenda';
+import type { Agenda } from '../src/domain/agenda/agenda';
 import { decodeCalendar } from '../src/domain/calendar-file/decodeCalendar';
 import { MAX_FILE_BYTES } from '../src/domain/calendar-file/types';
 import { addDays, isLocalDate, type DateRange } from '../src/domain/dates';

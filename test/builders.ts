@@ -14,8 +14,8 @@ import type {
   Timetable,
 } from '../src/domain/model';
 import { DEFAULT_PERIOD_COUNT, DEFAULT_PERIODS } from '../src/domain/periods';
-import type { PlanInput } from '../src/domain/planForm';
-import type { PlanSchedule } from '../src/domain/planSchedule';
+import type { PlanInput } from '../src/domain/plans/planForm';
+import type { PlanSchedule } from '../src/domain/plans/planSchedule';
 import { toInstant } from '../src/domain/times';
 
 export function buildWeeklyRecurrence(weekday: Weekday, weekNumbers: number[] | null = null): SlotRecurrence {

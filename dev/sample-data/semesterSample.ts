@@ -8,7 +8,7 @@ import type {
   Plan,
   Timetable,
 } from '../../src/domain/model';
-import { listSessionHistory } from '../../src/domain/sessionHistory';
+import { listSessionHistory } from '../../src/domain/attendance/sessionHistory';
 import { selectCourse } from '../../src/domain/sessions';
 import { getDateInTermWeek } from '../../src/domain/terms';
 import { toInstant, type TimeOfDay } from '../../src/domain/times';

@@ -1,4 +1,4 @@
-import { listCalendarSessions, selectCalendarTimetables, type Agenda } from '../domain/agenda';
+import { listCalendarSessions, selectCalendarTimetables, type Agenda } from '../domain/agenda/agenda';
 import { isDateInRange, type DateRange } from '../domain/dates';
 import type { Timetable } from '../domain/model';
 import { listAssignmentsInRange } from './assignments';

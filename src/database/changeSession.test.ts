@@ -1,7 +1,7 @@
 import { buildCourse, buildOverride, buildSlot, buildTimetable } from '../../test/builders';
 import { createTestDatabase } from '../../test/sqlite/createTestDatabase';
 import type { Timetable } from '../domain/model';
-import type { SessionChange } from '../domain/sessionChanges';
+import type { SessionChange } from '../domain/courses/sessionChanges';
 import { toInstant } from '../domain/times';
 import { changeSession } from './changeSession';
 import { findActiveTimetable, insertTimetable } from './timetables';

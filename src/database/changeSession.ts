@@ -4,7 +4,7 @@ import {
   doesOverrideInvalidateRecord,
   isOverrideEmpty,
   type SessionChange,
-} from '../domain/sessionChanges';
+} from '../domain/courses/sessionChanges';
 import { findSession } from '../domain/sessions';
 import { toLocalDate, type Instant } from '../domain/times';
 import { deleteAttendanceRecord } from './attendanceRecords';

@@ -9,8 +9,8 @@ import {
   buildTimetable,
 } from '../../test/builders';
 import { createTestDatabase } from '../../test/sqlite/createTestDatabase';
-import { hasMarker, type MarkerKind } from '../domain/dayMarkers';
-import { toMonthNumber } from '../domain/months';
+import { hasMarker, type MarkerKind } from '../domain/agenda/dayMarkers';
+import { toMonthNumber } from '../domain/agenda/months';
 import { upsertAssignments } from './assignments';
 import type { Database } from './database';
 import { loadMarkers } from './dayMarkers';

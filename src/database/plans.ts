@@ -2,7 +2,7 @@ import { and, desc, eq, gte, inArray, isNull, lt, lte, sql, type SQL } from 'dri
 
 import type { DateRange } from '../domain/dates';
 import type { Plan, PlanTiming } from '../domain/model';
-import { getPlanDateRange } from '../domain/plans';
+import { getPlanDateRange } from '../domain/plans/plans';
 import { buildSearchText } from '../domain/text';
 import { toInstantRange } from '../domain/times';
 import type { Database } from './database';

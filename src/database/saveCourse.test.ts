@@ -9,7 +9,7 @@ import {
 import { createTestDatabase } from '../../test/sqlite/createTestDatabase';
 import type { LocalDate } from '../domain/dates';
 import type { Course, CourseSlot, Timetable } from '../domain/model';
-import { listSessionHistory } from '../domain/sessionHistory';
+import { listSessionHistory } from '../domain/attendance/sessionHistory';
 import { listSessions } from '../domain/sessions';
 import { toInstant } from '../domain/times';
 import { deleteCourse } from './deleteCourse';

@@ -1,10 +1,10 @@
 import { eq } from 'drizzle-orm';
 
-import { hasImportedValueChanged } from '../domain/courseForm';
+import { hasImportedValueChanged } from '../domain/courses/courseForm';
 import type { Course, SessionKey, Timetable } from '../domain/model';
 import { getSessionId } from '../domain/sessions';
-import { listSlotConflicts } from '../domain/slotConflicts';
-import { reviseSlots, type SlotRevision } from '../domain/slotRevision';
+import { listSlotConflicts } from '../domain/courses/slotConflicts';
+import { reviseSlots, type SlotRevision } from '../domain/courses/slotRevision';
 import { toLocalDate, type Instant } from '../domain/times';
 import { deleteAttendanceRecord, upsertAttendanceRecords } from './attendanceRecords';
 import { upsertCourse } from './courses';

@@ -11,8 +11,8 @@ import {
 import { createTestDatabase } from '../../test/sqlite/createTestDatabase';
 import type { CourseSlot, Timetable } from '../domain/model';
 import { listSessions } from '../domain/sessions';
-import type { WeekListPolicy } from '../domain/timetableChanges';
-import type { TimetableDraft } from '../domain/timetableSchemas';
+import type { WeekListPolicy } from '../domain/timetables/timetableChanges';
+import type { TimetableDraft } from '../domain/timetables/timetableSchemas';
 import { findAssignment, upsertAssignments } from './assignments';
 import type { Database } from './database';
 import { createTimetable, deleteTimetable, duplicateTimetable, updateTimetable } from './timetableCommands';

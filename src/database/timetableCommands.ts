@@ -3,7 +3,7 @@ import { and, count, eq, inArray, type SQL } from 'drizzle-orm';
 import type { LocalDate } from '../domain/dates';
 import { MAX_TEXT_LENGTH } from '../domain/limits';
 import type { Holiday, SubstituteDay, Timetable } from '../domain/model';
-import { listCurrentSlots } from '../domain/slots';
+import { listCurrentSlots } from '../domain/courses/slots';
 import { countCodePoints, truncateCodePoints } from '../domain/text';
 import type { Instant } from '../domain/times';
 import {
@@ -11,8 +11,8 @@ import {
   findTimetableConflict,
   type TimetableConflict,
   type WeekListPolicy,
-} from '../domain/timetableChanges';
-import type { TimetableDraft } from '../domain/timetableSchemas';
+} from '../domain/timetables/timetableChanges';
+import type { TimetableDraft } from '../domain/timetables/timetableSchemas';
 import { upsertCourse } from './courses';
 import { createId } from './createId';
 import type { Database } from './database';

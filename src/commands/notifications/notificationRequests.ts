@@ -7,6 +7,7 @@ import type { ReminderTrigger } from '../../domain/reminders/triggers';
 import type { Session } from '../../domain/sessions';
 import { toLocalDate, toTimeOfDay, type Instant } from '../../domain/times';
 import type { Localization } from '../../i18n/createLocalization';
+import { joinDetails } from '../../i18n/joinDetails';
 import type { NotificationChannel, NotificationContent, NotificationLabels } from '../../services/notifications';
 
 export type NotificationRequest = { trigger: ReminderTrigger; content: NotificationContent };
@@ -104,10 +105,6 @@ function buildSessionPayload({ course, slot, scheduledDate }: Session, trigger: 
   return trigger.kind === 'weekly' && slot.recurrence.kind === 'weekly'
     ? { kind: 'weeklySession', ...owner, weekday: slot.recurrence.weekday, offsetMinutes: course.notifyMinutesBefore }
     : { kind: 'session', ...owner, scheduledDate };
-}
-
-function joinDetails(details: readonly (string | null)[]): string {
-  return details.filter((detail) => detail !== null).join(DETAIL_SEPARATOR);
 }
 
 /** States the start time and not the offset, so the text stays true when it is delivered or read late. */

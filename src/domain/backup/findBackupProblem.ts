@@ -6,7 +6,7 @@ import { MAX_TERM_WEEK_COUNT } from '../limits';
 import { getSessionId } from '../sessions';
 import { countTermWeeks } from '../terms';
 import { toLocalDate } from '../times';
-import { periodsSchema } from '../timetableSchemas';
+import { periodsSchema } from '../timetables/timetableSchemas';
 import { TABLE_NAMES, type Backup, type BackupProblem, type BackupTables, type Row, type TableName } from './backup';
 import { preferencesSchema, ROW_SCHEMAS } from './rowSchemas';
 

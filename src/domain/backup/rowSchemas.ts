@@ -4,7 +4,7 @@
  */
 import * as v from 'valibot';
 
-import { MAX_ABSENCE_LIMIT } from '../courseForm';
+import { MAX_ABSENCE_LIMIT } from '../courses/courseForm';
 import { MAX_CREDITS, MAX_PERIOD_COUNT, MAX_TERM_WEEK_COUNT, MAX_TEXT_LENGTH } from '../limits';
 import { APPEARANCES, ASSIGNMENT_KINDS, ATTENDANCE_STATUSES, COURSE_COLORS, PLAN_CATEGORIES } from '../model';
 import { countCodePoints } from '../text';

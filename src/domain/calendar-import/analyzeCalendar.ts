@@ -4,7 +4,7 @@ import { expandEvents } from '../calendar-file/expandEvents';
 import { parseCalendar } from '../calendar-file/parseCalendar';
 import type { CalendarFile, Occurrence, Refusal, SkippedEvent } from '../calendar-file/types';
 import type { DateRange, LocalDate } from '../dates';
-import { getPlanDateRange } from '../plans';
+import { getPlanDateRange } from '../plans/plans';
 import { compareStrings } from '../text';
 import { listGroups } from './collections';
 import { findOverlaps } from './findOverlaps';

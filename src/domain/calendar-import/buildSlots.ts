@@ -3,7 +3,7 @@ import { isDateInRange, type DateRange } from '../dates';
 import { MAX_TEXT_LENGTH } from '../limits';
 import type { CourseSlot, SessionOverride, SlotRecurrence, Timetable } from '../model';
 import { resolveSlotTime } from '../periods';
-import { listTermWeekNumbers } from '../slots';
+import { listTermWeekNumbers } from '../courses/slots';
 import { findHoliday, getDateInTermWeek, getWeekNumber } from '../terms';
 import { rankByFrequency } from './collections';
 import { isWeeklyPattern, type MeetingPattern } from './inferPatterns';

@@ -1,6 +1,6 @@
 import { getEarlierDate, getLaterDate, MONDAY, type DateRange, type LocalDate } from '../dates';
 import type { Course, Timetable } from '../model';
-import { listTermWeekNumbers } from '../slots';
+import { listTermWeekNumbers } from '../courses/slots';
 import { countTermWeeks, getDateInTermWeek, getWeekNumber } from '../terms';
 import { listUnique } from './collections';
 import { isWeeklyPattern, type MeetingPattern } from './inferPatterns';

@@ -1,13 +1,13 @@
 /** Plans the changes to one timetable: its term, periods and holidays, and the imported courses. */
 import { forEachInBatches, scaleProgress, type BatchedTask } from '../calendar-file/batchedTask';
 import { groupBy } from '../collections';
-import { getDefaultCourseReminder } from '../courses';
+import { getDefaultCourseReminder } from '../courses/courses';
 import { isDateInRange, type DateRange } from '../dates';
 import { MAX_TERM_WEEK_COUNT } from '../limits';
 import type { Course, CourseColor, CourseSlot, Holiday, Preferences, SessionOverride, Timetable } from '../model';
 import { DEFAULT_PERIODS } from '../periods';
 import { listSessions } from '../sessions';
-import { isSlotRetired, listCurrentSlots } from '../slots';
+import { isSlotRetired, listCurrentSlots } from '../courses/slots';
 import { countTermWeeks, findHoliday } from '../terms';
 import { buildSchedule, toLabel, toRoom, type CourseSchedule } from './buildSlots';
 import { listUnique, rankByFrequency } from './collections';

@@ -3,7 +3,7 @@ import { forEachInBatches, scaleProgress, type BatchedTask } from '../calendar-f
 import { MAX_TEXT_LENGTH } from '../limits';
 import { ASSIGNMENT_KINDS, PLAN_CATEGORIES, type Assignment, type Holiday, type Plan, type Timetable } from '../model';
 import { DEFAULT_PERIOD_COUNT, DEFAULT_PERIODS } from '../periods';
-import { getPlanDateRange } from '../plans';
+import { getPlanDateRange } from '../plans/plans';
 import type { Instant } from '../times';
 import { listGroups } from './collections';
 import { findReferencedCourse } from './groupDeadlines';

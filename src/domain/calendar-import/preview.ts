@@ -1,9 +1,9 @@
 /** Relates an analysis to the stored data and to the student's choices. */
 import { groupBy } from '../collections';
-import { selectCourseColor } from '../courses';
+import { selectCourseColor } from '../courses/courses';
 import type { DateRange } from '../dates';
 import { COURSE_COLORS, type Course, type CourseColor, type Timetable } from '../model';
-import { getPlanDateRange } from '../plans';
+import { getPlanDateRange } from '../plans/plans';
 import { listSessions, type Session } from '../sessions';
 import { doTimeRangesOverlap } from '../times';
 import { listMeetings } from './findOverlaps';

@@ -5,7 +5,7 @@ import type { ReactElement } from 'react';
 
 import { useCommand } from '../../commands/useCommand';
 import { recordAttendance } from '../../database/recordAttendance';
-import { getEffectiveStatus, getNextStatus } from '../../domain/attendance';
+import { getEffectiveStatus, getNextStatus } from '../../domain/attendance/attendance';
 import type { Session } from '../../domain/sessions';
 import { useFormat, useTranslation } from '../../i18n/I18nProvider';
 import { useServices } from '../../services/ServicesProvider';

@@ -2,8 +2,8 @@ import { useNavigation } from '@react-navigation/native';
 import UserCheck from 'lucide-react-native/icons/user-check';
 import type { ReactElement } from 'react';
 
-import { isAtRisk, listCourseAttendance, type CourseAttendance } from '../../domain/attendance';
-import { listUnrecordedSessions } from '../../domain/sessionHistory';
+import { isAtRisk, listCourseAttendance, type CourseAttendance } from '../../domain/attendance/attendance';
+import { listUnrecordedSessions } from '../../domain/attendance/sessionHistory';
 import { useTranslation } from '../../i18n/I18nProvider';
 import { useToday } from '../../services/NowProvider';
 import { Button } from '../../ui/Button';

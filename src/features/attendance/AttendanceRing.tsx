@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 
-import { isAtRisk, type CourseAttendance } from '../../domain/attendance';
+import { isAtRisk, type CourseAttendance } from '../../domain/attendance/attendance';
 import { useTranslation } from '../../i18n/I18nProvider';
 import { ProgressRing } from '../../ui/ProgressRing';
 import { useTheme } from '../../ui/theme/ThemeProvider';

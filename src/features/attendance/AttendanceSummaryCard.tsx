@@ -3,9 +3,9 @@ import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { isAtRisk, summarizeAttendance } from '../../domain/attendance';
+import { isAtRisk, summarizeAttendance } from '../../domain/attendance/attendance';
 import type { Course, Timetable } from '../../domain/model';
-import { listUnrecordedSessions } from '../../domain/sessionHistory';
+import { listUnrecordedSessions } from '../../domain/attendance/sessionHistory';
 import { selectCourse } from '../../domain/sessions';
 import { useTranslation } from '../../i18n/I18nProvider';
 import { useToday } from '../../services/NowProvider';

@@ -9,9 +9,9 @@ import {
 } from '../../domain/calendar-import/inferPatterns';
 import type { GroupKind, ImportGroup } from '../../domain/calendar-import/types';
 import type { LocalDate } from '../../domain/dates';
-import { getPlanDateRange } from '../../domain/plans';
+import { getPlanDateRange } from '../../domain/plans/plans';
 import type { Localization } from '../../i18n/createLocalization';
-import { joinDetails } from '../courses/describeSlot';
+import { joinDetails } from '../../i18n/joinDetails';
 
 type DescriptionContext = Pick<Localization, 't' | 'format'> & { today: LocalDate };
 

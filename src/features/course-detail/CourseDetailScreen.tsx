@@ -4,7 +4,7 @@ import { useEffect, useLayoutEffect, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { Course, Timetable } from '../../domain/model';
-import { listSessionHistory } from '../../domain/sessionHistory';
+import { listSessionHistory } from '../../domain/attendance/sessionHistory';
 import { getSessionId } from '../../domain/sessions';
 import { useTranslation } from '../../i18n/I18nProvider';
 import type { ScreenProps } from '../../routes';

@@ -2,13 +2,14 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { Course, Timetable } from '../../domain/model';
-import { listCurrentSlots } from '../../domain/slots';
+import { listCurrentSlots } from '../../domain/courses/slots';
 import { useLocalization } from '../../i18n/I18nProvider';
+import { joinDetails } from '../../i18n/joinDetails';
 import { useToday } from '../../services/NowProvider';
 import { Text } from '../../ui/Text';
 import { radius, spacing } from '../../ui/theme/metrics';
 import { useTheme } from '../../ui/theme/ThemeProvider';
-import { describeSlot, joinDetails } from '../courses/describeSlot';
+import { describeSlot } from '../courses/describeSlot';
 
 /** A longer name would take several lines at the largest size. */
 const MAX_LARGE_NAME_LENGTH = 24;

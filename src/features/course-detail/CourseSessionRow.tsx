@@ -3,11 +3,11 @@ import type { ReactElement } from 'react';
 
 import type { Session } from '../../domain/sessions';
 import { useLocalization } from '../../i18n/I18nProvider';
+import { joinDetails } from '../../i18n/joinDetails';
 import { useToday } from '../../services/NowProvider';
 import { ListRow } from '../../ui/ListRow';
 import { useTheme } from '../../ui/theme/ThemeProvider';
 import { AttendanceButton } from '../attendance/AttendanceButton';
-import { joinDetails } from '../courses/describeSlot';
 import { describeSession } from '../sessions/describeSession';
 import { useSessionMenu } from '../sessions/useSessionMenu';
 

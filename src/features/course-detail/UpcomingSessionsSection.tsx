@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 
 import type { Timetable } from '../../domain/model';
-import { HISTORY_PAGE_WEEK_COUNT } from '../../domain/sessionHistory';
+import { HISTORY_PAGE_WEEK_COUNT } from '../../domain/attendance/sessionHistory';
 import { getSessionId } from '../../domain/sessions';
 import { listFutureSessions } from '../../domain/upcomingSessions';
 import { useTranslation } from '../../i18n/I18nProvider';

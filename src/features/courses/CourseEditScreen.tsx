@@ -3,8 +3,8 @@ import { useNavigation } from '@react-navigation/native';
 import { useEffect, type ReactElement } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 
-import { previewCourseEdit } from '../../domain/courseEditPreview';
-import { buildCourseFormSchema, toCourseFormInput, type CourseFormOutput } from '../../domain/courseForm';
+import { previewCourseEdit } from '../../domain/courses/courseEditPreview';
+import { buildCourseFormSchema, toCourseFormInput, type CourseFormOutput } from '../../domain/courses/courseForm';
 import { useTranslation } from '../../i18n/I18nProvider';
 import type { CourseEditParams, ScreenProps } from '../../routes';
 import { useToday } from '../../services/NowProvider';

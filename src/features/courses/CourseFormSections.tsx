@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useWatch, type Control } from 'react-hook-form';
 
-import { MAX_ABSENCE_LIMIT, type CourseFormInput, type CourseFormOutput } from '../../domain/courseForm';
+import { MAX_ABSENCE_LIMIT, type CourseFormInput, type CourseFormOutput } from '../../domain/courses/courseForm';
 import { COURSE_OFFSET_OPTIONS_MINUTES, CREDIT_STEP, MAX_CREDITS } from '../../domain/limits';
 import { useLocalization, useTranslation } from '../../i18n/I18nProvider';
 import { CardContent } from '../../ui/Card';

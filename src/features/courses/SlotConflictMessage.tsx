@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 
-import type { SlotConflict } from '../../domain/slotConflicts';
+import type { SlotConflict } from '../../domain/courses/slotConflicts';
 import { useTranslation } from '../../i18n/I18nProvider';
 import { FieldError } from '../../ui/form/FieldError';
 

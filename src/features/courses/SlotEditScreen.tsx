@@ -3,7 +3,7 @@ import { useWatch } from 'react-hook-form';
 
 import { createId } from '../../database/createId';
 import type { CourseSlot, Timetable } from '../../domain/model';
-import { buildAdditionalSlot, toSlotFormInput } from '../../domain/slotForm';
+import { buildAdditionalSlot, toSlotFormInput } from '../../domain/courses/slotForm';
 import { useTranslation } from '../../i18n/I18nProvider';
 import type { ScreenProps } from '../../routes';
 import { useToday } from '../../services/NowProvider';

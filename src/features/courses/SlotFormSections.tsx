@@ -3,9 +3,10 @@ import { useWatch } from 'react-hook-form';
 
 import { listWeekdays } from '../../domain/dates';
 import { resolveSlotTime } from '../../domain/periods';
-import { togglePeriod } from '../../domain/slots';
+import { togglePeriod } from '../../domain/courses/slots';
 import type { TimeRange } from '../../domain/times';
 import { useLocalization, useTranslation } from '../../i18n/I18nProvider';
+import { joinDetails } from '../../i18n/joinDetails';
 import { CardContent } from '../../ui/Card';
 import { FormField, FormTextField } from '../../ui/form/FormFields';
 import { FormSection } from '../../ui/FormSection';
@@ -15,7 +16,6 @@ import { SegmentedControl } from '../../ui/SegmentedControl';
 import { ToggleGrid } from '../../ui/ToggleGrid';
 import { useWeekStart } from '../preferences/usePreferences';
 import { CustomTimeRow } from './CustomTimeRow';
-import { joinDetails } from './describeSlot';
 import type { SlotFormControl } from './useSlotForm';
 
 type FieldProps = { control: SlotFormControl };

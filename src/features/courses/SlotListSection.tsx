@@ -1,14 +1,15 @@
 import Plus from 'lucide-react-native/icons/plus';
 import { Fragment, type ReactElement, type ReactNode } from 'react';
 
-import type { CourseEditPreview } from '../../domain/courseEditPreview';
+import type { CourseEditPreview } from '../../domain/courses/courseEditPreview';
 import type { CourseSlot, Timetable } from '../../domain/model';
 import { resolveSlotTime } from '../../domain/periods';
 import { useLocalization, useTranslation } from '../../i18n/I18nProvider';
+import { joinDetails } from '../../i18n/joinDetails';
 import { useToday } from '../../services/NowProvider';
 import { FormSection } from '../../ui/FormSection';
 import { ListRow } from '../../ui/ListRow';
-import { describePeriods, describeSlotKind, describeWeeks, joinDetails } from './describeSlot';
+import { describePeriods, describeSlotKind, describeWeeks } from './describeSlot';
 import { SlotConflictMessage } from './SlotConflictMessage';
 
 type SlotListSectionProps = {

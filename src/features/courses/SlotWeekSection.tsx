@@ -2,16 +2,16 @@ import type { ReactElement } from 'react';
 import { useWatch, type UseFormReturn } from 'react-hook-form';
 
 import type { DateRange, LocalDate } from '../../domain/dates';
-import { getSelectedWeekNumbers, type SlotFormInput, type SlotFormOutput } from '../../domain/slotForm';
-import { listTermWeekNumbers, WEEK_PATTERNS, type WeekPattern } from '../../domain/slots';
+import { getSelectedWeekNumbers, type SlotFormInput, type SlotFormOutput } from '../../domain/courses/slotForm';
+import { listTermWeekNumbers, WEEK_PATTERNS, type WeekPattern } from '../../domain/courses/slots';
 import { useLocalization, useTranslation } from '../../i18n/I18nProvider';
+import { joinDetails } from '../../i18n/joinDetails';
 import { CardContent } from '../../ui/Card';
 import { FormFieldError } from '../../ui/form/FormFields';
 import { FormSection } from '../../ui/FormSection';
 import { toggleOption } from '../../ui/options';
 import { SegmentedControl } from '../../ui/SegmentedControl';
 import { ToggleGrid } from '../../ui/ToggleGrid';
-import { joinDetails } from './describeSlot';
 
 type SlotWeekSectionProps = {
   form: UseFormReturn<SlotFormInput, unknown, SlotFormOutput>;

@@ -1,15 +1,11 @@
 import type { DateRange, LocalDate } from '../../domain/dates';
 import type { CourseSlot, SlotTime, Timetable } from '../../domain/model';
 import { resolveSlotTime } from '../../domain/periods';
-import { getWeekPattern, groupConsecutiveNumbers } from '../../domain/slots';
+import { getWeekPattern, groupConsecutiveNumbers } from '../../domain/courses/slots';
 import type { Localization } from '../../i18n/createLocalization';
+import { joinDetails } from '../../i18n/joinDetails';
 
 type TextTools = Pick<Localization, 't' | 'format'>;
-
-/** Joins the parts that are present with a middle dot. */
-export function joinDetails(parts: readonly (string | null | undefined | false)[]): string {
-  return parts.filter(Boolean).join(' · ');
-}
 
 /** "Period 2" or "Periods 3–4"; null for a custom time. */
 export function describePeriods({ t }: TextTools, time: SlotTime): string | null {

@@ -5,9 +5,9 @@ import { createId } from '../../database/createId';
 import type { Database } from '../../database/database';
 import { getPreferences } from '../../database/preferences';
 import { findActiveTimetable, findTimetableByCourseId } from '../../database/timetables';
-import { buildNewCourse } from '../../domain/courseForm';
+import { buildNewCourse } from '../../domain/courses/courseForm';
 import type { Course, Timetable } from '../../domain/model';
-import { buildWeeklySlot } from '../../domain/slotForm';
+import { buildWeeklySlot } from '../../domain/courses/slotForm';
 import type { CourseEditParams } from '../../routes';
 
 export type CourseEditTarget = { timetable: Timetable; course: Course };

@@ -2,17 +2,17 @@ import { valibotResolver } from '@hookform/resolvers/valibot';
 import { useForm, useWatch, type Control, type UseFormReturn } from 'react-hook-form';
 
 import { createId } from '../../database/createId';
-import { previewCourseEdit } from '../../domain/courseEditPreview';
+import { previewCourseEdit } from '../../domain/courses/courseEditPreview';
 import type { LocalDate } from '../../domain/dates';
 import type { Course, CourseSlot, Timetable } from '../../domain/model';
-import type { SlotConflict } from '../../domain/slotConflicts';
+import type { SlotConflict } from '../../domain/courses/slotConflicts';
 import {
   buildSlotFormSchema,
   buildSlotsFromForm,
   type SlotFormInput,
   type SlotFormOutput,
-} from '../../domain/slotForm';
-import { listSlotDates } from '../../domain/slots';
+} from '../../domain/courses/slotForm';
+import { listSlotDates } from '../../domain/courses/slots';
 import { compareStrings } from '../../domain/text';
 import { useToday } from '../../services/NowProvider';
 

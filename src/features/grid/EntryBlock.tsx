@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { LocalDate } from '../../domain/dates';
-import type { GridEntry } from '../../domain/gridWeek';
+import type { GridEntry } from '../../domain/timetables/gridWeek';
 import { useLocalization } from '../../i18n/I18nProvider';
 import { PressableOpacity } from '../../ui/PressableOpacity';
 import { radius } from '../../ui/theme/metrics';

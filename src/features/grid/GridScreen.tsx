@@ -3,7 +3,7 @@ import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { addDays, DAYS_PER_WEEK, getStartOfWeek, type LocalDate } from '../../domain/dates';
-import { buildGridWeek, findInitialGridDate } from '../../domain/gridWeek';
+import { buildGridWeek, findInitialGridDate } from '../../domain/timetables/gridWeek';
 import type { Timetable } from '../../domain/model';
 import { useTranslation } from '../../i18n/I18nProvider';
 import { useToday } from '../../services/NowProvider';

@@ -1,7 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 
-import type { GridWeek } from '../../domain/gridWeek';
+import type { GridWeek } from '../../domain/timetables/gridWeek';
 import type { TimeRange } from '../../domain/times';
 import { useToday } from '../../services/NowProvider';
 import { spacing } from '../../ui/theme/metrics';

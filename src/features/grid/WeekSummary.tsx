@@ -1,13 +1,13 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { sumCredits, type GridWeek } from '../../domain/gridWeek';
+import { sumCredits, type GridWeek } from '../../domain/timetables/gridWeek';
 import type { Timetable } from '../../domain/model';
 import { useLocalization } from '../../i18n/I18nProvider';
+import { joinDetails } from '../../i18n/joinDetails';
 import { useToday } from '../../services/NowProvider';
 import { Text } from '../../ui/Text';
 import { MAX_COMPACT_FONT_SCALE } from '../../ui/theme/metrics';
-import { joinDetails } from '../courses/describeSlot';
 
 type WeekSummaryProps = { timetable: Timetable; week: GridWeek; onWeekChange: (weekCount: number) => void };
 

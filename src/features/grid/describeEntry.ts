@@ -1,5 +1,5 @@
 import { getWeekday, type LocalDate } from '../../domain/dates';
-import type { GridEntry } from '../../domain/gridWeek';
+import type { GridEntry } from '../../domain/timetables/gridWeek';
 import type { Translate } from '../../i18n/catalog';
 import type { Format } from '../../i18n/createFormat';
 

@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 
 import { buildCourse, buildSlot, buildTimetable } from '../../../test/builders';
-import { buildGridWeek } from '../../domain/gridWeek';
+import { buildGridWeek } from '../../domain/timetables/gridWeek';
 import type { Timetable } from '../../domain/model';
 import { DEFAULT_PERIODS } from '../../domain/periods';
 import { fromMinuteOfDay, type TimeOfDay } from '../../domain/times';

@@ -1,5 +1,5 @@
 /** Positions the periods and entries of a week on one linear time axis. All lengths are in points. */
-import type { GridDay, GridEntry } from '../../domain/gridWeek';
+import type { GridDay, GridEntry } from '../../domain/timetables/gridWeek';
 import {
   doTimeRangesOverlap,
   getDurationMinutes,

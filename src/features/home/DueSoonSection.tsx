@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 
-import { countHiddenOverdue } from '../../domain/homeAssignments';
+import { countHiddenOverdue } from '../../domain/assignments/homeAssignments';
 import type { AssignmentWithCourse } from '../../domain/model';
 import { useTranslation } from '../../i18n/I18nProvider';
 import { useToday } from '../../services/NowProvider';

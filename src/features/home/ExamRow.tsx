@@ -4,12 +4,12 @@ import type { ReactElement } from 'react';
 import { countDaysBetween } from '../../domain/dates';
 import type { Session } from '../../domain/sessions';
 import { useFormat, useTranslation } from '../../i18n/I18nProvider';
+import { joinDetails } from '../../i18n/joinDetails';
 import { useToday } from '../../services/NowProvider';
 import { Badge } from '../../ui/Badge';
 import { ColorBar } from '../../ui/ColorBar';
 import { ListRow } from '../../ui/ListRow';
 import { useTheme } from '../../ui/theme/ThemeProvider';
-import { joinDetails } from '../courses/describeSlot';
 import { useSessionMenu } from '../sessions/useSessionMenu';
 
 export function ExamRow({ exam }: { exam: Session }): ReactElement {

@@ -6,7 +6,7 @@ import LayoutGrid from 'lucide-react-native/icons/layout-grid';
 import Sun from 'lucide-react-native/icons/sun';
 import type { ReactElement } from 'react';
 
-import { getFreeDayReason } from '../../domain/freeDays';
+import { getFreeDayReason } from '../../domain/timetables/freeDays';
 import type { Timetable } from '../../domain/model';
 import { useTranslation } from '../../i18n/I18nProvider';
 import { useToday } from '../../services/NowProvider';

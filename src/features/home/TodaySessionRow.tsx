@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 
-import { isAtRisk, summarizeAttendance } from '../../domain/attendance';
+import { isAtRisk, summarizeAttendance } from '../../domain/attendance/attendance';
 import type { Timetable } from '../../domain/model';
 import { getSessionStart, type Session } from '../../domain/sessions';
 import { findCurrentOrNextSession } from '../../domain/upcomingSessions';

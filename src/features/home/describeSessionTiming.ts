@@ -2,7 +2,8 @@ import { countDaysBetween } from '../../domain/dates';
 import { getSessionEnd, getSessionStart, type Session } from '../../domain/sessions';
 import { MILLISECONDS_PER_MINUTE, toLocalDate, type Instant } from '../../domain/times';
 import type { Localization } from '../../i18n/createLocalization';
-import { describePeriods, describeSlotKind, joinDetails } from '../courses/describeSlot';
+import { joinDetails } from '../../i18n/joinDetails';
+import { describePeriods, describeSlotKind } from '../courses/describeSlot';
 
 type SessionTiming = {
   /** "Next · Period 2 · 10:40–12:10" */

@@ -2,7 +2,7 @@ import { useDatabaseQuery } from '../../commands/useDatabaseQuery';
 import { listIncompleteAssignmentsDueBefore } from '../../database/assignments';
 import { listPlansInRange } from '../../database/plans';
 import type { LocalDate } from '../../domain/dates';
-import { getDueSoonEnd } from '../../domain/homeAssignments';
+import { getDueSoonEnd } from '../../domain/assignments/homeAssignments';
 import type { AssignmentWithCourse, Plan } from '../../domain/model';
 
 export function useHomeItems(today: LocalDate): { assignments: AssignmentWithCourse[]; plans: Plan[] } {

@@ -2,7 +2,7 @@ import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import type { Agenda } from '../../domain/agenda';
+import type { Agenda } from '../../domain/agenda/agenda';
 import type { LocalDate } from '../../domain/dates';
 import type { Translate } from '../../i18n/catalog';
 import { useLocalization } from '../../i18n/I18nProvider';

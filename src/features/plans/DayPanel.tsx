@@ -6,7 +6,7 @@ import { View } from 'react-native';
 import { useDatabaseQuery } from '../../commands/useDatabaseQuery';
 import { loadAgenda } from '../../database/agenda';
 import type { LocalDate } from '../../domain/dates';
-import { listDayItems, type DayItem } from '../../domain/dayItems';
+import { listDayItems, type DayItem } from '../../domain/agenda/dayItems';
 import { useTranslation } from '../../i18n/I18nProvider';
 import { ListRow } from '../../ui/ListRow';
 import { createThemedStyles } from '../../ui/theme/createThemedStyles';

@@ -7,7 +7,7 @@ import type { Database } from '../../database/database';
 import { deletePlans, selectPlans, upsertPlans } from '../../database/plans';
 import { insertTimetable } from '../../database/timetables';
 import type { Plan } from '../../domain/model';
-import { toSchedule } from '../../domain/planSchedule';
+import { toSchedule } from '../../domain/plans/planSchedule';
 import { toInstant } from '../../domain/times';
 import { createPlans } from './planCommands';
 

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 
 import { countDaysBetween, type LocalDate } from '../../domain/dates';
 import type { Plan, PlanTiming } from '../../domain/model';
-import { getPlanDateRange, getPlanTimesOnDate } from '../../domain/plans';
+import { getPlanDateRange, getPlanTimesOnDate } from '../../domain/plans/plans';
 import { MILLISECONDS_PER_MINUTE, MINUTES_PER_DAY, toTimeOfDay } from '../../domain/times';
 import type { Localization } from '../../i18n/createLocalization';
 import { useLocalization } from '../../i18n/I18nProvider';

@@ -3,7 +3,7 @@ import { useRef, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { LocalDate } from '../../domain/dates';
-import { getMonthsDateRange, MONTHS_PER_YEAR, toMonthNumber } from '../../domain/months';
+import { getMonthsDateRange, MONTHS_PER_YEAR, toMonthNumber } from '../../domain/agenda/months';
 import { useTranslation } from '../../i18n/I18nProvider';
 import { useToday } from '../../services/NowProvider';
 import { Badge } from '../../ui/Badge';

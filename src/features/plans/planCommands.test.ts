@@ -4,8 +4,8 @@ import { createTestDatabase } from '../../../test/sqlite/createTestDatabase';
 import { setTimeZone } from '../../../test/timeZone/setTimeZone';
 import type { Database } from '../../database/database';
 import { listPlansInRange, listRecentPlans, selectPlans, upsertPlans } from '../../database/plans';
-import type { PlanInput } from '../../domain/planForm';
-import { toSchedule } from '../../domain/planSchedule';
+import type { PlanInput } from '../../domain/plans/planForm';
+import { toSchedule } from '../../domain/plans/planSchedule';
 import type { SeriesScope } from '../../domain/series';
 import { createPlans, deletePlansInScope, updatePlans } from './planCommands';
 

@@ -2,9 +2,9 @@ import { createId } from '../../database/createId';
 import type { Database } from '../../database/database';
 import { deletePlans, findPlan, listFollowingPlans, upsertPlans } from '../../database/plans';
 import type { Plan } from '../../domain/model';
-import { applyPlanEdit, getPlanEdit } from '../../domain/planEdits';
-import { listOccurrences, type PlanInput } from '../../domain/planForm';
-import { toTiming, type PlanSchedule } from '../../domain/planSchedule';
+import { applyPlanEdit, getPlanEdit } from '../../domain/plans/planEdits';
+import { listOccurrences, type PlanInput } from '../../domain/plans/planForm';
+import { toTiming, type PlanSchedule } from '../../domain/plans/planSchedule';
 import type { SeriesScope } from '../../domain/series';
 
 function buildPlan(input: PlanInput, schedule: PlanSchedule, seriesId: string | null): Plan {

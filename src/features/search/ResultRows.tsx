@@ -3,13 +3,13 @@ import type { ReactElement } from 'react';
 
 import type { CourseSearchResult } from '../../database/search';
 import type { Plan } from '../../domain/model';
-import { getPlanDateRange } from '../../domain/plans';
+import { getPlanDateRange } from '../../domain/plans/plans';
 import { useFormat } from '../../i18n/I18nProvider';
+import { joinDetails } from '../../i18n/joinDetails';
 import { useToday } from '../../services/NowProvider';
 import { ColorBar } from '../../ui/ColorBar';
 import { ListRow } from '../../ui/ListRow';
 import { useTheme } from '../../ui/theme/ThemeProvider';
-import { joinDetails } from '../courses/describeSlot';
 
 export function CourseResultRow({ course }: { course: CourseSearchResult }): ReactElement {
   const navigation = useNavigation();

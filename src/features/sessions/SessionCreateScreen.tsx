@@ -2,8 +2,8 @@ import { useState, type ReactElement } from 'react';
 
 import { createId } from '../../database/createId';
 import { addDays, getLaterDate } from '../../domain/dates';
-import { buildAdditionalSlot, toSlotFormInput, type SlotFormOutput } from '../../domain/slotForm';
-import { listCurrentSlots } from '../../domain/slots';
+import { buildAdditionalSlot, toSlotFormInput, type SlotFormOutput } from '../../domain/courses/slotForm';
+import { listCurrentSlots } from '../../domain/courses/slots';
 import { useTranslation } from '../../i18n/I18nProvider';
 import type { ScreenProps } from '../../routes';
 import { useToday } from '../../services/NowProvider';

@@ -1,6 +1,7 @@
 import type { Session } from '../../domain/sessions';
 import type { Localization } from '../../i18n/createLocalization';
-import { describeSlotKind, joinDetails } from '../courses/describeSlot';
+import { joinDetails } from '../../i18n/joinDetails';
+import { describeSlotKind } from '../courses/describeSlot';
 
 /** The label, the room and every change of `session`, such as "Lab · Room changed to C3 · Moved from Mon 12 May". */
 export function describeSession(tools: Pick<Localization, 't' | 'format'>, session: Session): string {

@@ -3,9 +3,9 @@ import { useNavigation } from '@react-navigation/native';
 import type { Session } from '../../domain/sessions';
 import type { Translate } from '../../i18n/catalog';
 import { useLocalization } from '../../i18n/I18nProvider';
+import { joinDetails } from '../../i18n/joinDetails';
 import type { MenuItem } from '../../services/dialogs';
 import { useServices } from '../../services/ServicesProvider';
-import { joinDetails } from '../courses/describeSlot';
 import { useChangeSession } from './useChangeSession';
 
 type SessionAction = 'change' | 'move' | 'restore' | 'cancel';

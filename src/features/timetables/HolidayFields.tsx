@@ -2,8 +2,8 @@ import type { ReactElement } from 'react';
 import { useFormContext } from 'react-hook-form';
 
 import type { LocalDate } from '../../domain/dates';
-import { setRangeStart } from '../../domain/timetableDefaults';
-import type { HolidayInput } from '../../domain/timetableSchemas';
+import { setRangeStart } from '../../domain/timetables/timetableDefaults';
+import type { HolidayInput } from '../../domain/timetables/timetableSchemas';
 import { useTranslation } from '../../i18n/I18nProvider';
 import { FormFieldError } from '../../ui/form/FormFields';
 import { DateRangeRow } from '../../ui/PickerRows';

@@ -3,7 +3,7 @@ import { useController, useWatch } from 'react-hook-form';
 
 import { createId } from '../../database/createId';
 import { replaceItem } from '../../domain/collections';
-import { suggestHolidayDate } from '../../domain/timetableDefaults';
+import { suggestHolidayDate } from '../../domain/timetables/timetableDefaults';
 import { useTranslation } from '../../i18n/I18nProvider';
 import { useToday } from '../../services/NowProvider';
 import { FormSection } from '../../ui/FormSection';

@@ -8,7 +8,7 @@ import {
   PERIOD_LENGTH_OPTIONS_MINUTES,
   setPeriodCount,
   setPeriodLength,
-} from '../../domain/periodEdits';
+} from '../../domain/timetables/periodEdits';
 import { getDurationMinutes, moveTimeRange, type TimeOfDay, type TimeRange } from '../../domain/times';
 import { useTranslation } from '../../i18n/I18nProvider';
 import { FormFieldError } from '../../ui/form/FormFields';

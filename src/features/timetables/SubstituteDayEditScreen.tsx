@@ -8,8 +8,8 @@ import { deleteSubstituteDay, upsertSubstituteDay } from '../../database/timetab
 import type { LocalDate } from '../../domain/dates';
 import type { SubstituteDay, Timetable } from '../../domain/model';
 import { findSubstituteDay } from '../../domain/terms';
-import { suggestSourceDate } from '../../domain/timetableDefaults';
-import { buildSubstituteDaySchema } from '../../domain/timetableSchemas';
+import { suggestSourceDate } from '../../domain/timetables/timetableDefaults';
+import { buildSubstituteDaySchema } from '../../domain/timetables/timetableSchemas';
 import { useTranslation } from '../../i18n/I18nProvider';
 import type { ScreenProps } from '../../routes';
 import { FormField } from '../../ui/form/FormFields';

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useController, useWatch } from 'react-hook-form';
 
 import { replaceItem } from '../../domain/collections';
-import { suggestSourceDate, suggestSubstituteDate } from '../../domain/timetableDefaults';
+import { suggestSourceDate, suggestSubstituteDate } from '../../domain/timetables/timetableDefaults';
 import { useTranslation } from '../../i18n/I18nProvider';
 import { useToday } from '../../services/NowProvider';
 import { FormFieldError } from '../../ui/form/FormFields';

@@ -4,7 +4,7 @@ import { useController, useFormState, useWatch } from 'react-hook-form';
 
 import type { LocalDate } from '../../domain/dates';
 import { countTermWeeks } from '../../domain/terms';
-import { setRangeStart, suggestTerm, suggestTermEndingOn } from '../../domain/timetableDefaults';
+import { setRangeStart, suggestTerm, suggestTermEndingOn } from '../../domain/timetables/timetableDefaults';
 import { useTranslation } from '../../i18n/I18nProvider';
 import { FormFieldError } from '../../ui/form/FormFields';
 import { FormSection } from '../../ui/FormSection';

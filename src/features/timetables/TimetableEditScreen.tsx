@@ -4,8 +4,12 @@ import { useForm, useFormState } from 'react-hook-form';
 
 import type { LocalDate } from '../../domain/dates';
 import type { Timetable } from '../../domain/model';
-import { buildNextTermInput, DEFAULT_TIMETABLE_INPUT, toTimetableInput } from '../../domain/timetableDefaults';
-import { timetableSchema, type TimetableInput } from '../../domain/timetableSchemas';
+import {
+  buildNextTermInput,
+  DEFAULT_TIMETABLE_INPUT,
+  toTimetableInput,
+} from '../../domain/timetables/timetableDefaults';
+import { timetableSchema, type TimetableInput } from '../../domain/timetables/timetableSchemas';
 import { useTranslation } from '../../i18n/I18nProvider';
 import type { ScreenProps } from '../../routes';
 import { useToday } from '../../services/NowProvider';

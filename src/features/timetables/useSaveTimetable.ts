@@ -3,8 +3,8 @@ import type { UseFormSetError } from 'react-hook-form';
 import { useCommand } from '../../commands/useCommand';
 import { createTimetable, updateTimetable } from '../../database/timetableCommands';
 import type { Timetable } from '../../domain/model';
-import { isWeekListPolicyRequired, type WeekListPolicy } from '../../domain/timetableChanges';
-import type { TimetableDraft, TimetableInput } from '../../domain/timetableSchemas';
+import { isWeekListPolicyRequired, type WeekListPolicy } from '../../domain/timetables/timetableChanges';
+import type { TimetableDraft, TimetableInput } from '../../domain/timetables/timetableSchemas';
 import { useTranslation } from '../../i18n/I18nProvider';
 import { useServices } from '../../services/ServicesProvider';
 

@@ -2,8 +2,8 @@ import { memo, useMemo, useState, type ReactElement } from 'react';
 import { View, type ViewStyle } from 'react-native';
 
 import { DAYS_PER_WEEK, toWeekday, type LocalDate, type Weekday } from '../../../domain/dates';
-import { hasMarker, type MarkerMask } from '../../../domain/dayMarkers';
-import { getDateInMonth, getMonthLayout, type MonthNumber } from '../../../domain/months';
+import { hasMarker, type MarkerMask } from '../../../domain/agenda/dayMarkers';
+import { getDateInMonth, getMonthLayout, type MonthNumber } from '../../../domain/agenda/months';
 import { createThemedStyles } from '../../../ui/theme/createThemedStyles';
 import { DayCell } from './DayCell';
 import { DAY_CIRCLE_SIZE, getDayCenter, MONTH_HEIGHT } from './monthGeometry';

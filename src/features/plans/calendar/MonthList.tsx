@@ -17,8 +17,8 @@ import {
 } from 'react-native';
 
 import { getDateParts, type LocalDate, type Weekday } from '../../../domain/dates';
-import type { MarkersByMonth } from '../../../domain/dayMarkers';
-import { listMonths, toMonthNumber, type MonthNumber } from '../../../domain/months';
+import type { MarkersByMonth } from '../../../domain/agenda/dayMarkers';
+import { listMonths, toMonthNumber, type MonthNumber } from '../../../domain/agenda/months';
 import { useTranslation } from '../../../i18n/I18nProvider';
 import { Month } from './Month';
 import { MONTH_HEIGHT } from './monthGeometry';

@@ -2,8 +2,8 @@ import { memo, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 
-import { MARKER_KINDS, type MarkerMask } from '../../../domain/dayMarkers';
-import type { MonthLayout } from '../../../domain/months';
+import { MARKER_KINDS, type MarkerMask } from '../../../domain/agenda/dayMarkers';
+import type { MonthLayout } from '../../../domain/agenda/months';
 import { useTheme } from '../../../ui/theme/ThemeProvider';
 import { buildMarkerPaths, DOT_SIZE } from './markerPaths';
 import { DAY_CIRCLE_SIZE, MONTH_HEIGHT } from './monthGeometry';

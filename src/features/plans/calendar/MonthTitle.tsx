@@ -2,7 +2,7 @@ import { useState, type ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 
 import type { DateRange, LocalDate } from '../../../domain/dates';
-import { getDateInMonth, toMonthNumber, type MonthNumber } from '../../../domain/months';
+import { getDateInMonth, toMonthNumber, type MonthNumber } from '../../../domain/agenda/months';
 import { useLocalization } from '../../../i18n/I18nProvider';
 import { useServices } from '../../../services/ServicesProvider';
 import { PressableOpacity } from '../../../ui/PressableOpacity';

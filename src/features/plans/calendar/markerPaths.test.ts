@@ -1,4 +1,4 @@
-import { MARKER_BITS } from '../../../domain/dayMarkers';
+import { MARKER_BITS } from '../../../domain/agenda/dayMarkers';
 import { buildMarkerPaths } from './markerPaths';
 
 const WIDTH = 350;

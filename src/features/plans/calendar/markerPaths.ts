@@ -1,5 +1,5 @@
-import { hasMarker, type MarkerKind, type MarkerMask } from '../../../domain/dayMarkers';
-import type { MonthLayout } from '../../../domain/months';
+import { hasMarker, type MarkerKind, type MarkerMask } from '../../../domain/agenda/dayMarkers';
+import type { MonthLayout } from '../../../domain/agenda/months';
 import { DAY_CIRCLE_SIZE, getDayCenter, type Point } from './monthGeometry';
 
 export const DOT_KINDS = ['session', 'deadline', 'plan'] as const;

@@ -1,5 +1,5 @@
 import { DAYS_PER_WEEK } from '../../../domain/dates';
-import type { MonthLayout } from '../../../domain/months';
+import type { MonthLayout } from '../../../domain/agenda/months';
 import { MIN_TOUCH_SIZE } from '../../../ui/theme/metrics';
 
 const MAX_WEEK_COUNT = 6;

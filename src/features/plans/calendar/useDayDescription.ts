@@ -1,7 +1,7 @@
 import { useMemo } from 'react';
 
 import type { LocalDate } from '../../../domain/dates';
-import { hasMarker, MARKER_KINDS, type MarkerMask } from '../../../domain/dayMarkers';
+import { hasMarker, MARKER_KINDS, type MarkerMask } from '../../../domain/agenda/dayMarkers';
 import { useLocalization } from '../../../i18n/I18nProvider';
 
 export type DescribeCalendarDay = (date: LocalDate, mask: MarkerMask) => string;

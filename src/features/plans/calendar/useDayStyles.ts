@@ -1,7 +1,7 @@
 import { useMemo } from 'react';
 import { useWindowDimensions, type StyleProp, type TextStyle } from 'react-native';
 
-import type { WeekCount } from '../../../domain/months';
+import type { WeekCount } from '../../../domain/agenda/months';
 import { createThemedStyles } from '../../../ui/theme/createThemedStyles';
 import { typography } from '../../../ui/theme/metrics';
 import { DAY_CIRCLE_SIZE, DAY_PADDING_TOP, MONTH_HEIGHT } from './monthGeometry';

@@ -2,8 +2,8 @@ import { useMemo } from 'react';
 
 import { useDatabaseQuery } from '../../../commands/useDatabaseQuery';
 import { loadMarkers } from '../../../database/dayMarkers';
-import type { MarkersByMonth } from '../../../domain/dayMarkers';
-import type { MonthNumber } from '../../../domain/months';
+import type { MarkersByMonth } from '../../../domain/agenda/dayMarkers';
+import type { MonthNumber } from '../../../domain/agenda/months';
 import { OVERSCAN_MONTH_COUNT } from './MonthList';
 
 /** With this size, the first and the last mounted month are always in adjacent blocks. */

@@ -8,10 +8,10 @@ import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 
 import { PLAN_CATEGORIES, type Plan, type PlanCategory } from '../../../domain/model';
-import { moveRepeatWeekday, planFormSchema, type PlanFormValues } from '../../../domain/planForm';
-import { getPlanDateRange } from '../../../domain/plans';
-import type { PlanSchedule } from '../../../domain/planSchedule';
-import { applyTemplate } from '../../../domain/planTemplates';
+import { moveRepeatWeekday, planFormSchema, type PlanFormValues } from '../../../domain/plans/planForm';
+import { getPlanDateRange } from '../../../domain/plans/plans';
+import type { PlanSchedule } from '../../../domain/plans/planSchedule';
+import { applyTemplate } from '../../../domain/plans/planTemplates';
 import { useLocalization } from '../../../i18n/I18nProvider';
 import { useToday } from '../../../services/NowProvider';
 import { CardContent } from '../../../ui/Card';

@@ -5,8 +5,8 @@ import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native'
 import { useDatabaseQuery } from '../../../commands/useDatabaseQuery';
 import { listRecentPlans } from '../../../database/plans';
 import type { Plan } from '../../../domain/model';
-import { toSchedule } from '../../../domain/planSchedule';
-import { selectTemplates } from '../../../domain/planTemplates';
+import { toSchedule } from '../../../domain/plans/planSchedule';
+import { selectTemplates } from '../../../domain/plans/planTemplates';
 import { useLocalization } from '../../../i18n/I18nProvider';
 import { Separator } from '../../../ui/Card';
 import { Chip } from '../../../ui/Chip';

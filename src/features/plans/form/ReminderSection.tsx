@@ -2,8 +2,8 @@ import type { ReactElement } from 'react';
 import { useController, useWatch } from 'react-hook-form';
 
 import { PLAN_OFFSET_OPTIONS_MINUTES } from '../../../domain/limits';
-import { listOccurrences } from '../../../domain/planForm';
-import { toTiming } from '../../../domain/planSchedule';
+import { listOccurrences } from '../../../domain/plans/planForm';
+import { toTiming } from '../../../domain/plans/planSchedule';
 import { getPlanReminderTime } from '../../../domain/reminders/triggers';
 import { useLocalization } from '../../../i18n/I18nProvider';
 import { useNow, useToday } from '../../../services/NowProvider';

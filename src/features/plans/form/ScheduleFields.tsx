@@ -6,7 +6,7 @@ import {
   moveStartDate,
   moveStartTime,
   type PlanSchedule,
-} from '../../../domain/planSchedule';
+} from '../../../domain/plans/planSchedule';
 import { useTranslation } from '../../../i18n/I18nProvider';
 import { FieldRow } from '../../../ui/FieldRow';
 import { DateField, TimeField } from '../../../ui/PickerFields';

@@ -1,5 +1,5 @@
 import type { UseFormReturn } from 'react-hook-form';
 
-import type { PlanFormValues, PlanInput } from '../../../domain/planForm';
+import type { PlanFormValues, PlanInput } from '../../../domain/plans/planForm';
 
 export type PlanFormHandle = UseFormReturn<PlanFormValues, unknown, PlanInput>;

@@ -1,8 +1,8 @@
 import { useCommand } from '../../../commands/useCommand';
 import { upsertPlans } from '../../../database/plans';
 import type { Plan } from '../../../domain/model';
-import { getPlanEdit, isPlanEditEmpty } from '../../../domain/planEdits';
-import type { PlanInput } from '../../../domain/planForm';
+import { getPlanEdit, isPlanEditEmpty } from '../../../domain/plans/planEdits';
+import type { PlanInput } from '../../../domain/plans/planForm';
 import { useTranslation } from '../../../i18n/I18nProvider';
 import { useSnackbar } from '../../../ui/SnackbarProvider';
 import { useRequestReminderPermission } from '../../reminders/useRequestReminderPermission';

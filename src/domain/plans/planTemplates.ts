@@ -1,0 +1,29 @@
+import { groupBy } from '../collections';
+import type { Plan } from '../model';
+import { toPlanForm, type PlanFormValues } from './planForm';
+import { moveStartDate, toSchedule } from './planSchedule';
+
+const MAX_TEMPLATE_COUNT = 6;
+
+function getTemplateKey({ title, timing }: Plan): string {
+  const { isAllDay, startTime, endTime } = toSchedule(timing);
+  return JSON.stringify([title, isAllDay, startTime, endTime]);
+}
+
+/** Keeps the first plan of each combination of title and times. */
+export function selectTemplates(recentPlans: readonly Plan[]): Plan[] {
+  return [...groupBy(recentPlans, getTemplateKey).values()]
+    .flatMap(([plan]) => plan ?? [])
+    .slice(0, MAX_TEMPLATE_COUNT);
+}
+
+/** Keeps the start date, repeat and memo of `values`; a template's memo is usually about its own day. */
+export function applyTemplate(values: PlanFormValues, template: Plan): PlanFormValues {
+  const templateValues = toPlanForm(template);
+  return {
+    ...templateValues,
+    schedule: moveStartDate(templateValues.schedule, values.schedule.startDate),
+    repeat: values.repeat,
+    memo: values.memo,
+  };
+}

@@ -20,11 +20,11 @@ function buildIntegerSchema(minimum: number, maximum: number): v.GenericSchema<n
   return v.custom<number>((value) => Number.isInteger(value) && Number(value) >= minimum && Number(value) <= maximum);
 }
 
+/** It accepts empty text, which is how SQLite drivers return an imported text that starts with U+0000. */
 function buildTextSchema(maxLength: number): v.GenericSchema<string> {
   // The comparison of UTF-16 lengths avoids counting code points for nearly every text.
   return v.custom<string>(
-    (value) =>
-      typeof value === 'string' && value !== '' && (value.length <= maxLength || countCodePoints(value) <= maxLength),
+    (value) => typeof value === 'string' && (value.length <= maxLength || countCodePoints(value) <= maxLength),
   );
 }
 
@@ -39,7 +39,7 @@ function isAscending(numbers: number[]): boolean {
 /** A time that the app read from the phone's clock. */
 export const timestampSchema = buildIntegerSchema(0, MAX_INSTANT);
 
-const id = buildTextSchema(MAX_ID_LENGTH);
+const id = v.pipe(v.string(), v.nonEmpty(), v.maxLength(MAX_ID_LENGTH));
 const instant = buildIntegerSchema(MIN_INSTANT, MAX_INSTANT);
 const period = buildIntegerSchema(1, MAX_PERIOD_COUNT);
 const courseOffset = buildIntegerSchema(0, MINUTES_PER_HOUR);

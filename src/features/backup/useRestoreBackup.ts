@@ -34,11 +34,11 @@ export function useRestoreBackup(): Restoration {
     const file = await files.pickFile();
     if (file === null) return { kind: 'idle' };
     if (file.size > MAX_FILE_BYTES) return { kind: 'refused', refusal: { cause: 'fileTooLarge' } };
-    setState({ kind: 'reading' });
     return readBackup(await file.readBytes());
   }
 
   async function chooseFile(): Promise<void> {
+    setState({ kind: 'reading' });
     setState(await readPickedFile().catch(() => ({ kind: 'refused', refusal: { cause: 'unreadableFile' } }) as const));
   }
 

@@ -28,7 +28,7 @@ export const backup: JapaneseCatalog<typeof english> = {
     restore: 'この内容で復元',
   },
   confirm: {
-    title: 'すべてのデータを置き換えますか？',
+    title: 'データを置き換えますか？',
     message: 'バックアップに含まれていないデータは削除されます。元に戻すことはできません。',
     action: '置き換えて復元',
   },

@@ -6,7 +6,7 @@ import { runToCompletion } from '../src/domain/calendar-file/batchedTask';
 import { parseCalendar } from '../src/domain/calendar-file/parseCalendar';
 import type { Refusal } from '../src/domain/calendar-file/types';
 import { analyzeCalendar, readCalendar, type AnalysisResult } from '../src/domain/calendar-import/analyzeCalendar';
-import { planImport } from '../src/domain/calendar-import/planImport';
+import { planImport, type ImportChanges } from '../src/domain/calendar-import/planImport';
 import {
   buildGroupPreviews,
   listChosenGroups,
@@ -20,7 +20,9 @@ import { toInstant } from '../src/domain/times';
 /** Each option that is absent takes the value that the preview proposes. */
 type ImportOptions = { today?: LocalDate; range?: DateRange; choices?: GroupChoices; timetableId?: string | null };
 
-type ImportOutcome = { kind: 'imported'; previews: GroupPreview[] } | { kind: 'termTooLong' } | Refusal;
+type ImportFailure = { kind: 'termTooLong' } | Refusal;
+type PlanOutcome = { kind: 'planned'; changes: ImportChanges; previews: GroupPreview[] } | ImportFailure;
+type ImportOutcome = { kind: 'imported'; previews: GroupPreview[] } | ImportFailure;
 
 const TEXTS = { untitled: 'Untitled', breakName: 'Break', otherRooms: 'Other rooms:' };
 
@@ -30,8 +32,8 @@ function analyzeText(text: string, today: LocalDate, range: DateRange | undefine
   return parseResult.kind === 'refused' ? parseResult : runToCompletion(analyzeCalendar(parseResult.calendar, range));
 }
 
-/** Runs the steps of the import screen without rendering it, for tests, scripts and benchmarks. */
-export function importCalendar(database: Database, text: string, options: ImportOptions = {}): ImportOutcome {
+/** Computes the changes of an import, and writes nothing. */
+export function planCalendarImport(database: Database, text: string, options: ImportOptions = {}): PlanOutcome {
   const { today = '2026-09-01', choices = new Map() } = options;
   const analysisResult = analyzeText(text, today, options.range);
   if (analysisResult.kind === 'refused') return analysisResult;
@@ -52,7 +54,13 @@ export function importCalendar(database: Database, text: string, options: Import
       createId,
     }),
   );
-  if (planResult.kind !== 'planned') return planResult;
-  runTransaction(database, () => applyImport(database, planResult.changes));
-  return { kind: 'imported', previews };
+  return planResult.kind === 'planned' ? { ...planResult, previews } : planResult;
+}
+
+/** Runs the steps of the import screen without rendering it, for tests, scripts and benchmarks. */
+export function importCalendar(database: Database, text: string, options: ImportOptions = {}): ImportOutcome {
+  const outcome = planCalendarImport(database, text, options);
+  if (outcome.kind !== 'planned') return outcome;
+  runTransaction(database, () => applyImport(database, outcome.changes));
+  return { kind: 'imported', previews: outcome.previews };
 }

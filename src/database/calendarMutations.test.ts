@@ -2,7 +2,9 @@ import { buildCalendar, buildComponent, buildEvent, SAMPLE_CALENDAR, SAMPLE_EVEN
 import { importCalendar } from '../../test/importCalendar';
 import { SeededRandom } from '../../test/SeededRandom';
 import { createTestDatabase } from '../../test/sqlite/createTestDatabase';
+import { findBackupProblem } from '../domain/backup/findBackupProblem';
 import { exportCalendar } from '../domain/calendar-export/exportCalendar';
+import { loadBackup } from './backup';
 import { loadExportRecords } from './calendarImport';
 import { deleteAllData } from './deleteAllData';
 
@@ -104,4 +106,15 @@ test.each([
     else expect(loadExportRecords(database)).toEqual(records);
   }
   expect([...outcomeKinds]).toEqual(expect.arrayContaining(['imported', 'refused']));
+});
+
+test('whatever a mutated file stores can be backed up', async () => {
+  const database = await createTestDatabase();
+  const random = new SeededRandom(2);
+  for (let mutantIndex = 0; mutantIndex < MUTANT_COUNT; mutantIndex += 1) {
+    deleteAllData(database);
+    importCalendar(database, mutateText(mutateText(SAMPLE_CALENDAR, random), random), { today: TODAY });
+
+    expect(findBackupProblem(loadBackup(database, 0))).toBeUndefined();
+  }
 });

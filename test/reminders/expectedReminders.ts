@@ -8,8 +8,8 @@ import { listSessions } from '../../src/domain/sessions';
 import { toLocalDate } from '../../src/domain/times';
 import type { FakeDelivery } from '../fakes/FakeNotificationScheduler';
 
-/** `room` is null for anything but a session whose text names a room. */
-type Delivery = { time: number; title: string; room: string | null };
+/** `details` holds the room and the slot label of a session, where its text names them. */
+type Delivery = { time: number; title: string; details: string[] };
 
 type Records = ReturnType<typeof readAllRecords>;
 
@@ -30,10 +30,10 @@ function listSessionDeliveries({ timetable }: Records, after: number, until: num
   if (timetable === null) return [];
   return listSessions(timetable, { from: toLocalDate(after), to: addDays(toLocalDate(until), 1) })
     .filter(({ course, slot, isCancelled }) => course.notifyEnabled && slot.notify && !isCancelled)
-    .map(({ course, date, startTime, room }) => ({
+    .map(({ course, slot, date, startTime, room }) => ({
       time: getTimeBefore(`${date}T${startTime}`, course.notifyMinutesBefore),
       title: course.name,
-      room: course.notifyIncludeRoom ? room : null,
+      details: [course.notifyIncludeRoom ? room : null, slot.label].filter((detail) => detail !== null),
     }));
 }
 
@@ -45,7 +45,7 @@ function listAssignmentDeliveries({ assignments }: Records): Delivery[] {
         ...reminderOffsetsMinutes.map((offset) => getTimeBefore(deadline, offset)),
         customReminderAt,
       ]);
-      return [...times].filter((time) => time !== null).map((time) => ({ time, title, room: null }));
+      return [...times].filter((time) => time !== null).map((time) => ({ time, title, details: [] }));
     });
 }
 
@@ -54,14 +54,14 @@ function listPlanDeliveries({ plans }: Records): Delivery[] {
     const start = timing.kind === 'timed' ? timing.start : `${timing.startDate}T09:00`;
     return reminderOffsetMinutes === null
       ? []
-      : [{ time: getTimeBefore(start, reminderOffsetMinutes), title, room: null }];
+      : [{ time: getTimeBefore(start, reminderOffsetMinutes), title, details: [] }];
   });
 }
 
 function formatDeliveries(deliveries: Delivery[], after: number, until: number) {
   return deliveries
     .filter(({ time }) => time > after && time <= until)
-    .map(({ time, title, room }) => `${new Date(time).toISOString()} ${title} (${room ?? 'no room'})`)
+    .map(({ time, title, details }) => `${new Date(time).toISOString()} ${title} (${details.join(', ')})`)
     .sort();
 }
 
@@ -78,7 +78,7 @@ export function listActualDeliveries(deliveries: FakeDelivery[], after: number, 
   const parsedDeliveries = deliveries.map(({ deliveredAt, title, body, channel }) => ({
     time: deliveredAt,
     title,
-    room: channel === 'course' ? (body.split(' · ')[1] ?? null) : null,
+    details: channel === 'course' ? body.split(' · ').slice(1) : [],
   }));
   return formatDeliveries(parsedDeliveries, after, until);
 }

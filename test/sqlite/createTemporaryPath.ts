@@ -1,0 +1,14 @@
+import { mkdtempSync, rmSync } from 'node:fs';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+
+const directories: string[] = [];
+
+afterAll(() => directories.forEach((directory) => rmSync(directory, { recursive: true })));
+
+/** Returns a path in a new directory, which is deleted after the test file has run. */
+export function createTemporaryPath(fileName = 'timetable.db'): string {
+  const directory = mkdtempSync(join(tmpdir(), 'timetable-test-'));
+  directories.push(directory);
+  return join(directory, fileName);
+}

@@ -5,11 +5,28 @@ import type { Instant } from '../../src/domain/times';
 import { openSampleDatabase } from '../openSampleDatabase';
 import type { PreviewOptions } from './previewOptions';
 
-export async function openPreviewDatabase({ sample, fail }: PreviewOptions, now: Instant): Promise<SqliteConnection> {
-  if (fail === 'open') {
-    throw new Error('The database was not opened, because the query parameter fail is "open"');
-  }
+const OPEN_ERROR_MESSAGES: Partial<Record<string, string>> = {
+  open: 'The database was not opened, because the query parameter fail is "open"',
+  damaged: 'database disk image is malformed',
+};
+
+/** Each statement damages the database, so it runs only on a sample. */
+const SAMPLE_FAULT_STATEMENTS: Partial<Record<string, string>> = {
+  newer: "INSERT INTO __drizzle_migrations (hash) VALUES ('')",
+  migration: 'DELETE FROM __drizzle_migrations',
+  render: 'DELETE FROM period_times',
+};
+
+export async function openPreviewDatabase(
+  { sample, fail = '' }: PreviewOptions,
+  now: Instant,
+): Promise<SqliteConnection> {
+  const errorMessage = OPEN_ERROR_MESSAGES[fail];
+  if (errorMessage !== undefined) throw new Error(errorMessage);
+
   const connection = await (sample === undefined ? openDeviceDatabase() : openSampleDatabase(sample, now));
+  const faultStatement = SAMPLE_FAULT_STATEMENTS[fail];
+  if (sample !== undefined && faultStatement !== undefined) connection.execSync(faultStatement);
   if (fail === 'write') {
     await initializeDatabase(connection);
     connection.execSync('PRAGMA query_only = ON');

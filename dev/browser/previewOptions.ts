@@ -10,7 +10,10 @@ export type PreviewOptions = {
   fontScale?: string;
   /** The initial state of the notification permission. */
   permission?: string;
-  /** `write` makes every database write fail. `open` makes the database fail to open. */
+  /**
+   * `write` makes every database write fail. `open` and `damaged` show that state of the recovery screen, as do
+   * `newer`, `migration` and `render` together with `sample`.
+   */
   fail?: string;
 };
 

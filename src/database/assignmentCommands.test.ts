@@ -2,7 +2,11 @@ import * as v from 'valibot';
 
 import { buildAssignment } from '../../test/builders';
 import { createTestDatabase } from '../../test/sqlite/createTestDatabase';
-import { assignmentFormSchema, toAssignmentFormValues, type AssignmentFormValues } from '../domain/assignments/form';
+import {
+  assignmentFormSchema,
+  toAssignmentFormValues,
+  type AssignmentFormValues,
+} from '../domain/assignments/assignmentForm';
 import type { Assignment } from '../domain/model';
 import type { SeriesScope } from '../domain/series';
 import { toInstant } from '../domain/times';

@@ -1,8 +1,13 @@
 import { and, eq, gte, ne } from 'drizzle-orm';
 
-import { applyChanges, applySeriesChanges, diffAssignment, shiftCustomReminder } from '../domain/assignments/changes';
-import type { AssignmentInput } from '../domain/assignments/form';
-import { listRepeatDeadlines } from '../domain/assignments/repeats';
+import {
+  applyChanges,
+  applySeriesChanges,
+  diffAssignment,
+  shiftCustomReminder,
+} from '../domain/assignments/assignmentEdits';
+import type { AssignmentInput } from '../domain/assignments/assignmentForm';
+import { listRepeatDeadlines } from '../domain/assignments/assignmentRepeats';
 import type { Assignment } from '../domain/model';
 import type { SeriesScope } from '../domain/series';
 import type { Instant } from '../domain/times';

@@ -1,7 +1,7 @@
 /** The queries of the Tasks tab. They read past assignments by pages, so their cost does not grow with the history. */
 import { and, count, desc, eq, gte, isNotNull, isNull, lt, type SQL } from 'drizzle-orm';
 
-import type { AssignmentStatusFilter } from '../domain/assignments/groups';
+import type { AssignmentStatusFilter } from '../domain/assignments/assignmentGroups';
 import type { LocalDate } from '../domain/dates';
 import type { AssignmentWithCourse } from '../domain/model';
 import { toInstantRange } from '../domain/times';

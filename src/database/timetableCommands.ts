@@ -13,10 +13,10 @@ import {
   type WeekListPolicy,
 } from '../domain/timetables/timetableChanges';
 import type { TimetableDraft } from '../domain/timetables/timetableSchemas';
+import type { AssignmentDeletionChoice } from './courseCommands';
 import { upsertCourse } from './courses';
 import { createId } from './createId';
 import type { Database } from './database';
-import type { AssignmentDeletionChoice } from './deleteCourse';
 import { assignments, courses, holidays, substituteDays, timetables } from './schema';
 import {
   activateTimetable,

@@ -6,10 +6,10 @@ import {
   selectAssignments,
   upsertAssignments,
 } from '../../src/database/assignments';
+import { recordAttendance } from '../../src/database/attendanceCommands';
 import { upsertCourse } from '../../src/database/courses';
 import type { Database } from '../../src/database/database';
 import { selectPlans, upsertPlans } from '../../src/database/plans';
-import { recordAttendance } from '../../src/database/recordAttendance';
 import * as schema from '../../src/database/schema';
 import { deleteSessionOverride, upsertSessionOverrides } from '../../src/database/sessionOverrides';
 import { findActiveTimetable, upsertTimetableSettings } from '../../src/database/timetables';

@@ -1,6 +1,6 @@
 import type * as v from 'valibot';
 
-import { hasEnabledReminder as hasAssignmentReminder } from '../assignments/form';
+import { hasEnabledReminder as hasAssignmentReminder } from '../assignments/assignmentForm';
 import type { Instant } from '../times';
 import { ROW_SCHEMAS, type preferencesSchema } from './rowSchemas';
 

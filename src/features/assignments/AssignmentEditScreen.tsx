@@ -6,13 +6,13 @@ import { createId } from '../../database/createId';
 import type { Database } from '../../database/database';
 import { getPreferences } from '../../database/preferences';
 import { findActiveTimetable, findTimetableByCourseId } from '../../database/timetables';
-import { buildNewAssignment } from '../../domain/assignments/form';
+import { buildNewAssignment } from '../../domain/assignments/assignmentForm';
 import type { Assignment } from '../../domain/model';
 import type { Instant } from '../../domain/times';
 import type { RootStackParamList, ScreenProps } from '../../routes';
 import { useServices } from '../../services/ServicesProvider';
-import { AssignmentForm } from './AssignmentForm';
 import { DeletedAssignment } from './DeletedAssignment';
+import { AssignmentForm } from './form/AssignmentForm';
 
 function loadOriginal(
   database: Database,

@@ -6,7 +6,7 @@ import type { ReactElement } from 'react';
 
 import { useDatabaseQuery } from '../../commands/useDatabaseQuery';
 import { hasAssignments } from '../../database/assignmentList';
-import type { AssignmentStatusFilter } from '../../domain/assignments/groups';
+import type { AssignmentStatusFilter } from '../../domain/assignments/assignmentGroups';
 import { useTranslation } from '../../i18n/I18nProvider';
 import { Button } from '../../ui/Button';
 import { EmptyState } from '../../ui/EmptyState';

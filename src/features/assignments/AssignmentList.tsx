@@ -4,7 +4,7 @@ import History from 'lucide-react-native/icons/history';
 import { useRef, type ReactElement } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 
-import type { AssignmentStatusFilter } from '../../domain/assignments/groups';
+import type { AssignmentStatusFilter } from '../../domain/assignments/assignmentGroups';
 import { useTranslation } from '../../i18n/I18nProvider';
 import { CardSegment } from '../../ui/Card';
 import { ListRow } from '../../ui/ListRow';

@@ -5,7 +5,7 @@ import CloseIcon from 'lucide-react-native/icons/x';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { ASSIGNMENT_STATUS_FILTERS, type AssignmentStatusFilter } from '../../domain/assignments/groups';
+import { ASSIGNMENT_STATUS_FILTERS, type AssignmentStatusFilter } from '../../domain/assignments/assignmentGroups';
 import { useTranslation } from '../../i18n/I18nProvider';
 import { Badge } from '../../ui/Badge';
 import { IconButton } from '../../ui/IconButton';

@@ -1,5 +1,9 @@
 import type { AssignmentList } from '../../database/assignmentList';
-import { groupAssignments, type AssignmentGroup, type AssignmentGroupKind } from '../../domain/assignments/groups';
+import {
+  groupAssignments,
+  type AssignmentGroup,
+  type AssignmentGroupKind,
+} from '../../domain/assignments/assignmentGroups';
 import type { AssignmentWithCourse } from '../../domain/model';
 import type { Instant } from '../../domain/times';
 

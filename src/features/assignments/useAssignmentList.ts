@@ -2,7 +2,7 @@ import { useState } from 'react';
 
 import { useDatabaseQuery } from '../../commands/useDatabaseQuery';
 import { loadAssignmentList } from '../../database/assignmentList';
-import type { AssignmentStatusFilter } from '../../domain/assignments/groups';
+import type { AssignmentStatusFilter } from '../../domain/assignments/assignmentGroups';
 import { useNow, useToday } from '../../services/NowProvider';
 import { buildListItems, type AssignmentListItem } from './listItems';
 

@@ -4,7 +4,7 @@ import X from 'lucide-react-native/icons/x';
 import type { ReactElement } from 'react';
 
 import { useCommand } from '../../commands/useCommand';
-import { recordAttendance } from '../../database/recordAttendance';
+import { recordAttendance } from '../../database/attendanceCommands';
 import { getEffectiveStatus, getNextStatus } from '../../domain/attendance/attendance';
 import type { Session } from '../../domain/sessions';
 import { useFormat, useTranslation } from '../../i18n/I18nProvider';

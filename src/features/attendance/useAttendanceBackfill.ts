@@ -1,7 +1,7 @@
 import { useState } from 'react';
 
 import { useCommand } from '../../commands/useCommand';
-import { backfillAttendance, revertAttendanceBackfill } from '../../database/backfillAttendance';
+import { backfillAttendance, revertAttendanceBackfill } from '../../database/attendanceCommands';
 import { listSessionHistory, listUnrecordedSessions } from '../../domain/attendance/sessionHistory';
 import { getSessionId, type Session } from '../../domain/sessions';
 import { useTranslation } from '../../i18n/I18nProvider';

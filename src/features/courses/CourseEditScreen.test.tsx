@@ -3,7 +3,7 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { buildAssignment, buildCourse, buildTimetable } from '../../../test/builders';
 import { renderApp, type TestApp } from '../../../test/renderApp';
 import { findAssignment, upsertAssignments } from '../../database/assignments';
-import { deleteCourse } from '../../database/deleteCourse';
+import { deleteCourse } from '../../database/courseCommands';
 import { findActiveTimetable, insertTimetable } from '../../database/timetables';
 import type { Assignment, Course } from '../../domain/model';
 

@@ -1,4 +1,4 @@
-import type { AssignmentDeletionChoice } from '../../database/deleteCourse';
+import type { AssignmentDeletionChoice } from '../../database/courseCommands';
 import { useTranslation } from '../../i18n/I18nProvider';
 import { useServices } from '../../services/ServicesProvider';
 

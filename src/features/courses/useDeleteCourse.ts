@@ -1,7 +1,7 @@
 import { useStore } from '../../commands/StoreProvider';
 import { useCommand } from '../../commands/useCommand';
 import { listCourseAssignments } from '../../database/assignments';
-import { deleteCourse } from '../../database/deleteCourse';
+import { deleteCourse } from '../../database/courseCommands';
 import type { Course } from '../../domain/model';
 import { useTranslation } from '../../i18n/I18nProvider';
 import { useAssignmentDeletionChoice } from './useAssignmentDeletionChoice';

@@ -1,5 +1,5 @@
 import { useCommand } from '../../commands/useCommand';
-import { saveCourse, type SaveCourseMode } from '../../database/saveCourse';
+import { saveCourse, type SaveCourseMode } from '../../database/courseCommands';
 import type { Course } from '../../domain/model';
 import { useTranslation } from '../../i18n/I18nProvider';
 import { useServices } from '../../services/ServicesProvider';

@@ -1,13 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
 
 import { getWeekday, type LocalDate } from '../../domain/dates';
-import type { GridEntry } from '../../domain/timetables/gridWeek';
 import type { Timetable } from '../../domain/model';
 import type { Session } from '../../domain/sessions';
 import { doTimeRangesOverlap } from '../../domain/times';
+import type { GridEntry } from '../../domain/timetables/gridWeek';
 import { useLocalization } from '../../i18n/I18nProvider';
 import { joinDetails } from '../../i18n/joinDetails';
-import { useActionMenu } from '../timetables/useActionMenu';
+import { useActionMenu } from '../../ui/useActionMenu';
 import { useSessionMenu } from '../sessions/useSessionMenu';
 import { useDayMenu } from '../timetables/useDayMenu';
 

@@ -4,12 +4,12 @@ import { buildCourse, buildPlan, buildPlanInput, buildTimetable } from '../../..
 import { renderPlansTab } from '../../../test/plansTab';
 import type { RenderAppOptions, TestApp } from '../../../test/renderApp';
 import type { Database } from '../../database/database';
+import { createPlans } from '../../database/planCommands';
 import { deletePlans, selectPlans, upsertPlans } from '../../database/plans';
 import { insertTimetable } from '../../database/timetables';
 import type { Plan } from '../../domain/model';
 import { toSchedule } from '../../domain/plans/planSchedule';
 import { toInstant } from '../../domain/times';
-import { createPlans } from './planCommands';
 
 function seedTerm(database: Database) {
   insertTimetable(

@@ -1,14 +1,14 @@
 import { StackActions, type NavigationContainerRef } from '@react-navigation/native';
 import { useEffect, useEffectEvent } from 'react';
 
+import { applyNotificationAction } from '../../commands/notifications/applyNotificationAction';
+import { findNotificationTarget, type NotificationTarget } from '../../commands/notifications/findNotificationTarget';
 import { useStore } from '../../commands/StoreProvider';
 import { useCommand } from '../../commands/useCommand';
 import { useTranslation } from '../../i18n/I18nProvider';
 import type { RootStackParamList } from '../../routes';
 import type { DeliveredNotification, NotificationAction, NotificationResponse } from '../../services/notifications';
 import { useServices } from '../../services/ServicesProvider';
-import { applyNotificationAction } from './applyNotificationAction';
-import { findNotificationTarget, type NotificationTarget } from './findNotificationTarget';
 
 type RootNavigation = NavigationContainerRef<ReactNavigation.RootParamList>;
 

@@ -1,15 +1,15 @@
 import { useState, type ReactElement } from 'react';
 
 import { createId } from '../../database/createId';
-import { addDays, getLaterDate } from '../../domain/dates';
 import { buildAdditionalSlot, toSlotFormInput, type SlotFormOutput } from '../../domain/courses/slotForm';
 import { listCurrentSlots } from '../../domain/courses/slots';
+import { addDays, getLaterDate } from '../../domain/dates';
 import { useTranslation } from '../../i18n/I18nProvider';
 import type { ScreenProps } from '../../routes';
 import { useToday } from '../../services/NowProvider';
 import { FormScreen } from '../../ui/form/FormScreen';
+import { MissingRecordScreen } from '../../ui/form/MissingRecordScreen';
 import { FormSection } from '../../ui/FormSection';
-import { MissingRecordScreen } from '../courses/MissingRecordScreen';
 import { SlotConflictMessage } from '../courses/SlotConflictMessage';
 import { SlotDateField, SlotTextFields, SlotTimeSection } from '../courses/SlotFormSections';
 import { useCourseEditTarget, type CourseEditTarget } from '../courses/useCourseEditTarget';

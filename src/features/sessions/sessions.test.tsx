@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 
 import { buildCourse, buildOverride, buildSlot, buildTimetable } from '../../../test/builders';
 import { renderApp, type TestApp } from '../../../test/renderApp';
-import { deleteCourse } from '../../database/deleteCourse';
+import { deleteCourse } from '../../database/courseCommands';
 import { findActiveTimetable, insertTimetable } from '../../database/timetables';
 import type { Timetable } from '../../domain/model';
 

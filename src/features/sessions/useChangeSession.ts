@@ -1,7 +1,7 @@
 import { useCommand } from '../../commands/useCommand';
-import { changeSession } from '../../database/changeSession';
-import type { SessionKey } from '../../domain/model';
+import { changeSession } from '../../database/sessionCommands';
 import type { SessionChange } from '../../domain/courses/sessionChanges';
+import type { SessionKey } from '../../domain/model';
 import { useTranslation } from '../../i18n/I18nProvider';
 import { useServices } from '../../services/ServicesProvider';
 

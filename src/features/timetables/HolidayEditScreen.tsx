@@ -16,7 +16,7 @@ import type { ScreenProps } from '../../routes';
 import { FormField } from '../../ui/form/FormFields';
 import { FormScreen } from '../../ui/form/FormScreen';
 import { FormSection } from '../../ui/FormSection';
-import { HolidayFields } from './HolidayFields';
+import { HolidayFields } from './form/HolidayFields';
 import { TimetableNotFound } from './TimetableNotFound';
 import { useTimetable } from './useTimetables';
 

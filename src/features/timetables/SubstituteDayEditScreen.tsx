@@ -15,7 +15,7 @@ import type { ScreenProps } from '../../routes';
 import { FormField } from '../../ui/form/FormFields';
 import { FormScreen } from '../../ui/form/FormScreen';
 import { FormSection } from '../../ui/FormSection';
-import { SubstituteDayFields } from './SubstituteDayFields';
+import { SubstituteDayFields } from './form/SubstituteDayFields';
 import { TimetableNotFound } from './TimetableNotFound';
 import { useTimetable } from './useTimetables';
 

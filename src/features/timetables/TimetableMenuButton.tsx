@@ -10,9 +10,9 @@ import type { Timetable } from '../../domain/model';
 import { useTranslation } from '../../i18n/I18nProvider';
 import { IconButton } from '../../ui/IconButton';
 import { useSnackbar } from '../../ui/SnackbarProvider';
+import { useActionMenu } from '../../ui/useActionMenu';
 import { useImportCalendarFile } from '../calendar-import/useImportCalendarFile';
 import { useAssignmentDeletionChoice } from '../courses/useAssignmentDeletionChoice';
-import { useActionMenu } from './useActionMenu';
 
 export function TimetableMenuButton({ timetable: { id: timetableId, title } }: { timetable: Timetable }): ReactElement {
   const { t } = useTranslation();

@@ -10,7 +10,7 @@ import { PressableOpacity } from '../../ui/PressableOpacity';
 import { Text } from '../../ui/Text';
 import { MAX_COMPACT_FONT_SCALE, MIN_TOUCH_SIZE, spacing } from '../../ui/theme/metrics';
 import { useTheme } from '../../ui/theme/ThemeProvider';
-import { useActionMenu } from './useActionMenu';
+import { useActionMenu } from '../../ui/useActionMenu';
 import { useTimetableSummaries } from './useTimetables';
 
 /** The active timetable's title, which opens the list of all timetables. */

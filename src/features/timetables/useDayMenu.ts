@@ -16,7 +16,7 @@ import type { Timetable } from '../../domain/model';
 import { findCoveringTimetable, findHoliday, findSubstituteDay, isDateInTerm } from '../../domain/terms';
 import { useLocalization } from '../../i18n/I18nProvider';
 import { useSnackbar } from '../../ui/SnackbarProvider';
-import { useActionMenu, type MenuAction } from './useActionMenu';
+import { useActionMenu, type MenuAction } from '../../ui/useActionMenu';
 
 function findTimetableForDate(database: Database, date: LocalDate): Timetable | null {
   const summary = findCoveringTimetable(listTimetableSummaries(database), date);

@@ -1,4 +1,5 @@
 import { useCommand } from '../../../commands/useCommand';
+import { createPlans, deletePlansInScope, updatePlans } from '../../../database/planCommands';
 import { upsertPlans } from '../../../database/plans';
 import type { Plan } from '../../../domain/model';
 import { getPlanEdit, isPlanEditEmpty } from '../../../domain/plans/planEdits';
@@ -7,7 +8,6 @@ import { useTranslation } from '../../../i18n/I18nProvider';
 import { useSnackbar } from '../../../ui/SnackbarProvider';
 import { useRequestReminderPermission } from '../../reminders/useRequestReminderPermission';
 import { useSeriesScopeChoice } from '../../series/useSeriesScopeChoice';
-import { createPlans, deletePlansInScope, updatePlans } from '../planCommands';
 
 /** Each resolves to true when its command was committed. */
 type PlanActions = { savePlan(input: PlanInput): Promise<boolean>; deletePlan(planId: string): Promise<boolean> };

@@ -1,0 +1,110 @@
+import Trash from 'lucide-react-native/icons/trash';
+import type { ReactElement } from 'react';
+
+import { useCommand } from '../../../commands/useCommand';
+import { useDatabaseQuery } from '../../../commands/useDatabaseQuery';
+import { saveAssignment } from '../../../database/assignmentCommands';
+import { findAssignment } from '../../../database/assignments';
+import { diffAssignment } from '../../../domain/assignments/assignmentEdits';
+import { hasEnabledReminder, type AssignmentInput } from '../../../domain/assignments/assignmentForm';
+import { ASSIGNMENT_KINDS, type Assignment } from '../../../domain/model';
+import { useTranslation } from '../../../i18n/I18nProvider';
+import { useServices } from '../../../services/ServicesProvider';
+import { Banner } from '../../../ui/Banner';
+import { CardContent } from '../../../ui/Card';
+import { ChipGroup } from '../../../ui/Chip';
+import { FormField, FormSwitchRow, FormTextField } from '../../../ui/form/FormFields';
+import { FormScreen } from '../../../ui/form/FormScreen';
+import { FormSection } from '../../../ui/FormSection';
+import { useRequestReminderPermission } from '../../reminders/useRequestReminderPermission';
+import { KIND_ICONS } from '../kindIcons';
+import { useAssignmentActions } from '../useAssignmentActions';
+import { CourseField } from './CourseField';
+import { DeadlineSection } from './DeadlineSection';
+import { ReminderSection } from './ReminderSection';
+import { RepeatSection } from './RepeatSection';
+import { useAssignmentForm } from './useAssignmentForm';
+
+type AssignmentFormProps = { original: Assignment; isNew: boolean; hasDefaultDeadline: boolean };
+
+export function AssignmentForm({ original, isNew, hasDefaultDeadline }: AssignmentFormProps): ReactElement {
+  const { t } = useTranslation();
+  const { haptics } = useServices();
+  const runCommand = useCommand();
+  const requestReminderPermission = useRequestReminderPermission();
+  const { chooseScope, deleteWithUndo } = useAssignmentActions();
+  const { form, courses, course, timetable, changeCourse, changeDeadline } = useAssignmentForm(
+    original,
+    hasDefaultDeadline,
+  );
+  const { control } = form;
+  const isStored = useDatabaseQuery(
+    ['isAssignmentStored', original.id],
+    (database) => findAssignment(database, original.id) !== null,
+  );
+  const kindOptions = ASSIGNMENT_KINDS.map((kind) => ({
+    value: kind,
+    label: t(`assignments.kinds.${kind}`),
+    icon: KIND_ICONS[kind],
+  }));
+
+  async function submitAssignment(input: AssignmentInput): Promise<boolean> {
+    const hasChanges = Object.keys(diffAssignment(original, input)).length > 0;
+    const scope = hasChanges ? await chooseScope(original, 'save') : 'single';
+    if (scope === null) return false;
+    const result = runCommand((database, now) => saveAssignment(database, { original, input, scope }, now));
+    if (result.kind === 'failed') return false;
+    if (input.isDone && original.doneAt === null) haptics.playSuccess();
+    if (hasEnabledReminder(input)) void requestReminderPermission();
+    return true;
+  }
+
+  return (
+    <FormScreen
+      title={t(isNew ? 'assignments.form.createTitle' : 'assignments.form.editTitle')}
+      form={form}
+      onSubmit={submitAssignment}
+      deleteAction={
+        !isNew && isStored
+          ? { label: t('assignments.form.delete'), onDelete: () => deleteWithUndo(original) }
+          : undefined
+      }
+    >
+      {!isNew && !isStored && (
+        <Banner icon={Trash} title={t('assignments.form.deletedTitle')} message={t('assignments.form.saveToRestore')} />
+      )}
+      <FormSection>
+        <FormTextField
+          control={control}
+          name="title"
+          label={t('assignments.form.title')}
+          variant="title"
+          autoFocus={isNew}
+        />
+        <CardContent>
+          <FormField
+            control={control}
+            name="kind"
+            render={(field) => <ChipGroup label={t('assignments.form.kind')} options={kindOptions} {...field} />}
+          />
+        </CardContent>
+        {courses.length > 0 && <CourseField courses={courses} course={course} onChange={changeCourse} />}
+      </FormSection>
+      <DeadlineSection control={control} timetable={timetable} onChange={changeDeadline} />
+      <ReminderSection control={control} />
+      <FormSection label={t('common.memo')}>
+        <FormTextField
+          control={control}
+          name="memo"
+          label={t('common.memo')}
+          placeholder={t('assignments.form.memoPlaceholder')}
+          variant="multiline"
+        />
+      </FormSection>
+      {original.seriesId === null && <RepeatSection control={control} timetable={timetable} />}
+      <FormSection footnote={original.seriesId === null ? undefined : t('assignments.form.inSeries')}>
+        <FormSwitchRow control={control} name="isDone" label={t('common.done')} />
+      </FormSection>
+    </FormScreen>
+  );
+}

@@ -1,0 +1,18 @@
+import CalendarOff from 'lucide-react-native/icons/calendar-off';
+import type { ReactElement } from 'react';
+
+import { useTranslation } from '../../i18n/I18nProvider';
+import { EmptyState } from '../EmptyState';
+import { Screen } from '../Screen';
+import { useModalHeader } from './useModalHeader';
+
+/** Replaces a form whose record was deleted before the form opened. */
+export function MissingRecordScreen({ title, message }: { title: string; message: string }): ReactElement {
+  const { t } = useTranslation();
+  useModalHeader({ title: '', cancelLabel: t('common.close') });
+  return (
+    <Screen>
+      <EmptyState icon={CalendarOff} tint="neutral" title={title} message={message} />
+    </Screen>
+  );
+}

@@ -1,7 +1,7 @@
 import { and, eq, gte, ne } from 'drizzle-orm';
 
 import {
-  applyChanges,
+  applyAssignmentChanges,
   applySeriesChanges,
   diffAssignment,
   shiftCustomReminder,
@@ -35,7 +35,7 @@ export function saveAssignment(database: Database, { original, input, scope }: A
   const hasDoneChanged = input.isDone !== (original.doneAt !== null);
   const changedDoneAt = input.isDone ? now : null;
   const edited = unlinkDeletedCourse(database, {
-    ...applyChanges(stored, changes),
+    ...applyAssignmentChanges(stored, changes),
     doneAt: hasDoneChanged ? changedDoneAt : stored.doneAt,
   });
   const following = scope === 'following' ? listFollowingAssignments(database, original) : [];

@@ -1,5 +1,5 @@
 import type { Plan } from '../domain/model';
-import { applyPlanEdit, getPlanEdit } from '../domain/plans/planEdits';
+import { applyPlanEdit, diffPlan } from '../domain/plans/planEdits';
 import { listOccurrences, type PlanInput } from '../domain/plans/planForm';
 import { toTiming, type PlanSchedule } from '../domain/plans/planSchedule';
 import type { SeriesScope } from '../domain/series';
@@ -46,7 +46,7 @@ export function updatePlans(database: Database, planId: string, input: PlanInput
   if (plan === null) return createPlans(database, input);
   const [firstSchedule = input.schedule, ...laterSchedules] = listOccurrences(input.schedule, input.repeat);
   const seriesId = laterSchedules.length > 0 ? (plan.seriesId ?? createId()) : plan.seriesId;
-  const edit = getPlanEdit(plan, { ...input, schedule: firstSchedule });
+  const edit = diffPlan(plan, { ...input, schedule: firstSchedule });
   upsertPlans(database, [
     ...listPlansInScope(database, plan, scope).map((member) => ({ ...applyPlanEdit(member, edit), seriesId })),
     ...laterSchedules.map((schedule) => buildPlan(input, schedule, seriesId)),

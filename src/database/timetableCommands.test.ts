@@ -12,7 +12,7 @@ import { createTestDatabase } from '../../test/sqlite/createTestDatabase';
 import type { CourseSlot, Timetable } from '../domain/model';
 import { listSessions } from '../domain/sessions';
 import type { WeekListPolicy } from '../domain/timetables/timetableChanges';
-import type { TimetableDraft } from '../domain/timetables/timetableSchemas';
+import type { TimetableInput } from '../domain/timetables/timetableSchemas';
 import { findAssignment, upsertAssignments } from './assignments';
 import type { Database } from './database';
 import { createTimetable, deleteTimetable, duplicateTimetable, updateTimetable } from './timetableCommands';
@@ -42,7 +42,7 @@ function loadTimetable(timetableId = 'timetable') {
   return findTimetable(database, timetableId)!;
 }
 
-function applyChanges(changes: Partial<TimetableDraft>, policy: WeekListPolicy = 'keepDates') {
+function applyChanges(changes: Partial<TimetableInput>, policy: WeekListPolicy = 'keepDates') {
   return updateTimetable(database, 'timetable', { ...loadTimetable(), ...changes }, policy);
 }
 
@@ -63,7 +63,7 @@ test('a new timetable becomes active', () => {
 });
 
 describe('updateTimetable', () => {
-  test.each<[string, Partial<CourseSlot>, Partial<TimetableDraft>]>([
+  test.each<[string, Partial<CourseSlot>, Partial<TimetableInput>]>([
     ['periodInUse', { time: buildPeriodTime(2, 3) }, { periods: periods.slice(0, 2) }],
     ['dayInUse', {}, { days: [2, 3, 4, 5] }],
     ['termRequired', { recurrence: buildWeeklyRecurrence(1, [1, 3]) }, { term: null }],
@@ -130,7 +130,7 @@ describe('updateTimetable', () => {
     expect(listStoredSessions()).toEqual([]);
   });
 
-  test.each<[string, Partial<TimetableDraft>]>([
+  test.each<[string, Partial<TimetableInput>]>([
     ['a holiday covers its date', { holidays: [buildHoliday({ startDate: '2025-04-14' })] }],
     ['the term starts after its date', { term: { from: '2025-05-05', to: '2025-07-25' } }],
     ['the term is removed', { term: null }],

@@ -12,7 +12,7 @@ import {
   type TimetableConflict,
   type WeekListPolicy,
 } from '../domain/timetables/timetableChanges';
-import type { TimetableDraft } from '../domain/timetables/timetableSchemas';
+import type { TimetableInput } from '../domain/timetables/timetableSchemas';
 import type { AssignmentDeletionChoice } from './courseCommands';
 import { upsertCourse } from './courses';
 import { createId } from './createId';
@@ -31,23 +31,23 @@ export type UpdateTimetableResult =
   { kind: 'saved' } | { kind: 'timetableNotFound' } | { kind: 'conflict'; conflict: TimetableConflict };
 
 /** The new timetable becomes active. */
-export function createTimetable(database: Database, draft: TimetableDraft, now: Instant): void {
-  upsertTimetableSettings(database, { ...draft, id: createId(), isActive: true, createdAt: now });
+export function createTimetable(database: Database, input: TimetableInput, now: Instant): void {
+  upsertTimetableSettings(database, { ...input, id: createId(), isActive: true, createdAt: now });
 }
 
 export function updateTimetable(
   database: Database,
   timetableId: string,
-  draft: TimetableDraft,
+  input: TimetableInput,
   policy: WeekListPolicy,
 ): UpdateTimetableResult {
   const timetable = findTimetable(database, timetableId);
   if (timetable === null) return { kind: 'timetableNotFound' };
-  const conflict = findTimetableConflict(timetable, draft, policy);
+  const conflict = findTimetableConflict(timetable, input, policy);
   if (conflict !== undefined) return { kind: 'conflict', conflict };
 
-  upsertTimetableSettings(database, { ...timetable, ...draft });
-  for (const course of adaptCourses(timetable, draft, policy)) upsertCourse(database, course);
+  upsertTimetableSettings(database, { ...timetable, ...input });
+  for (const course of adaptCourses(timetable, input, policy)) upsertCourse(database, course);
   return { kind: 'saved' };
 }
 

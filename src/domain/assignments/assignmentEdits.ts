@@ -31,7 +31,7 @@ export function diffAssignment(original: EditableFields, edited: EditableFields)
 }
 
 /** Sets `isUserEdited` when a later import would overwrite one of `changes`. */
-export function applyChanges(assignment: Assignment, changes: AssignmentChanges): Assignment {
+export function applyAssignmentChanges(assignment: Assignment, changes: AssignmentChanges): Assignment {
   const hasImportedFieldChanged = assignment.importKey !== null && IMPORTED_FIELDS.some((field) => field in changes);
   return { ...assignment, ...changes, isUserEdited: assignment.isUserEdited || hasImportedFieldChanged };
 }
@@ -57,7 +57,7 @@ export function applySeriesChanges(member: Assignment, original: Assignment, cha
     addDays(toLocalDate(member.deadline), countDayShift(original.deadline, edited.deadline)),
     toTimeOfDay(hasTimeChanged ? edited.deadline : member.deadline),
   );
-  return applyChanges(member, {
+  return applyAssignmentChanges(member, {
     ...changes,
     ...('deadline' in changes && { deadline }),
     ...('customReminderAt' in changes && { customReminderAt: shiftCustomReminder(edited, deadline) }),

@@ -25,11 +25,11 @@ const courseFieldsSchema = v.object({
   slots: v.custom<CourseSlot[]>(Array.isArray),
 });
 
-export type CourseFormInput = v.InferInput<typeof courseFieldsSchema>;
-export type CourseFormOutput = v.InferOutput<typeof courseFieldsSchema>;
+export type CourseFormValues = v.InferInput<typeof courseFieldsSchema>;
+export type CourseInput = v.InferOutput<typeof courseFieldsSchema>;
 
 /** A course needs a slot, unless an import stored it without one, as it does for a feed of deadlines. */
-export function buildCourseFormSchema(course: Course): v.GenericSchema<CourseFormInput, CourseFormOutput> {
+export function buildCourseFormSchema(course: Course): v.GenericSchema<CourseFormValues, CourseInput> {
   const isSlotOptional = course.importKey !== null && course.slots.length === 0;
   return v.object({
     ...courseFieldsSchema.entries,
@@ -63,7 +63,7 @@ export function buildNewCourse(
   };
 }
 
-export function toCourseFormInput(course: Course): CourseFormInput {
+export function toCourseFormValues(course: Course): CourseFormValues {
   const { name, credits, color, absenceLimit, notifyEnabled, notifyMinutesBefore, notifyIncludeRoom } = course;
   return {
     name,

@@ -12,11 +12,11 @@ export const sessionFormSchema = v.object({
   room: buildOptionalTextSchema(MAX_TEXT_LENGTH.room),
 });
 
-export type SessionFormInput = v.InferInput<typeof sessionFormSchema>;
-export type SessionFormOutput = v.InferOutput<typeof sessionFormSchema>;
+export type SessionFormValues = v.InferInput<typeof sessionFormSchema>;
+export type SessionInput = v.InferOutput<typeof sessionFormSchema>;
 
 /** An edit also revokes a cancellation, so a cancelled session can be moved to a new date. */
-export type SessionChange = { kind: 'cancel' } | { kind: 'restore' } | ({ kind: 'edit' } & SessionFormOutput);
+export type SessionChange = { kind: 'cancel' } | { kind: 'restore' } | ({ kind: 'edit' } & SessionInput);
 
 export function isOverrideEmpty({ isCancelled, newDate, room, time }: SessionOverride): boolean {
   return !isCancelled && newDate === null && room === null && time === null;

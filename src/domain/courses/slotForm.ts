@@ -23,17 +23,17 @@ const slotFieldsSchema = v.object({
   notify: v.boolean(),
 });
 
-export type SlotFormInput = v.InferInput<typeof slotFieldsSchema>;
-export type SlotFormOutput = v.InferOutput<typeof slotFieldsSchema>;
+export type SlotFormValues = v.InferInput<typeof slotFieldsSchema>;
+export type SlotInput = v.InferOutput<typeof slotFieldsSchema>;
 
-type SlotSchedule = Omit<SlotFormInput, 'room' | 'label'>;
+type SlotSchedule = Omit<SlotFormValues, 'room' | 'label'>;
 
 /** `hasAttendance` is true when the edited slot has an attendance record. */
 export function buildSlotFormSchema(
   term: DateRange | null,
   hasAttendance: boolean,
-): v.GenericSchema<SlotFormInput, SlotFormOutput> {
-  const isWeekly = (values: SlotFormOutput): boolean => values.recurrenceKind === 'weekly';
+): v.GenericSchema<SlotFormValues, SlotInput> {
+  const isWeekly = (values: SlotInput): boolean => values.recurrenceKind === 'weekly';
   return v.pipe(
     slotFieldsSchema,
     v.forward(
@@ -86,7 +86,7 @@ export function buildAdditionalSlot(id: string, course: Course): CourseSlot {
 }
 
 /** `defaultDate` fills the date field of a weekly `slot`. */
-export function toSlotFormInput(slot: CourseSlot, timetable: Timetable, defaultDate: LocalDate): SlotFormInput {
+export function toSlotFormValues(slot: CourseSlot, timetable: Timetable, defaultDate: LocalDate): SlotFormValues {
   const { time, recurrence } = slot;
   const weekNumbers = recurrence.kind === 'weekly' ? recurrence.weekNumbers : null;
   return {
@@ -134,7 +134,7 @@ function listRecurrences(values: SlotSchedule, term: DateRange | null, firstWeek
  * on the weekday of `baseSlot` while that is selected, so attendance records stay with their weekday.
  */
 export function buildSlotsFromForm(
-  values: SlotFormOutput,
+  values: SlotInput,
   baseSlot: CourseSlot,
   term: DateRange | null,
   createSlotId: (index: number) => string,

@@ -1,10 +1,10 @@
 import { buildPlan, buildPlanInput, buildPlanSchedule } from '../../../test/builders';
 import type { Plan } from '../model';
-import { applyPlanEdit, getPlanEdit } from './planEdits';
+import { applyPlanEdit, diffPlan } from './planEdits';
 import type { PlanInput } from './planForm';
 
 function editPlan(plan: Plan, overrides: Partial<PlanInput>) {
-  return applyPlanEdit(plan, getPlanEdit(plan, buildPlanInput(overrides)));
+  return applyPlanEdit(plan, diffPlan(plan, buildPlanInput(overrides)));
 }
 
 describe('an imported plan', () => {

@@ -16,7 +16,7 @@ function isSameText(storedText: string | null, inputText: string | null): boolea
   return (storedText ?? '').trim() === (inputText ?? '');
 }
 
-export function getPlanEdit(plan: Plan, input: PlanInput): PlanEdit {
+export function diffPlan(plan: Plan, input: PlanInput): PlanEdit {
   const { title, category, location, memo, reminderOffsetMinutes, schedule } = input;
   const fields: PlanEdit['fields'] = {};
   if (!isSameText(plan.title, title)) fields.title = title;

@@ -1,12 +1,12 @@
 import * as v from 'valibot';
 
 import { buildPlan, buildPlanSchedule } from '../../../test/builders';
-import { moveRepeatWeekday, planFormSchema, toPlanForm, type PlanFormValues } from './planForm';
+import { moveRepeatWeekday, planFormSchema, toPlanFormValues, type PlanFormValues } from './planForm';
 
 type Repeat = NonNullable<PlanFormValues['repeat']>;
 
 function findFirstIssue(overrides: Partial<PlanFormValues>) {
-  const issue = v.safeParse(planFormSchema, { ...toPlanForm(buildPlan()), ...overrides }).issues?.[0];
+  const issue = v.safeParse(planFormSchema, { ...toPlanFormValues(buildPlan()), ...overrides }).issues?.[0];
   return issue && `${v.getDotPath(issue)}: ${issue.message}`;
 }
 

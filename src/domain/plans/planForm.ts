@@ -57,11 +57,18 @@ export type PlanFormValues = v.InferInput<typeof planFormSchema>;
 /** Validated form values. */
 export type PlanInput = v.InferOutput<typeof planFormSchema>;
 
-export function buildEmptyPlanForm(schedule: PlanSchedule, reminderOffsetMinutes: number | null): PlanFormValues {
+export function buildNewPlanFormValues(schedule: PlanSchedule, reminderOffsetMinutes: number | null): PlanFormValues {
   return { title: '', category: 'other', schedule, repeat: null, location: '', memo: '', reminderOffsetMinutes };
 }
 
-export function toPlanForm({ title, category, timing, location, memo, reminderOffsetMinutes }: Plan): PlanFormValues {
+export function toPlanFormValues({
+  title,
+  category,
+  timing,
+  location,
+  memo,
+  reminderOffsetMinutes,
+}: Plan): PlanFormValues {
   return {
     title,
     category,

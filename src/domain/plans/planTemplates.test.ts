@@ -1,5 +1,5 @@
 import { buildPlan, buildPlanSchedule, buildTimedTiming } from '../../../test/builders';
-import { buildEmptyPlanForm } from './planForm';
+import { buildNewPlanFormValues } from './planForm';
 import { applyTemplate, selectTemplates } from './planTemplates';
 
 test('plans with the same title and times give one template', () => {
@@ -15,7 +15,7 @@ test('plans with the same title and different times give two templates', () => {
 });
 
 test('an overnight template ends on the day after the selected date', () => {
-  const values = buildEmptyPlanForm(buildPlanSchedule({ startDate: '2025-06-01' }), null);
+  const values = buildNewPlanFormValues(buildPlanSchedule({ startDate: '2025-06-01' }), null);
   const template = buildPlan({ timing: buildTimedTiming('2025-05-05T22:00', '2025-05-06T02:00') });
 
   expect(applyTemplate(values, template).schedule).toEqual(

@@ -1,6 +1,6 @@
 import { groupBy } from '../collections';
 import type { Plan } from '../model';
-import { toPlanForm, type PlanFormValues } from './planForm';
+import { toPlanFormValues, type PlanFormValues } from './planForm';
 import { moveStartDate, toSchedule } from './planSchedule';
 
 const MAX_TEMPLATE_COUNT = 6;
@@ -19,7 +19,7 @@ export function selectTemplates(recentPlans: readonly Plan[]): Plan[] {
 
 /** Keeps the start date, repeat and memo of `values`; a template's memo is usually about its own day. */
 export function applyTemplate(values: PlanFormValues, template: Plan): PlanFormValues {
-  const templateValues = toPlanForm(template);
+  const templateValues = toPlanFormValues(template);
   return {
     ...templateValues,
     schedule: moveStartDate(templateValues.schedule, values.schedule.startDate),

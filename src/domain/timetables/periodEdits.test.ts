@@ -1,9 +1,9 @@
 import { findCommonPeriodLength, setPeriodCount, setPeriodLength } from './periodEdits';
 import { DEFAULT_PERIODS } from '../periods';
-import { DEFAULT_TIMETABLE_INPUT } from './timetableDefaults';
+import { DEFAULT_TIMETABLE_FORM_VALUES } from './timetableDefaults';
 import type { TimeRange } from '../times';
 
-const defaultPeriods = DEFAULT_TIMETABLE_INPUT.periods;
+const defaultPeriods = DEFAULT_TIMETABLE_FORM_VALUES.periods;
 
 function formatPeriods(periods: TimeRange[]) {
   return periods.map(({ startTime, endTime }) => `${startTime}-${endTime}`);

@@ -5,7 +5,7 @@ import type { Course, CourseSlot, Timetable } from '../model';
 import { resolveSlotTime } from '../periods';
 import { listCurrentSlots } from '../courses/slots';
 import { getWeekNumber } from '../terms';
-import type { TimetableDraft } from './timetableSchemas';
+import type { TimetableInput } from './timetableSchemas';
 
 /** What slots with week lists do when week 1 changes. */
 export type WeekListPolicy = 'moveWithTerm' | 'keepDates';
@@ -37,37 +37,37 @@ export function isWeekListPolicyRequired(timetable: Timetable, term: DateRange |
   );
 }
 
-/** Returns the first current slot's reason to refuse `draft`. Retired slots never block a change. */
+/** Returns the first current slot's reason to refuse `input`. Retired slots never block a change. */
 export function findTimetableConflict(
   timetable: Timetable,
-  draft: TimetableDraft,
+  input: TimetableInput,
   policy: WeekListPolicy,
 ): TimetableConflict | undefined {
-  const removedDays = timetable.days.filter((weekday) => !draft.days.includes(weekday));
-  const weekShift = policy === 'keepDates' ? countWeekShift(timetable.term, draft.term) : 0;
+  const removedDays = timetable.days.filter((weekday) => !input.days.includes(weekday));
+  const weekShift = policy === 'keepDates' ? countWeekShift(timetable.term, input.term) : 0;
 
   for (const { name: courseName, slots } of timetable.courses) {
     for (const { time, recurrence } of listCurrentSlots({ slots })) {
-      if (time.kind === 'periods' && time.periodTo > draft.periods.length) {
+      if (time.kind === 'periods' && time.periodTo > input.periods.length) {
         return { kind: 'periodInUse', courseName };
       }
       if (recurrence.kind === 'oneDate') continue;
       const { weekday, weekNumbers } = recurrence;
       if (removedDays.includes(weekday)) return { kind: 'dayInUse', courseName };
       if (weekNumbers === null) continue;
-      if (draft.term === null) return { kind: 'termRequired', courseName };
+      if (input.term === null) return { kind: 'termRequired', courseName };
       if (renumberWeeks(weekNumbers, weekShift).length === 0) return { kind: 'noWeeksLeft', courseName };
     }
   }
   return undefined;
 }
 
-/** Returns the courses of `timetable` as they must be stored with `draft`, which must have no conflict. */
-export function adaptCourses(timetable: Timetable, draft: TimetableDraft, policy: WeekListPolicy): Course[] {
-  const weekShift = countWeekShift(timetable.term, draft.term);
+/** Returns the courses of `timetable` as they must be stored with `input`, which must have no conflict. */
+export function adaptCourses(timetable: Timetable, input: TimetableInput, policy: WeekListPolicy): Course[] {
+  const weekShift = countWeekShift(timetable.term, input.term);
 
   function adaptTime({ time }: CourseSlot): CourseSlot['time'] {
-    const isPeriodRemoved = time.kind === 'periods' && time.periodTo > draft.periods.length;
+    const isPeriodRemoved = time.kind === 'periods' && time.periodTo > input.periods.length;
     return isPeriodRemoved ? { kind: 'customTime', ...resolveSlotTime(time, timetable.periods) } : time;
   }
 
@@ -77,7 +77,7 @@ export function adaptCourses(timetable: Timetable, draft: TimetableDraft, policy
     // A retired slot is history, so it keeps its dates under either policy.
     if (effectiveUntil === null && policy === 'moveWithTerm') return slot;
 
-    const weekNumbers = draft.term === null ? [] : renumberWeeks(recurrence.weekNumbers, weekShift);
+    const weekNumbers = input.term === null ? [] : renumberWeeks(recurrence.weekNumbers, weekShift);
     if (weekNumbers.length === 0 && effectiveUntil !== null) {
       // An empty effective range yields no session, and the slot remains for its attendance records.
       return { ...slot, recurrence: { ...recurrence, weekNumbers: null }, effectiveFrom: addDays(effectiveUntil, 1) };

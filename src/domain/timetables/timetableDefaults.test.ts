@@ -1,6 +1,6 @@
 import { buildHoliday, buildTimetable } from '../../../test/builders';
 import {
-  buildNextTermInput,
+  buildNextTermFormValues,
   setRangeStart,
   suggestHolidayDate,
   suggestSourceDate,
@@ -17,7 +17,7 @@ test('a suggested term ends on the Friday of week 15', () => {
 test('the next term starts on the Monday after the previous one and has as many weeks', () => {
   const timetable = buildTimetable({ term: { from: '2025-04-07', to: '2025-04-25' } });
 
-  expect(buildNextTermInput(timetable, '2025-04-26').term).toEqual({ from: '2025-04-28', to: '2025-05-16' });
+  expect(buildNextTermFormValues(timetable, '2025-04-26').term).toEqual({ from: '2025-04-28', to: '2025-05-16' });
 });
 
 test('a start inside a range keeps the end', () => {

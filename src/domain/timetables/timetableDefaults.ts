@@ -15,16 +15,16 @@ import {
 import type { Holiday, Timetable } from '../model';
 import { DEFAULT_PERIOD_COUNT, DEFAULT_PERIODS } from '../periods';
 import { countTermWeeks, isDateInTerm } from '../terms';
-import type { HolidayInput, TimetableInput } from './timetableSchemas';
+import type { HolidayFormValues, TimetableFormValues } from './timetableSchemas';
 
 const DEFAULT_TERM_WEEK_COUNT = 15;
 const MONDAY_TO_FRIDAY_DAY_COUNT = 4;
 
-type TermCalendar = Pick<TimetableInput, 'days' | 'term' | 'substituteDays'> & {
+type TermCalendar = Pick<TimetableFormValues, 'days' | 'term' | 'substituteDays'> & {
   holidays: Pick<Holiday, 'startDate' | 'endDate'>[];
 };
 
-export const DEFAULT_TIMETABLE_INPUT: TimetableInput = {
+export const DEFAULT_TIMETABLE_FORM_VALUES: TimetableFormValues = {
   title: '',
   days: [1, 2, 3, 4, 5],
   term: null,
@@ -33,19 +33,26 @@ export const DEFAULT_TIMETABLE_INPUT: TimetableInput = {
   substituteDays: [],
 };
 
-export function toHolidayInput(holiday: Holiday): HolidayInput {
+export function toHolidayFormValues(holiday: Holiday): HolidayFormValues {
   return { ...holiday, name: holiday.name ?? '' };
 }
 
-export function toTimetableInput({ title, days, term, periods, holidays, substituteDays }: Timetable): TimetableInput {
-  return { title, days, term, periods, holidays: holidays.map(toHolidayInput), substituteDays };
+export function toTimetableFormValues({
+  title,
+  days,
+  term,
+  periods,
+  holidays,
+  substituteDays,
+}: Timetable): TimetableFormValues {
+  return { title, days, term, periods, holidays: holidays.map(toHolidayFormValues), substituteDays };
 }
 
 /** Keeps the days, the periods and the number of weeks. The term starts on the first Monday after the previous one. */
-export function buildNextTermInput({ days, periods, term }: Timetable, today: LocalDate): TimetableInput {
-  if (term === null) return { ...DEFAULT_TIMETABLE_INPUT, days, periods };
+export function buildNextTermFormValues({ days, periods, term }: Timetable, today: LocalDate): TimetableFormValues {
+  if (term === null) return { ...DEFAULT_TIMETABLE_FORM_VALUES, days, periods };
   const from = getStartOfWeek(getLaterDate(today, addDays(term.to, DAYS_PER_WEEK)), MONDAY);
-  return { ...DEFAULT_TIMETABLE_INPUT, days, periods, term: suggestTerm(from, countTermWeeks(term)) };
+  return { ...DEFAULT_TIMETABLE_FORM_VALUES, days, periods, term: suggestTerm(from, countTermWeeks(term)) };
 }
 
 /** The term starts on `from` and ends on the Friday of its last week, or on `from` if that is later. */

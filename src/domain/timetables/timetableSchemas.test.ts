@@ -1,18 +1,18 @@
 import * as v from 'valibot';
 
 import { buildSemesterTimetable, readSemester, SEMESTER_NAMES } from '../../../test/semesters';
-import { DEFAULT_TIMETABLE_INPUT, toTimetableInput } from './timetableDefaults';
-import { timetableSchema, type TimetableInput } from './timetableSchemas';
+import { DEFAULT_TIMETABLE_FORM_VALUES, toTimetableFormValues } from './timetableDefaults';
+import { timetableSchema, type TimetableFormValues } from './timetableSchemas';
 
 const term = { from: '2025-10-01', to: '2026-02-16' } as const;
 
-function listIssues(overrides: Partial<TimetableInput>) {
-  const input = { ...DEFAULT_TIMETABLE_INPUT, title: 'Fall', ...overrides };
+function listIssues(overrides: Partial<TimetableFormValues>) {
+  const input = { ...DEFAULT_TIMETABLE_FORM_VALUES, title: 'Fall', ...overrides };
   const { issues = [] } = v.safeParse(timetableSchema, input, { abortPipeEarly: true });
   return issues.map((issue) => `${v.getDotPath(issue)} ${issue.message}`);
 }
 
-test.each<[string, Partial<TimetableInput>]>([
+test.each<[string, Partial<TimetableFormValues>]>([
   ['a title of 40 supplementary code points', { title: '𠮷'.repeat(40) }],
   ['a term of 60 weeks', { term: { from: '2025-01-06', to: '2026-03-01' } }],
   [
@@ -34,7 +34,7 @@ test.each<[string, Partial<TimetableInput>]>([
   expect(listIssues(overrides)).toEqual([]);
 });
 
-test.each<[string, Partial<TimetableInput>, string]>([
+test.each<[string, Partial<TimetableFormValues>, string]>([
   ['a blank title', { title: '  ' }, 'title required'],
   ['a title of 41 code points', { title: 'a'.repeat(41) }, 'title tooLong:40'],
   ['no days', { days: [] }, 'days noTimetableDays'],
@@ -90,5 +90,5 @@ test.each<[string, Partial<TimetableInput>, string]>([
 });
 
 test.each(SEMESTER_NAMES)('accepts the %s semester', (name) => {
-  expect(listIssues(toTimetableInput(buildSemesterTimetable(readSemester(name))))).toEqual([]);
+  expect(listIssues(toTimetableFormValues(buildSemesterTimetable(readSemester(name))))).toEqual([]);
 });

@@ -63,15 +63,15 @@ function isFirstOnDate({ date }: SubstituteDay, index: number, substituteDays: S
   return substituteDays.findIndex((substituteDay) => substituteDay.date === date) === index;
 }
 
-export type HolidayInput = v.InferInput<typeof holidaySchema>;
+export type HolidayFormValues = v.InferInput<typeof holidaySchema>;
 
 /** The part of a timetable that its form edits. */
-export type TimetableDraft = Pick<Timetable, 'title' | 'days' | 'term' | 'periods' | 'holidays' | 'substituteDays'>;
+export type TimetableInput = Pick<Timetable, 'title' | 'days' | 'term' | 'periods' | 'holidays' | 'substituteDays'>;
 
-export type TimetableInput = Omit<TimetableDraft, 'holidays'> & { holidays: HolidayInput[] };
+export type TimetableFormValues = Omit<TimetableInput, 'holidays'> & { holidays: HolidayFormValues[] };
 
 /** It is lazy because the rules of a substitute day depend on the term in the same input. */
-export const timetableSchema: v.GenericSchema<TimetableInput, TimetableDraft> = v.lazy((input) =>
+export const timetableSchema: v.GenericSchema<TimetableFormValues, TimetableInput> = v.lazy((input) =>
   v.object({
     title: buildRequiredTextSchema(MAX_TEXT_LENGTH.timetableTitle),
     days: v.pipe(v.array(weekdaySchema), v.nonEmpty('noTimetableDays')),
@@ -79,7 +79,7 @@ export const timetableSchema: v.GenericSchema<TimetableInput, TimetableDraft> = 
     periods: periodsSchema,
     holidays: v.array(holidaySchema),
     substituteDays: v.pipe(
-      v.array(buildSubstituteDaySchema((input as TimetableInput).term)),
+      v.array(buildSubstituteDaySchema((input as TimetableFormValues).term)),
       v.checkItems(isFirstOnDate, 'duplicateSubstituteDay'),
     ),
   }),

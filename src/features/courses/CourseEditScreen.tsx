@@ -4,7 +4,7 @@ import { useEffect, type ReactElement } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 
 import { previewCourseEdit } from '../../domain/courses/courseEditPreview';
-import { buildCourseFormSchema, toCourseFormInput, type CourseFormOutput } from '../../domain/courses/courseForm';
+import { buildCourseFormSchema, toCourseFormValues, type CourseInput } from '../../domain/courses/courseForm';
 import { useTranslation } from '../../i18n/I18nProvider';
 import type { CourseEditParams, ScreenProps } from '../../routes';
 import { useToday } from '../../services/NowProvider';
@@ -35,7 +35,7 @@ function CourseForm({ timetable, course, params }: CourseEditTarget & { params: 
   const deleteCourse = useDeleteCourse();
   const form = useForm({
     resolver: valibotResolver(buildCourseFormSchema(course)),
-    defaultValues: toCourseFormInput(course),
+    defaultValues: toCourseFormValues(course),
   });
   const { control, setValue, getValues } = form;
   const slots = useWatch({ control, name: 'slots' });
@@ -52,7 +52,7 @@ function CourseForm({ timetable, course, params }: CourseEditTarget & { params: 
     navigation.navigate('SlotEdit', { formParams: params, course: { ...course, room, slots }, slotId });
   }
 
-  function submitCourse(values: CourseFormOutput): boolean {
+  function submitCourse(values: CourseInput): boolean {
     if (preview.conflicts.some(({ isBlocking }) => isBlocking)) return false;
     return saveCourse({ ...course, ...values }, isNew ? 'create' : 'update');
   }

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useWatch, type Control } from 'react-hook-form';
 
-import { MAX_ABSENCE_LIMIT, type CourseFormInput, type CourseFormOutput } from '../../domain/courses/courseForm';
+import { MAX_ABSENCE_LIMIT, type CourseFormValues, type CourseInput } from '../../domain/courses/courseForm';
 import { COURSE_OFFSET_OPTIONS_MINUTES, CREDIT_STEP, MAX_CREDITS } from '../../domain/limits';
 import { useLocalization, useTranslation } from '../../i18n/I18nProvider';
 import { CardContent } from '../../ui/Card';
@@ -14,7 +14,7 @@ import { SwitchRow } from '../../ui/SwitchRow';
 import { PermissionBanner } from '../reminders/PermissionBanner';
 import { useRequestReminderPermission } from '../reminders/useRequestReminderPermission';
 
-type SectionProps = { control: Control<CourseFormInput, unknown, CourseFormOutput> };
+type SectionProps = { control: Control<CourseFormValues, unknown, CourseInput> };
 
 /** The stepper position below 0, which stands for a null `absenceLimit`. */
 const NO_ABSENCE_LIMIT = -1;

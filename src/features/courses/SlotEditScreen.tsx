@@ -2,7 +2,7 @@ import { useRef, useState, type ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 
 import { createId } from '../../database/createId';
-import { buildAdditionalSlot, toSlotFormInput } from '../../domain/courses/slotForm';
+import { buildAdditionalSlot, toSlotFormValues } from '../../domain/courses/slotForm';
 import type { CourseSlot, Timetable } from '../../domain/model';
 import { useTranslation } from '../../i18n/I18nProvider';
 import type { ScreenProps } from '../../routes';
@@ -36,7 +36,7 @@ function SlotForm({ route, navigation, timetable }: ScreenProps<'SlotEdit'> & { 
   const [baseSlot] = useState(
     () => course.slots.find(({ id }) => id === slotId) ?? buildAdditionalSlot(createId(), course),
   );
-  const slotValues = toSlotFormInput(baseSlot, timetable, today);
+  const slotValues = toSlotFormValues(baseSlot, timetable, today);
   const defaultValues = slotId === null ? { ...slotValues, weekdays: [] } : slotValues;
   const { form, dates, conflict, otherSlots, buildSlots } = useSlotForm({ timetable, course, baseSlot, defaultValues });
   const { control } = form;

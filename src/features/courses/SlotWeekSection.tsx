@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useWatch, type UseFormReturn } from 'react-hook-form';
 
 import type { DateRange, LocalDate } from '../../domain/dates';
-import { getSelectedWeekNumbers, type SlotFormInput, type SlotFormOutput } from '../../domain/courses/slotForm';
+import { getSelectedWeekNumbers, type SlotFormValues, type SlotInput } from '../../domain/courses/slotForm';
 import { listTermWeekNumbers, WEEK_PATTERNS, type WeekPattern } from '../../domain/courses/slots';
 import { useLocalization, useTranslation } from '../../i18n/I18nProvider';
 import { joinDetails } from '../../i18n/joinDetails';
@@ -14,7 +14,7 @@ import { SegmentedControl } from '../../ui/SegmentedControl';
 import { ToggleGrid } from '../../ui/ToggleGrid';
 
 type SlotWeekSectionProps = {
-  form: UseFormReturn<SlotFormInput, unknown, SlotFormOutput>;
+  form: UseFormReturn<SlotFormValues, unknown, SlotInput>;
   term: DateRange | null;
   /** The dates that the current input produces, ascending. */
   dates: readonly LocalDate[];

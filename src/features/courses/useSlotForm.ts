@@ -9,26 +9,26 @@ import type { SlotConflict } from '../../domain/courses/slotConflicts';
 import {
   buildSlotFormSchema,
   buildSlotsFromForm,
-  type SlotFormInput,
-  type SlotFormOutput,
+  type SlotFormValues,
+  type SlotInput,
 } from '../../domain/courses/slotForm';
 import { listSlotDates } from '../../domain/courses/slots';
 import { compareStrings } from '../../domain/text';
 import { useToday } from '../../services/NowProvider';
 
-export type SlotFormControl = Control<SlotFormInput, unknown, SlotFormOutput>;
+export type SlotFormControl = Control<SlotFormValues, unknown, SlotInput>;
 
 /** `baseSlot` is the member of `course.slots` that is edited, or the starting point of a new one. */
-type SlotFormOptions = { timetable: Timetable; course: Course; baseSlot: CourseSlot; defaultValues: SlotFormInput };
+type SlotFormOptions = { timetable: Timetable; course: Course; baseSlot: CourseSlot; defaultValues: SlotFormValues };
 
 type SlotForm = {
-  form: UseFormReturn<SlotFormInput, unknown, SlotFormOutput>;
+  form: UseFormReturn<SlotFormValues, unknown, SlotInput>;
   /** The dates in the term that the current input produces, ascending. */
   dates: LocalDate[];
   conflict: SlotConflict | undefined;
   /** The current slots of the course except `baseSlot`. */
   otherSlots: CourseSlot[];
-  buildSlots: (values: SlotFormOutput) => CourseSlot[];
+  buildSlots: (values: SlotInput) => CourseSlot[];
 };
 
 export function useSlotForm({ timetable, course, baseSlot, defaultValues }: SlotFormOptions): SlotForm {

@@ -5,7 +5,7 @@ import { useState, type ReactElement } from 'react';
 import { useDatabaseQuery } from '../../commands/useDatabaseQuery';
 import { findPlan, listFollowingPlans } from '../../database/plans';
 import type { LocalDate } from '../../domain/dates';
-import { buildEmptyPlanForm, toPlanForm } from '../../domain/plans/planForm';
+import { buildNewPlanFormValues, toPlanFormValues } from '../../domain/plans/planForm';
 import { buildDefaultSchedule } from '../../domain/plans/planSchedule';
 import { toLocalDate } from '../../domain/times';
 import { useTranslation } from '../../i18n/I18nProvider';
@@ -29,7 +29,11 @@ function NewPlan({ date }: { date: LocalDate | undefined }): ReactElement {
   const [now] = useState(() => clock.getNow());
   const schedule = buildDefaultSchedule(date ?? toLocalDate(now), now);
   return (
-    <PlanForm defaultValues={buildEmptyPlanForm(schedule, defaultPlanOffsetMinutes)} plan={null} followingPlans={[]} />
+    <PlanForm
+      defaultValues={buildNewPlanFormValues(schedule, defaultPlanOffsetMinutes)}
+      plan={null}
+      followingPlans={[]}
+    />
   );
 }
 
@@ -41,7 +45,7 @@ function StoredPlan({ planId }: { planId: string }): ReactElement {
   // The form keeps the plan that it opened with, so that a deletion cannot remove typed text.
   const [openedPlan] = useState(storedPlan);
   if (openedPlan === null) return <MissingPlan />;
-  return <PlanForm {...openedPlan} defaultValues={toPlanForm(openedPlan.plan)} />;
+  return <PlanForm {...openedPlan} defaultValues={toPlanFormValues(openedPlan.plan)} />;
 }
 
 function MissingPlan(): ReactElement {

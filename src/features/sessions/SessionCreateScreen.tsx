@@ -1,7 +1,7 @@
 import { useState, type ReactElement } from 'react';
 
 import { createId } from '../../database/createId';
-import { buildAdditionalSlot, toSlotFormInput, type SlotFormOutput } from '../../domain/courses/slotForm';
+import { buildAdditionalSlot, toSlotFormValues, type SlotInput } from '../../domain/courses/slotForm';
 import { listCurrentSlots } from '../../domain/courses/slots';
 import { addDays, getLaterDate } from '../../domain/dates';
 import { useTranslation } from '../../i18n/I18nProvider';
@@ -33,7 +33,7 @@ function OneDateSlotForm({ timetable, course, isExam }: CourseEditTarget & { isE
   const saveCourse = useSaveCourse();
   const [baseSlot] = useState(() => buildAdditionalSlot(createId(), course));
   const tomorrow = addDays(today, 1);
-  const slotValues = toSlotFormInput(baseSlot, timetable, tomorrow);
+  const slotValues = toSlotFormValues(baseSlot, timetable, tomorrow);
   const examDate = getLaterDate(timetable.term?.to ?? tomorrow, tomorrow);
   const { form, conflict, otherSlots, buildSlots } = useSlotForm({
     timetable,
@@ -45,7 +45,7 @@ function OneDateSlotForm({ timetable, course, isExam }: CourseEditTarget & { isE
   });
   const { control } = form;
 
-  function submitSlot(values: SlotFormOutput): boolean {
+  function submitSlot(values: SlotInput): boolean {
     return saveCourse({ ...course, slots: [...otherSlots, ...buildSlots(values)] }, 'update');
   }
 

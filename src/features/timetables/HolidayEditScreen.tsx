@@ -9,7 +9,7 @@ import { deleteHoliday, upsertHoliday } from '../../database/timetableCommands';
 import type { LocalDate } from '../../domain/dates';
 import type { Holiday, Timetable } from '../../domain/model';
 import { findHoliday } from '../../domain/terms';
-import { toHolidayInput } from '../../domain/timetables/timetableDefaults';
+import { toHolidayFormValues } from '../../domain/timetables/timetableDefaults';
 import { holidaySchema } from '../../domain/timetables/timetableSchemas';
 import { useTranslation } from '../../i18n/I18nProvider';
 import type { ScreenProps } from '../../routes';
@@ -37,7 +37,7 @@ function HolidayForm({ timetable, date }: { timetable: Timetable; date: LocalDat
   );
   const form = useForm({
     resolver: valibotResolver(formSchema),
-    defaultValues: { holiday: toHolidayInput(initialHoliday) },
+    defaultValues: { holiday: toHolidayFormValues(initialHoliday) },
   });
 
   function saveHoliday({ holiday }: { holiday: Holiday }): boolean {

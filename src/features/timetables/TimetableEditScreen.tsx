@@ -5,11 +5,11 @@ import { useForm, useFormState } from 'react-hook-form';
 import type { LocalDate } from '../../domain/dates';
 import type { Timetable } from '../../domain/model';
 import {
-  buildNextTermInput,
-  DEFAULT_TIMETABLE_INPUT,
-  toTimetableInput,
+  buildNextTermFormValues,
+  DEFAULT_TIMETABLE_FORM_VALUES,
+  toTimetableFormValues,
 } from '../../domain/timetables/timetableDefaults';
-import { timetableSchema, type TimetableInput } from '../../domain/timetables/timetableSchemas';
+import { timetableSchema, type TimetableFormValues } from '../../domain/timetables/timetableSchemas';
 import { useTranslation } from '../../i18n/I18nProvider';
 import type { ScreenProps } from '../../routes';
 import { useToday } from '../../services/NowProvider';
@@ -44,9 +44,9 @@ export function TimetableEditScreen({ route: { params } }: ScreenProps<'Timetabl
 
 type TimetableFormProps = { params: TimetableEditParams; timetable: Timetable | null };
 
-function buildInitialInput({ params, timetable }: TimetableFormProps, today: LocalDate): TimetableInput {
-  if (timetable === null) return DEFAULT_TIMETABLE_INPUT;
-  return params.kind === 'nextTerm' ? buildNextTermInput(timetable, today) : toTimetableInput(timetable);
+function buildDefaultValues({ params, timetable }: TimetableFormProps, today: LocalDate): TimetableFormValues {
+  if (timetable === null) return DEFAULT_TIMETABLE_FORM_VALUES;
+  return params.kind === 'nextTerm' ? buildNextTermFormValues(timetable, today) : toTimetableFormValues(timetable);
 }
 
 function TimetableForm({ params, timetable }: TimetableFormProps): ReactElement {
@@ -54,7 +54,7 @@ function TimetableForm({ params, timetable }: TimetableFormProps): ReactElement 
   const today = useToday();
   const form = useForm({
     resolver: valibotResolver(timetableSchema),
-    defaultValues: buildInitialInput({ params, timetable }, today),
+    defaultValues: buildDefaultValues({ params, timetable }, today),
   });
   const { control } = form;
   const editedTimetable = params.kind === 'edit' ? timetable : null;

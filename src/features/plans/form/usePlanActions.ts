@@ -2,7 +2,7 @@ import { useCommand } from '../../../commands/useCommand';
 import { createPlans, deletePlansInScope, updatePlans } from '../../../database/planCommands';
 import { upsertPlans } from '../../../database/plans';
 import type { Plan } from '../../../domain/model';
-import { getPlanEdit, isPlanEditEmpty } from '../../../domain/plans/planEdits';
+import { diffPlan, isPlanEditEmpty } from '../../../domain/plans/planEdits';
 import type { PlanInput } from '../../../domain/plans/planForm';
 import { useTranslation } from '../../../i18n/I18nProvider';
 import { useSnackbar } from '../../../ui/SnackbarProvider';
@@ -21,7 +21,7 @@ export function usePlanActions(plan: Plan | null, hasFollowingPlans: boolean): P
   const requestPermission = useRequestReminderPermission();
 
   async function savePlan(input: PlanInput): Promise<boolean> {
-    const needsScope = plan !== null && hasFollowingPlans && !isPlanEditEmpty(getPlanEdit(plan, input));
+    const needsScope = plan !== null && hasFollowingPlans && !isPlanEditEmpty(diffPlan(plan, input));
     const scope = needsScope ? await chooseScope('save') : 'single';
     if (scope === null) return false;
     const result = runCommand((database) =>

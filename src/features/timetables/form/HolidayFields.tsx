@@ -3,7 +3,7 @@ import { useFormContext } from 'react-hook-form';
 
 import type { LocalDate } from '../../../domain/dates';
 import { setRangeStart } from '../../../domain/timetables/timetableDefaults';
-import type { HolidayInput } from '../../../domain/timetables/timetableSchemas';
+import type { HolidayFormValues } from '../../../domain/timetables/timetableSchemas';
 import { useTranslation } from '../../../i18n/I18nProvider';
 import { FormFieldError } from '../../../ui/form/FormFields';
 import { DateRangeRow } from '../../../ui/PickerRows';
@@ -14,8 +14,8 @@ type HolidayFieldsProps = {
   name: string;
   label: string;
   nameLabel: string;
-  value: HolidayInput;
-  onChange: (holiday: HolidayInput) => void;
+  value: HolidayFormValues;
+  onChange: (holiday: HolidayFormValues) => void;
 };
 
 export function HolidayFields({ name, label, nameLabel, value, onChange }: HolidayFieldsProps): ReactElement {

@@ -1,5 +1,5 @@
 import type { Control } from 'react-hook-form';
 
-import type { TimetableDraft, TimetableInput } from '../../../domain/timetables/timetableSchemas';
+import type { TimetableInput, TimetableFormValues } from '../../../domain/timetables/timetableSchemas';
 
-export type TimetableControlProps = { control: Control<TimetableInput, unknown, TimetableDraft> };
+export type TimetableControlProps = { control: Control<TimetableFormValues, unknown, TimetableInput> };

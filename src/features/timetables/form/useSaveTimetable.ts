@@ -4,7 +4,7 @@ import { useCommand } from '../../../commands/useCommand';
 import { createTimetable, updateTimetable } from '../../../database/timetableCommands';
 import type { Timetable } from '../../../domain/model';
 import { isWeekListPolicyRequired, type WeekListPolicy } from '../../../domain/timetables/timetableChanges';
-import type { TimetableDraft, TimetableInput } from '../../../domain/timetables/timetableSchemas';
+import type { TimetableInput, TimetableFormValues } from '../../../domain/timetables/timetableSchemas';
 import { useTranslation } from '../../../i18n/I18nProvider';
 import { useServices } from '../../../services/ServicesProvider';
 
@@ -18,8 +18,8 @@ const FIELD_BY_CONFLICT = {
 /** The returned function creates a timetable when `editedTimetable` is null, and resolves to true once saved. */
 export function useSaveTimetable(
   editedTimetable: Timetable | null,
-  setError: UseFormSetError<TimetableInput>,
-): (draft: TimetableDraft) => Promise<boolean> {
+  setError: UseFormSetError<TimetableFormValues>,
+): (input: TimetableInput) => Promise<boolean> {
   const { t } = useTranslation();
   const { dialogs } = useServices();
   const runCommand = useCommand();
@@ -36,14 +36,14 @@ export function useSaveTimetable(
     });
   }
 
-  return async function saveTimetable(draft) {
+  return async function saveTimetable(input) {
     if (editedTimetable === null) {
-      return runCommand((database, now) => createTimetable(database, draft, now)).kind === 'committed';
+      return runCommand((database, now) => createTimetable(database, input, now)).kind === 'committed';
     }
-    const policy = isWeekListPolicyRequired(editedTimetable, draft.term) ? await chooseWeekListPolicy() : 'keepDates';
+    const policy = isWeekListPolicyRequired(editedTimetable, input.term) ? await chooseWeekListPolicy() : 'keepDates';
     if (policy === null) return false;
 
-    const result = runCommand((database) => updateTimetable(database, editedTimetable.id, draft, policy));
+    const result = runCommand((database) => updateTimetable(database, editedTimetable.id, input, policy));
     if (result.kind === 'failed') return false;
     if (result.value.kind === 'conflict') {
       const { kind, courseName } = result.value.conflict;

@@ -3,7 +3,7 @@ import { sql } from 'drizzle-orm';
 import type { Database } from '../../src/database/database';
 import { findTimetable, listTimetableSummaries } from '../../src/database/timetables';
 import { addDays, type LocalDate } from '../../src/domain/dates';
-import { listSessionHistory } from '../../src/domain/sessionHistory';
+import { listSessionHistory } from '../../src/domain/attendance/sessionHistory';
 import { listSessions } from '../../src/domain/sessions';
 
 /** Returns a description of each broken invariant of the stored rows. */

@@ -16,7 +16,7 @@ import {
   PLAN_OFFSET_OPTIONS_MINUTES,
 } from '../../src/domain/limits';
 import { APPEARANCES, ASSIGNMENT_KINDS, PLAN_CATEGORIES } from '../../src/domain/model';
-import type { PlanInput } from '../../src/domain/planForm';
+import type { PlanInput } from '../../src/domain/plans/planForm';
 import { toLocalDate } from '../../src/domain/times';
 import { createPlans, deletePlansInScope, updatePlans } from '../../src/features/plans/planCommands';
 import { buildAssignment, buildPlan, buildPlanSchedule } from '../builders';

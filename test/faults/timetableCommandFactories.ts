@@ -21,13 +21,13 @@ import { addDays, WEEKDAYS } from '../../src/domain/dates';
 import { COURSE_OFFSET_OPTIONS_MINUTES, MAX_TEXT_LENGTH } from '../../src/domain/limits';
 import { ATTENDANCE_STATUSES, type Course, type CourseSlot } from '../../src/domain/model';
 import { DEFAULT_PERIODS } from '../../src/domain/periods';
-import type { SessionChange } from '../../src/domain/sessionChanges';
-import { listUnrecordedSessions } from '../../src/domain/sessionHistory';
+import type { SessionChange } from '../../src/domain/courses/sessionChanges';
+import { listUnrecordedSessions } from '../../src/domain/attendance/sessionHistory';
 import { listSessions } from '../../src/domain/sessions';
-import { buildSlotFormSchema, buildSlotsFromForm } from '../../src/domain/slotForm';
-import { listCurrentSlots, WEEK_PATTERNS } from '../../src/domain/slots';
+import { buildSlotFormSchema, buildSlotsFromForm } from '../../src/domain/courses/slotForm';
+import { listCurrentSlots, WEEK_PATTERNS } from '../../src/domain/courses/slots';
 import { toLocalDate } from '../../src/domain/times';
-import { buildSubstituteDaySchema, timetableSchema } from '../../src/domain/timetableSchemas';
+import { buildSubstituteDaySchema, timetableSchema } from '../../src/domain/timetables/timetableSchemas';
 import { buildCourse, buildHoliday, buildSlot } from '../builders';
 import {
   pickDate,

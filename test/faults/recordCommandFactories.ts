@@ -7,7 +7,7 @@ import { applyImport } from '../../src/database/calendarImport';
 import { deleteAllData } from '../../src/database/deleteAllData';
 import { upsertPlans } from '../../src/database/plans';
 import { updatePreferences } from '../../src/database/preferences';
-import { ASSIGNMENT_REPEATS, type AssignmentInput } from '../../src/domain/assignments/form';
+import { ASSIGNMENT_REPEATS, type AssignmentInput } from '../../src/domain/assignments/assignmentForm';
 import { addDays, getWeekday, WEEKDAYS } from '../../src/domain/dates';
 import {
   ASSIGNMENT_OFFSET_OPTIONS_MINUTES,

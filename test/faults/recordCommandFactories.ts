@@ -5,6 +5,7 @@ import { completeAssignment, findAssignment, reopenAssignment } from '../../src/
 import { loadBackup, restoreBackup } from '../../src/database/backup';
 import { applyImport } from '../../src/database/calendarImport';
 import { deleteAllData } from '../../src/database/deleteAllData';
+import { createPlans, deletePlansInScope, updatePlans } from '../../src/database/planCommands';
 import { upsertPlans } from '../../src/database/plans';
 import { updatePreferences } from '../../src/database/preferences';
 import { ASSIGNMENT_REPEATS, type AssignmentInput } from '../../src/domain/assignments/assignmentForm';
@@ -18,7 +19,6 @@ import {
 import { APPEARANCES, ASSIGNMENT_KINDS, PLAN_CATEGORIES } from '../../src/domain/model';
 import type { PlanInput } from '../../src/domain/plans/planForm';
 import { toLocalDate } from '../../src/domain/times';
-import { createPlans, deletePlansInScope, updatePlans } from '../../src/features/plans/planCommands';
 import { buildAssignment, buildPlan, buildPlanSchedule } from '../builders';
 import { buildAllDayEvent, buildCalendar, buildWeeklyMeeting } from '../calendars';
 import { planCalendarImport } from '../importCalendar';

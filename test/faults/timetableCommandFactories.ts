@@ -1,11 +1,11 @@
 import * as v from 'valibot';
 
-import { backfillAttendance, revertAttendanceBackfill } from '../../src/database/backfillAttendance';
-import { changeSession } from '../../src/database/changeSession';
+import { backfillAttendance, revertAttendanceBackfill } from '../../src/database/attendanceCommands';
+import { recordAttendance } from '../../src/database/attendanceCommands';
+import { deleteCourse } from '../../src/database/courseCommands';
+import { saveCourse } from '../../src/database/courseCommands';
 import { createId } from '../../src/database/createId';
-import { deleteCourse } from '../../src/database/deleteCourse';
-import { recordAttendance } from '../../src/database/recordAttendance';
-import { saveCourse } from '../../src/database/saveCourse';
+import { changeSession } from '../../src/database/sessionCommands';
 import {
   createTimetable,
   deleteHoliday,
@@ -17,15 +17,15 @@ import {
   upsertSubstituteDay,
 } from '../../src/database/timetableCommands';
 import { activateTimetable, listTimetableSummaries } from '../../src/database/timetables';
+import { listUnrecordedSessions } from '../../src/domain/attendance/sessionHistory';
+import type { SessionChange } from '../../src/domain/courses/sessionChanges';
+import { buildSlotFormSchema, buildSlotsFromForm } from '../../src/domain/courses/slotForm';
+import { listCurrentSlots, WEEK_PATTERNS } from '../../src/domain/courses/slots';
 import { addDays, WEEKDAYS } from '../../src/domain/dates';
 import { COURSE_OFFSET_OPTIONS_MINUTES, MAX_TEXT_LENGTH } from '../../src/domain/limits';
 import { ATTENDANCE_STATUSES, type Course, type CourseSlot } from '../../src/domain/model';
 import { DEFAULT_PERIODS } from '../../src/domain/periods';
-import type { SessionChange } from '../../src/domain/courses/sessionChanges';
-import { listUnrecordedSessions } from '../../src/domain/attendance/sessionHistory';
 import { listSessions } from '../../src/domain/sessions';
-import { buildSlotFormSchema, buildSlotsFromForm } from '../../src/domain/courses/slotForm';
-import { listCurrentSlots, WEEK_PATTERNS } from '../../src/domain/courses/slots';
 import { toLocalDate } from '../../src/domain/times';
 import { buildSubstituteDaySchema, timetableSchema } from '../../src/domain/timetables/timetableSchemas';
 import { buildCourse, buildHoliday, buildSlot } from '../builders';

@@ -2,13 +2,14 @@
 import { readdirSync } from 'node:fs';
 import path from 'node:path';
 import { parseArgs } from 'node:util';
+import type { Page } from 'playwright-core';
 import { describeLocale } from '../dev/browser/locale';
 import { createLocalization } from '../src/i18n/createLocalization';
 import { DEFAULT_LOCALE, startPreview, type Preview } from './harness/preview';
 import { buildPreview } from './harness/previewServer';
 import { VARIANTS, type Scenario } from './harness/scenario';
 
-const USAGE = `Usage: npm run screenshots -- DIRECTORY [--only PATTERN] [--variants ${Object.keys(VARIANTS).join(',')}] [--skip-build] [--url DEV_SERVER_URL]`;
+const USAGE = `Usage: npm run screenshots -- DIRECTORY [--only PATTERN] [--variants ${Object.keys(VARIANTS).join(',')}] [--pixel-ratio NUMBER] [--skip-build] [--url DEV_SERVER_URL]`;
 const SCENARIO_DIRECTORY = path.join(__dirname, 'screenshots');
 const ANIMATION_MILLISECONDS = 500;
 const CONCURRENT_PAGE_COUNT = 3;
@@ -23,14 +24,16 @@ function loadScenarios(): Scenario[] {
 /** When a step fails, the page is saved as it is, under a name that ends in `.failed.png`. */
 async function captureScenario(
   preview: Preview,
+  page: Page,
   scenario: Scenario,
   variant: string,
   outputDirectory: string,
 ): Promise<void> {
-  const options = { ...VARIANTS[variant], ...scenario.options };
+  // A sample lives in memory, so a scenario leaves no data for the next one in the same page.
+  const options = { sample: 'empty', ...VARIANTS[variant], ...scenario.options };
   const { t } = createLocalization(describeLocale(options.locale ?? DEFAULT_LOCALE));
   const basePath = path.join(outputDirectory, `${scenario.name}.${variant}`);
-  const page = await preview.openPage(options);
+  await preview.loadApp(page, options);
   try {
     await scenario.steps?.(page, t);
     await page.waitForTimeout(ANIMATION_MILLISECONDS);
@@ -40,8 +43,6 @@ async function captureScenario(
     await page.screenshot({ path: `${basePath}.failed.png` });
     console.error(`${basePath}.failed.png: ${String(error)}`);
     process.exitCode = 1;
-  } finally {
-    await page.close();
   }
 }
 
@@ -51,6 +52,7 @@ async function captureScreenshots(): Promise<void> {
     options: {
       only: { type: 'string', default: '' },
       variants: { type: 'string', default: Object.keys(VARIANTS).join(',') },
+      'pixel-ratio': { type: 'string', default: '2' },
       'skip-build': { type: 'boolean' },
       url: { type: 'string' },
     },
@@ -72,8 +74,9 @@ async function captureScreenshots(): Promise<void> {
   try {
     const queue = scenarios.flatMap((scenario) => variants.map((variant) => ({ scenario, variant })));
     const processQueue = async (): Promise<void> => {
+      const page = await preview.createPage(Number(values['pixel-ratio']));
       for (let job = queue.shift(); job !== undefined; job = queue.shift()) {
-        await captureScenario(preview, job.scenario, job.variant, outputDirectory);
+        await captureScenario(preview, page, job.scenario, job.variant, outputDirectory);
       }
     };
     await Promise.all(Array.from({ length: CONCURRENT_PAGE_COUNT }, processQueue));

@@ -3,6 +3,7 @@ import { initializeDatabase } from '../../src/database/initializeDatabase';
 import { openDeviceDatabase } from '../../src/device/database';
 import type { Instant } from '../../src/domain/times';
 import { openSampleDatabase } from '../openSampleDatabase';
+import { EXECUTE_SQL_EVENT } from './events';
 import type { PreviewOptions } from './previewOptions';
 
 const OPEN_ERROR_MESSAGES: Partial<Record<string, string>> = {
@@ -31,5 +32,6 @@ export async function openPreviewDatabase(
     await initializeDatabase(connection);
     connection.execSync('PRAGMA query_only = ON');
   }
+  document.addEventListener(EXECUTE_SQL_EVENT, (event) => connection.execSync((event as CustomEvent<string>).detail));
   return connection;
 }

@@ -3,8 +3,14 @@ import { Dimensions, type TextProps } from 'react-native';
 
 type Fiber = { return: Fiber | null; memoizedProps: TextProps | null };
 
+/** React Navigation draws this title in a browser. A phone's native header keeps its title at a fixed size. */
+const HEADER_TITLE_SELECTOR = '[role="heading"][aria-level="1"]';
+
 /** react-native-web drops the scaling props before they reach the DOM, so they are read from React's fiber tree. */
 function findScaleLimit(element: Element): number {
+  if (element.matches(HEADER_TITLE_SELECTOR)) {
+    return 1;
+  }
   const fiberEntry = Object.entries(element).find(([key]) => key.startsWith('__reactFiber$'));
   for (let fiber: Fiber | null = fiberEntry?.[1] ?? null; fiber !== null; fiber = fiber.return) {
     if (fiber.memoizedProps?.allowFontScaling === false) {

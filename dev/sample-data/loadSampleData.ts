@@ -12,6 +12,7 @@ import type { SampleData } from './sampleData';
 import { buildSemesterSample } from './semesterSample';
 
 const SAMPLE_BUILDERS: Record<string, (today: LocalDate) => SampleData> = {
+  empty: () => ({ timetables: [], assignments: [], plans: [] }),
   semester: (today) => buildSemesterSample(today, 6),
   beforeTerm: (today) => buildSemesterSample(today, 0),
   holiday: (today) => buildSemesterSample(today, 9),

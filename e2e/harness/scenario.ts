@@ -18,4 +18,5 @@ export const VARIANTS: Record<string, PageOptions> = {
   large: { width: 430, height: 932 },
   text200: { fontScale: '2' },
   ja: { locale: 'ja-JP' },
+  us: { locale: 'en-US' },
 };

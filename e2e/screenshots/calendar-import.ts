@@ -60,6 +60,8 @@ export const scenarios: Scenario[] = [
     steps: async (page) => {
       const session = await page.context().newCDPSession(page);
       await session.send('Emulation.setCPUThrottlingRate', { rate: 6 });
+      // Detaching ends the throttling before the next scenario runs in this page.
+      page.once('framenavigated', () => void session.detach());
       await openFile(page, 'whole-programme.ics', buildLargeCalendar(45_000));
       await page.locator('[role="progressbar"]:not([aria-valuenow="0"])').waitFor();
     },

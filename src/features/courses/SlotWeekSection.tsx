@@ -6,6 +6,7 @@ import { getSelectedWeekNumbers, type SlotFormValues, type SlotInput } from '../
 import { listTermWeekNumbers, WEEK_PATTERNS, type WeekPattern } from '../../domain/courses/slots';
 import { useLocalization, useTranslation } from '../../i18n/I18nProvider';
 import { joinDetails } from '../../i18n/joinDetails';
+import { preventLineBreaks } from '../../i18n/preventLineBreaks';
 import { CardContent } from '../../ui/Card';
 import { FormFieldError } from '../../ui/form/FormFields';
 import { FormSection } from '../../ui/FormSection';
@@ -21,7 +22,6 @@ type SlotWeekSectionProps = {
 };
 
 const WEEK_COLUMN_COUNT = 6;
-const NO_BREAK_SPACE = '\u00a0';
 
 export function SlotWeekSection({ form, term, dates }: SlotWeekSectionProps): ReactElement {
   const { t, format } = useLocalization();
@@ -31,7 +31,7 @@ export function SlotWeekSection({ form, term, dates }: SlotWeekSectionProps): Re
     name: ['weekPattern', 'chosenWeekNumbers', 'weekdays'],
   });
   const patternOptions = WEEK_PATTERNS.map((value) => ({ value, label: t(`courses.slot.weekPatterns.${value}`) }));
-  const dateLabels = dates.map((date) => format.shortDate(date).replaceAll(' ', NO_BREAK_SPACE));
+  const dateLabels = dates.map((date) => preventLineBreaks(format.shortDate(date)));
   const [firstDateLabel] = dateLabels;
   const summary =
     firstDateLabel === undefined

@@ -26,8 +26,8 @@ export const assignments = {
     completed: 'Completed “{{title}}”',
     reopened: 'Reopened “{{title}}”',
     deleted: 'Deleted “{{title}}”',
-    deletedSeries_one: 'Deleted {{count}} assignment',
-    deletedSeries_other: 'Deleted {{count}} assignments',
+    deletedSeries_one: '{{count}} assignment deleted',
+    deletedSeries_other: '{{count}} assignments deleted',
   },
   empty: {
     firstTitle: 'No assignments yet',

@@ -23,7 +23,7 @@ export const attendance = {
     classes: 'Classes',
     emptyTitle: 'No classes yet',
     emptyMessage: 'Add a class, and its attendance appears here.',
-    addClass: 'Add a class',
+    addClass: 'Add class',
   },
   backfill: {
     title: 'Catch up',

@@ -35,7 +35,7 @@ export const backup = {
     emptyFile: 'The file is empty. Download or copy it again.',
     notUtf8: "This isn't a backup, or another app saved it again in a form other than UTF-8. Choose the original file.",
     webPage: 'This is a web page, not a backup. Sign in to the site, then download the file again.',
-    calendarFile: 'This is a calendar file, not a backup. Use "Import a calendar file" in Settings.',
+    calendarFile: 'This is a calendar file, not a backup. Use “Import a calendar file” in Settings.',
     truncatedFile: 'The file is cut off or damaged. Download or copy it again.',
     notBackup: "This isn't a backup from this app. Choose a timetable-backup file.",
     newerVersion: 'This backup is from a newer version of the app. Update the app, then try again.',

@@ -23,7 +23,7 @@ export const courses = {
   includeRoom: 'Include the room',
   memoPlaceholder: 'Textbook, grading, anything else',
   delete: 'Delete class',
-  deleteTitle: 'Delete {{name}}?',
+  deleteTitle: 'Delete “{{name}}”?',
   deleteMessage: 'Its times, attendance and reminders will be deleted.',
   assignmentChoice: {
     message_one: '{{message}} What about its assignment?',

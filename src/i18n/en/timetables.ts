@@ -10,6 +10,7 @@ export const timetables = {
   titlePlaceholder: 'Title, like Spring {{year}}',
   days: 'Days',
   notFound: 'This timetable was deleted',
+  notFoundMessage: 'Its classes and their attendance went with it.',
   term: {
     label: 'Term',
     labelWithLength_one: 'Term · {{count}} week',
@@ -80,6 +81,6 @@ export const timetables = {
   openCopy: 'Open',
   deletion: {
     title: 'Delete “{{title}}”?',
-    message: "Its classes and their attendance will be deleted too. This can't be undone.",
+    message: "Its classes and their attendance will be deleted too. You can't undo this.",
   },
 } as const;

@@ -2,7 +2,7 @@ import type { JapaneseCatalog } from '../catalog';
 import type { assignments as english } from '../en/assignments';
 
 export const assignments: JapaneseCatalog<typeof english> = {
-  tabWithDueCount: '課題、今日までの期限{{count}}件',
+  tabWithDueCount: '課題、今日までの締切が{{count}}件',
   add: '課題を追加',
   kinds: { report: 'レポート', submission: '提出物', quiz: '小テスト', presentation: '発表', other: 'その他' },
   filters: {
@@ -19,7 +19,7 @@ export const assignments: JapaneseCatalog<typeof english> = {
   deadline: {
     dayAndTime: '{{day}} {{time}}',
     ago: '{{duration}}前',
-    due: '期限 {{deadline}}',
+    due: '締切 {{deadline}}',
   },
   actions: {
     toggleDone: '完了：{{title}}',
@@ -28,11 +28,11 @@ export const assignments: JapaneseCatalog<typeof english> = {
     completed: '「{{title}}」を完了しました',
     reopened: '「{{title}}」を未完了に戻しました',
     deleted: '「{{title}}」を削除しました',
-    deletedSeries: '{{count}}件の課題を削除しました',
+    deletedSeries: '課題を{{count}}件削除しました',
   },
   empty: {
     firstTitle: '課題はまだありません',
-    firstMessage: '＋をタップして、レポートや小テストなど期限のある課題を追加しましょう。',
+    firstMessage: '＋をタップして、レポートや小テストなど締切のある課題を追加しましょう。',
     incompleteTitle: 'すべて完了',
     incompleteMessage: '残っている課題はありません。',
     doneTitle: '完了した課題はありません',
@@ -48,15 +48,15 @@ export const assignments: JapaneseCatalog<typeof english> = {
     kind: '種類',
     course: '授業',
     noCourse: '授業なし',
-    deadline: '期限',
-    due: '締切',
+    deadline: '締切',
+    due: '日時',
     presets: { nextSession: '次の授業', tomorrow: '明日', inOneWeek: '1週間後' },
-    pastDeadline: 'この期限はすでに過ぎています',
+    pastDeadline: 'この締切はすでに過ぎています',
     eachSession: '授業ごと',
     repeatSummary: 'あと{{count}}件追加（最後は{{lastDeadline}}）',
     noRepeats: 'この日までに繰り返しはありません。',
     inSeries: 'この課題は繰り返しの一部です。',
-    reminders: '期限前の通知',
+    reminders: '締切前の通知',
     customReminder: '日時を指定',
     customReminderTime: '通知',
     pastReminder: '{{time}}（経過済み）',

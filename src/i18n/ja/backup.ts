@@ -59,7 +59,7 @@ export const backup: JapaneseCatalog<typeof english> = {
   tables: {
     timetables: '時間割',
     periodTimes: '時限',
-    holidays: '休日',
+    holidays: '休み',
     substituteDays: '振替授業日',
     courses: '授業',
     courseSlots: '授業の日時',

@@ -2,7 +2,7 @@ import type { JapaneseCatalog } from '../catalog';
 import type { courses as english } from '../en/courses';
 
 export const courses: JapaneseCatalog<typeof english> = {
-  newTitle: '授業を追加',
+  newTitle: '新しい授業',
   editTitle: '授業を編集',
   name: '授業名',
   room: '教室',
@@ -16,8 +16,8 @@ export const courses: JapaneseCatalog<typeof english> = {
   addSlot: '別のコマを追加',
   conflict: 'この時限には「{{name}}」が入っています',
   conflictWithOwnSlot: 'この授業の別のコマと重なっています',
-  overlap: '「{{name}}」と重なっています。このまま保存もできます。',
-  overlapWithOwnSlot: 'この授業の別のコマと重なっています。このまま保存もできます。',
+  overlap: '「{{name}}」と重なっています。このまま保存できます。',
+  overlapWithOwnSlot: 'この授業の別のコマと重なっています。このまま保存できます。',
   historyKept: 'これまでの授業と出欠の記録はそのまま残ります。',
   overridesTransferred: '休講や変更は、同じ週の新しい曜日に引き継がれます。',
   notifications: '通知',

@@ -46,7 +46,7 @@ export const plans: JapaneseCatalog<typeof english> = {
     overlap: '「{{title}}」（{{time}}）と重なっています。このまま保存できます。',
     overlapWithOthers: '「{{title}}」（{{time}}）ほか{{count}}件と重なっています。このまま保存できます。',
     location: '場所',
-    reminder: '事前に通知',
+    reminder: '開始前の通知',
     reminderInPast: '{{time}}はすでに過ぎています',
     memoPlaceholder: '持ち物、リンクなど',
     delete: '予定を削除',

@@ -13,6 +13,7 @@ export const timetables: JapaneseCatalog<typeof english> = {
   titlePlaceholder: '名前（例：{{year}}年 前期）',
   days: '曜日',
   notFound: 'この時間割は削除されました',
+  notFoundMessage: '授業と出欠の記録も削除されています。',
   term: {
     label: '学期',
     labelWithLength: '学期 · {{count}}週間',
@@ -72,8 +73,8 @@ export const timetables: JapaneseCatalog<typeof english> = {
   menu: {
     label: '時間割メニュー',
     addCourse: '授業を追加',
-    attendance: '出席状況',
-    importFile: 'カレンダーファイルを読み込む',
+    attendance: '出欠の状況',
+    importFile: 'カレンダーを読み込む',
     rename: '名前を変更',
     duplicate: '複製',
   },
@@ -82,6 +83,6 @@ export const timetables: JapaneseCatalog<typeof english> = {
   openCopy: '開く',
   deletion: {
     title: '「{{title}}」を削除しますか？',
-    message: '授業と出席記録も削除されます。元に戻すことはできません。',
+    message: '授業と出欠の記録も削除されます。元に戻すことはできません。',
   },
 };

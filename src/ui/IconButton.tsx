@@ -13,6 +13,8 @@ type IconButtonProps = {
   /** `plain` has no circle, for use inside a card. */
   variant?: 'filled' | 'plain';
   isDisabled?: boolean;
+  /** The value that the button changes. A screen reader reads it after each press. */
+  valueText?: string;
 };
 
 export function IconButton({
@@ -22,12 +24,14 @@ export function IconButton({
   color = 'text',
   variant = 'filled',
   isDisabled,
+  valueText,
 }: IconButtonProps): ReactElement {
   const styles = useStyles();
   const { colors } = useTheme();
   return (
     <PressableOpacity
       aria-label={label}
+      aria-valuetext={valueText}
       onPress={onPress}
       disabled={isDisabled}
       style={[styles.button, variant === 'filled' && styles.filled]}

@@ -31,10 +31,11 @@ export function StepperRow({
 }: StepperRowProps): ReactElement {
   const styles = useStyles();
   const { t } = useTranslation();
+  const valueText = valueLabel ?? String(value);
   return (
     <FieldRow label={label}>
-      <Text aria-live="polite" weight="medium" isTabular style={styles.value}>
-        {valueLabel ?? value}
+      <Text weight="medium" isTabular style={styles.value}>
+        {valueText}
       </Text>
       <View style={styles.buttons}>
         <View style={styles.background} />
@@ -42,6 +43,7 @@ export function StepperRow({
           icon={Minus}
           variant="plain"
           label={t('common.decrease', { label })}
+          valueText={valueText}
           isDisabled={value <= minimum}
           onPress={() => onChange(Math.max(value - step, minimum))}
         />
@@ -49,6 +51,7 @@ export function StepperRow({
           icon={Plus}
           variant="plain"
           label={t('common.increase', { label })}
+          valueText={valueText}
           isDisabled={value >= maximum}
           onPress={() => onChange(Math.min(value + step, maximum))}
         />

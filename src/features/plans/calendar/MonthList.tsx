@@ -104,7 +104,8 @@ export function MonthList({
   return (
     <ScrollView
       ref={scrollViewRef}
-      aria-label={t('plans.calendar.months')}
+      // ScrollView does not translate aria-label.
+      accessibilityLabel={t('plans.calendar.months')}
       contentOffset={initialOffset}
       snapToInterval={MONTH_HEIGHT}
       decelerationRate="fast"

@@ -24,7 +24,7 @@ export const MonthMarkers = memo(function MonthMarkers({ masks, layout, width }:
     substituteDay: { stroke: colors.warning, strokeWidth: RING_STROKE_WIDTH },
   };
   return (
-    <Svg aria-hidden width={width} height={MONTH_HEIGHT} style={styles.canvas}>
+    <Svg width={width} height={MONTH_HEIGHT} style={styles.canvas}>
       {MARKER_KINDS.filter((kind) => paths[kind] !== '').map((kind) => (
         <Path key={kind} d={paths[kind]} fill="none" strokeLinecap="round" {...strokeByKind[kind]} />
       ))}

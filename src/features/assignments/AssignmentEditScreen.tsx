@@ -9,9 +9,10 @@ import { findActiveTimetable, findTimetableByCourseId } from '../../database/tim
 import { buildNewAssignment } from '../../domain/assignments/assignmentForm';
 import type { Assignment } from '../../domain/model';
 import type { Instant } from '../../domain/times';
+import { useTranslation } from '../../i18n/I18nProvider';
 import type { RootStackParamList, ScreenProps } from '../../routes';
 import { useServices } from '../../services/ServicesProvider';
-import { DeletedAssignment } from './DeletedAssignment';
+import { MissingRecordScreen } from '../../ui/form/MissingRecordScreen';
 import { AssignmentForm } from './form/AssignmentForm';
 
 function loadOriginal(
@@ -27,12 +28,17 @@ function loadOriginal(
 }
 
 export function AssignmentEditScreen({ route: { params } }: ScreenProps<'AssignmentEdit'>): ReactElement {
+  const { t } = useTranslation();
   const { database } = useStore();
   const { clock } = useServices();
   // It is read once, because a save writes the difference from the values that the form opened with.
   const [original] = useState(() => loadOriginal(database, params, clock.getNow()));
 
-  if (original === null) return <DeletedAssignment />;
+  if (original === null) {
+    return (
+      <MissingRecordScreen title={t('assignments.form.deletedTitle')} message={t('assignments.form.deletedMessage')} />
+    );
+  }
   return (
     <AssignmentForm
       original={original}

@@ -1,5 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
-import CalendarX from 'lucide-react-native/icons/calendar-x';
 import { useState, type ReactElement } from 'react';
 
 import { useDatabaseQuery } from '../../commands/useDatabaseQuery';
@@ -11,10 +9,7 @@ import { toLocalDate } from '../../domain/times';
 import { useTranslation } from '../../i18n/I18nProvider';
 import type { ScreenProps } from '../../routes';
 import { useServices } from '../../services/ServicesProvider';
-import { Button } from '../../ui/Button';
-import { EmptyState } from '../../ui/EmptyState';
-import { useModalHeader } from '../../ui/form/useModalHeader';
-import { Screen } from '../../ui/Screen';
+import { MissingRecordScreen } from '../../ui/form/MissingRecordScreen';
 import { usePreferences } from '../preferences/usePreferences';
 import { PlanForm } from './form/PlanForm';
 
@@ -38,25 +33,15 @@ function NewPlan({ date }: { date: LocalDate | undefined }): ReactElement {
 }
 
 function StoredPlan({ planId }: { planId: string }): ReactElement {
+  const { t } = useTranslation();
   const storedPlan = useDatabaseQuery(['plan', planId], (database) => {
     const plan = findPlan(database, planId);
     return plan && { plan, followingPlans: listFollowingPlans(database, plan) };
   });
   // The form keeps the plan that it opened with, so that a deletion cannot remove typed text.
   const [openedPlan] = useState(storedPlan);
-  if (openedPlan === null) return <MissingPlan />;
+  if (openedPlan === null) {
+    return <MissingRecordScreen title={t('plans.form.notFoundTitle')} message={t('plans.form.notFoundMessage')} />;
+  }
   return <PlanForm {...openedPlan} defaultValues={toPlanFormValues(openedPlan.plan)} />;
-}
-
-function MissingPlan(): ReactElement {
-  const { t } = useTranslation();
-  const navigation = useNavigation();
-  useModalHeader({ title: t('plans.form.editTitle') });
-  return (
-    <Screen>
-      <EmptyState icon={CalendarX} title={t('plans.form.notFoundTitle')} message={t('plans.form.notFoundMessage')}>
-        <Button label={t('common.close')} onPress={() => navigation.goBack()} />
-      </EmptyState>
-    </Screen>
-  );
 }

@@ -16,15 +16,18 @@ import type { ScreenProps } from '../../routes';
 import { FormField } from '../../ui/form/FormFields';
 import { FormScreen } from '../../ui/form/FormScreen';
 import { FormSection } from '../../ui/FormSection';
+import { MissingRecordScreen } from '../../ui/form/MissingRecordScreen';
 import { HolidayFields } from './form/HolidayFields';
-import { TimetableNotFound } from './TimetableNotFound';
 import { useTimetable } from './useTimetables';
 
 const formSchema = v.object({ holiday: holidaySchema });
 
 export function HolidayEditScreen({ route: { params } }: ScreenProps<'HolidayEdit'>): ReactElement {
+  const { t } = useTranslation();
   const timetable = useTimetable(params.timetableId);
-  if (timetable === null) return <TimetableNotFound />;
+  if (timetable === null) {
+    return <MissingRecordScreen title={t('timetables.notFound')} message={t('timetables.notFoundMessage')} />;
+  }
   return <HolidayForm timetable={timetable} date={params.date} />;
 }
 

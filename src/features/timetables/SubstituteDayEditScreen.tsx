@@ -15,13 +15,16 @@ import type { ScreenProps } from '../../routes';
 import { FormField } from '../../ui/form/FormFields';
 import { FormScreen } from '../../ui/form/FormScreen';
 import { FormSection } from '../../ui/FormSection';
+import { MissingRecordScreen } from '../../ui/form/MissingRecordScreen';
 import { SubstituteDayFields } from './form/SubstituteDayFields';
-import { TimetableNotFound } from './TimetableNotFound';
 import { useTimetable } from './useTimetables';
 
 export function SubstituteDayEditScreen({ route: { params } }: ScreenProps<'SubstituteDayEdit'>): ReactElement {
+  const { t } = useTranslation();
   const timetable = useTimetable(params.timetableId);
-  if (timetable === null) return <TimetableNotFound />;
+  if (timetable === null) {
+    return <MissingRecordScreen title={t('timetables.notFound')} message={t('timetables.notFoundMessage')} />;
+  }
   return <SubstituteDayForm timetable={timetable} date={params.date} />;
 }
 

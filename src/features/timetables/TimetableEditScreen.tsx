@@ -14,13 +14,13 @@ import { useTranslation } from '../../i18n/I18nProvider';
 import type { ScreenProps } from '../../routes';
 import { useToday } from '../../services/NowProvider';
 import { FormScreen } from '../../ui/form/FormScreen';
+import { MissingRecordScreen } from '../../ui/form/MissingRecordScreen';
 import { HolidaysSection } from './form/HolidaysSection';
 import { PeriodsSection } from './form/PeriodsSection';
 import { SubstituteDaysSection } from './form/SubstituteDaysSection';
 import { TermSection } from './form/TermSection';
 import { TitleSection } from './form/TitleSection';
 import { useSaveTimetable } from './form/useSaveTimetable';
-import { TimetableNotFound } from './TimetableNotFound';
 import { useTimetable } from './useTimetables';
 
 type TimetableEditParams = ScreenProps<'TimetableEdit'>['route']['params'];
@@ -37,8 +37,11 @@ const SCREEN_TITLE_KEYS = {
 const SECTION_FIELDS = { title: ['title'], periods: ['periods'], holidays: ['holidays', 'substituteDays'] };
 
 export function TimetableEditScreen({ route: { params } }: ScreenProps<'TimetableEdit'>): ReactElement {
+  const { t } = useTranslation();
   const timetable = useTimetable(params.kind === 'create' ? null : params.timetableId);
-  if (params.kind !== 'create' && timetable === null) return <TimetableNotFound />;
+  if (params.kind !== 'create' && timetable === null) {
+    return <MissingRecordScreen title={t('timetables.notFound')} message={t('timetables.notFoundMessage')} />;
+  }
   return <TimetableForm params={params} timetable={timetable} />;
 }
 

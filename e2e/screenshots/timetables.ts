@@ -12,7 +12,7 @@ async function openMenu(page: Page, t: Translate, itemLabel?: string): Promise<v
 }
 
 /** The default date, 12 May, is the only column whose name includes "Today". */
-async function openDayMenu(page: Page, t: Translate, itemLabel?: string): Promise<void> {
+async function showDayMenu(page: Page, t: Translate, itemLabel?: string): Promise<void> {
   await press(page, t('navigation.timetable'));
   await press(page, new RegExp(`12.*${t('common.today')}`));
   if (itemLabel !== undefined) await press(page, itemLabel);
@@ -95,11 +95,11 @@ export const scenarios: Scenario[] = [
       await press(page, t('common.save'));
     },
   },
-  { name: 'day-menu', options: { sample: 'holiday' }, steps: openDayMenu },
+  { name: 'day-menu', options: { sample: 'holiday' }, steps: showDayMenu },
   {
     name: 'holiday',
     options: { sample: 'holiday' },
-    steps: (page, t) => openDayMenu(page, t, t('timetables.holiday.edit')),
+    steps: (page, t) => showDayMenu(page, t, t('timetables.holiday.edit')),
   },
-  { name: 'day-change', options, steps: (page, t) => openDayMenu(page, t, t('timetables.substituteDay.add')) },
+  { name: 'day-change', options, steps: (page, t) => showDayMenu(page, t, t('timetables.substituteDay.add')) },
 ];

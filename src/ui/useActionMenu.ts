@@ -5,7 +5,7 @@ import { useServices } from '../services/ServicesProvider';
 export type MenuAction = Omit<MenuItem<unknown>, 'value'> & { onSelect: () => unknown };
 
 /** The returned function shows a menu and runs the chosen action. */
-export function useActionMenu(): (title: string, actions: readonly MenuAction[]) => void {
+export function useActionMenu(): (title: string | undefined, actions: readonly MenuAction[]) => void {
   const { t } = useTranslation();
   const { dialogs } = useServices();
 

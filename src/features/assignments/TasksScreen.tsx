@@ -12,15 +12,16 @@ import { IconButton } from '../../ui/IconButton';
 import { Screen } from '../../ui/Screen';
 import { SegmentedControl } from '../../ui/SegmentedControl';
 import { spacing } from '../../ui/theme/metrics';
+import { useOptionMenu } from '../../ui/useOptionMenu';
 import { useActiveTimetable } from '../timetables/useTimetables';
 import { AssignmentEmptyState } from './AssignmentEmptyState';
 import { AssignmentList } from './AssignmentList';
-import { useCourseMenu } from './useCourseMenu';
+import { buildCourseOptions } from './courseOptions';
 
 export function TasksScreen(): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const openCourseMenu = useCourseMenu();
+  const showOptionMenu = useOptionMenu();
   const courses = useActiveTimetable()?.courses ?? [];
   const [status, setStatus] = useState<AssignmentStatusFilter>('incomplete');
   const [selectedCourseId, setSelectedCourseId] = useState<string | null>(null);
@@ -28,13 +29,12 @@ export function TasksScreen(): ReactElement {
   const course = courses.find(({ id }) => id === selectedCourseId);
   const courseId = course?.id ?? null;
 
-  function openCourseFilter(): void {
-    void openCourseMenu({
-      title: t('assignments.filters.course'),
-      nullLabel: t('assignments.filters.allCourses'),
-      courses,
-      selectedCourseId: courseId,
-      onSelect: setSelectedCourseId,
+  function showCourseFilter(): void {
+    showOptionMenu({
+      label: t('assignments.filters.course'),
+      options: buildCourseOptions(courses, t('assignments.filters.allCourses')),
+      value: courseId,
+      onChange: setSelectedCourseId,
     });
   }
 
@@ -53,7 +53,7 @@ export function TasksScreen(): ReactElement {
               icon={ListFilter}
               label={t('assignments.filters.course')}
               color={course ? 'accent' : 'text'}
-              onPress={openCourseFilter}
+              onPress={showCourseFilter}
             />
           )}
           <IconButton icon={Search} label={t('common.search')} onPress={() => navigation.navigate('Search')} />

@@ -17,7 +17,7 @@ export function CourseSessionRow({ session }: { session: Session }): ReactElemen
   const { format } = localization;
   const { colors } = useTheme();
   const today = useToday();
-  const openSessionMenu = useSessionMenu();
+  const showSessionMenu = useSessionMenu();
   const takesAttendance = session.date <= today && !session.slot.isExam;
   // The attendance button already says "Cancelled".
   const describedSession = takesAttendance ? { ...session, isCancelled: false } : session;
@@ -28,7 +28,7 @@ export function CourseSessionRow({ session }: { session: Session }): ReactElemen
       isStruckThrough={session.isCancelled}
       trailing={!takesAttendance && <Ellipsis size={20} color={colors.textSecondary} />}
       trailingControl={takesAttendance && <AttendanceButton session={session} />}
-      onPress={() => openSessionMenu(session)}
+      onPress={() => showSessionMenu(session)}
     />
   );
 }

@@ -7,9 +7,9 @@ import { getSessionId } from '../../domain/sessions';
 import { listFutureSessions } from '../../domain/upcomingSessions';
 import { useTranslation } from '../../i18n/I18nProvider';
 import { useToday } from '../../services/NowProvider';
-import { useServices } from '../../services/ServicesProvider';
 import { Card } from '../../ui/Card';
 import { Section } from '../../ui/Section';
+import { useActionMenu } from '../../ui/useActionMenu';
 import { CollapsibleRows } from './CollapsibleRows';
 import { CourseSessionRow } from './CourseSessionRow';
 
@@ -24,26 +24,25 @@ export function UpcomingSessionsSection({
   courseId: string;
 }): ReactElement {
   const { t } = useTranslation();
-  const { dialogs } = useServices();
+  const showActionMenu = useActionMenu();
   const navigation = useNavigation();
   const sessions = listFutureSessions(timetable, useToday(), HISTORY_PAGE_WEEK_COUNT);
 
-  async function openAddMenu(): Promise<void> {
-    const kind = await dialogs.showMenu({
-      items: [
-        { value: 'exam', label: t('sessions.addExam') },
-        { value: 'makeUp', label: t('sessions.addMakeUp') },
-      ],
-      cancelLabel: t('common.cancel'),
-    });
-    if (kind !== null) navigation.navigate('SessionCreate', { courseId, kind });
+  function showAddMenu(): void {
+    showActionMenu(undefined, [
+      {
+        label: t('sessions.addExam'),
+        onSelect: () => navigation.navigate('SessionCreate', { courseId, kind: 'exam' }),
+      },
+      {
+        label: t('sessions.addMakeUp'),
+        onSelect: () => navigation.navigate('SessionCreate', { courseId, kind: 'makeUp' }),
+      },
+    ]);
   }
 
   return (
-    <Section
-      title={t('courseDetail.upcoming')}
-      action={{ label: t('courseDetail.addSession'), onPress: () => void openAddMenu() }}
-    >
+    <Section title={t('courseDetail.upcoming')} action={{ label: t('courseDetail.addSession'), onPress: showAddMenu }}>
       <Card>
         <CollapsibleRows
           items={sessions}

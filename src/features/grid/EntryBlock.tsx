@@ -36,7 +36,7 @@ export function EntryBlock({ block: { frame, entries }, date, isHighlighted, act
   const title = isGroup ? `${t('grid.moreCourses', { count: entries.length - 1 })} ${course.name}` : course.name;
   const tint = getEntryTint(entry, isHighlighted, theme);
   const size = { width: frame.width - CELL_GAP, height: frame.height - 1 };
-  const openSessionMenu = session === null || isGroup ? undefined : () => actions.showSessionMenu(session);
+  const showSessionMenu = session === null || isGroup ? undefined : () => actions.showSessionMenu(session);
 
   function listDetails(): string[] {
     if (session?.isCancelled) return [t('grid.cancelled')];
@@ -48,10 +48,10 @@ export function EntryBlock({ block: { frame, entries }, date, isHighlighted, act
   return (
     <PressableOpacity
       aria-label={entries.map((member) => describeEntry(member, date, localization)).join('; ')}
-      accessibilityActions={openSessionMenu && [{ name: 'longpress', label: t('grid.changeSession') }]}
-      onAccessibilityAction={openSessionMenu}
+      accessibilityActions={showSessionMenu && [{ name: 'longpress', label: t('grid.changeSession') }]}
+      onAccessibilityAction={showSessionMenu}
       onPress={() => (isGroup ? actions.chooseEntry(entries, date) : actions.openEntry(entry, date))}
-      onLongPress={openSessionMenu}
+      onLongPress={showSessionMenu}
       style={[styles.block, frame, size, { backgroundColor: tint.fill }]}
     >
       {session === null && <View style={[styles.outline, { borderColor: theme.palette[course.color].marker }]} />}

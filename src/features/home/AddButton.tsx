@@ -3,28 +3,29 @@ import Plus from 'lucide-react-native/icons/plus';
 import type { ReactElement } from 'react';
 
 import { useTranslation } from '../../i18n/I18nProvider';
-import { useServices } from '../../services/ServicesProvider';
 import { IconButton } from '../../ui/IconButton';
+import { useActionMenu, type MenuAction } from '../../ui/useActionMenu';
+
+type FormRouteName = 'AssignmentEdit' | 'PlanEdit' | 'CourseEdit' | 'TimetableEdit';
 
 export function AddButton({ hasTimetable }: { hasTimetable: boolean }): ReactElement {
   const { t } = useTranslation();
-  const { dialogs } = useServices();
   const navigation = useNavigation();
+  const showActionMenu = useActionMenu();
 
-  async function openMenu(): Promise<void> {
-    const routeName = await dialogs.showMenu({
-      title: t('common.add'),
-      items: [
-        { value: 'AssignmentEdit', label: t('home.add.assignment') },
-        { value: 'PlanEdit', label: t('home.add.plan') },
-        hasTimetable
-          ? { value: 'CourseEdit', label: t('home.add.course') }
-          : { value: 'TimetableEdit', label: t('navigation.timetable') },
-      ],
-      cancelLabel: t('common.cancel'),
-    });
-    if (routeName !== null) navigation.navigate(routeName, { kind: 'create' });
+  function buildAction(label: string, routeName: FormRouteName): MenuAction {
+    return { label, onSelect: () => navigation.navigate(routeName, { kind: 'create' }) };
   }
 
-  return <IconButton icon={Plus} label={t('common.add')} color="accent" onPress={() => void openMenu()} />;
+  function showMenu(): void {
+    showActionMenu(t('common.add'), [
+      buildAction(t('home.add.assignment'), 'AssignmentEdit'),
+      buildAction(t('home.add.plan'), 'PlanEdit'),
+      hasTimetable
+        ? buildAction(t('home.add.course'), 'CourseEdit')
+        : buildAction(t('navigation.timetable'), 'TimetableEdit'),
+    ]);
+  }
+
+  return <IconButton icon={Plus} label={t('common.add')} color="accent" onPress={showMenu} />;
 }

@@ -17,7 +17,7 @@ export function ExamRow({ exam }: { exam: Session }): ReactElement {
   const format = useFormat();
   const { palette } = useTheme();
   const navigation = useNavigation();
-  const openSessionMenu = useSessionMenu();
+  const showSessionMenu = useSessionMenu();
   const today = useToday();
   const { course, date, startTime, room } = exam;
   return (
@@ -27,7 +27,7 @@ export function ExamRow({ exam }: { exam: Session }): ReactElement {
       subtitle={joinDetails([format.weekdayDate(date, today), format.time(startTime), room])}
       trailing={<Badge label={t('home.inDays', { count: countDaysBetween(today, date) })} tint={course.color} />}
       onPress={() => navigation.navigate('CourseDetail', { courseId: course.id })}
-      onLongPress={() => openSessionMenu(exam)}
+      onLongPress={() => showSessionMenu(exam)}
     />
   );
 }

@@ -37,7 +37,7 @@ export function NextSessionCard({
   const { t } = localization;
   const { colors, palette } = useTheme();
   const navigation = useNavigation();
-  const openSessionMenu = useSessionMenu();
+  const showSessionMenu = useSessionMenu();
   const now = useNow();
   const session = findCurrentOrNextSession(todaySessions, now) ?? nextDaySession;
   if (session === undefined) return null;
@@ -53,8 +53,8 @@ export function NextSessionCard({
   return (
     <PressableOpacity
       accessibilityActions={[{ name: 'longpress', label: t('common.moreActions') }]}
-      onAccessibilityAction={() => openSessionMenu(session)}
-      onLongPress={() => openSessionMenu(session)}
+      onAccessibilityAction={() => showSessionMenu(session)}
+      onLongPress={() => showSessionMenu(session)}
       onPress={() => navigation.navigate('CourseDetail', { courseId: course.id })}
       style={[styles.card, { backgroundColor: solidColor }]}
     >

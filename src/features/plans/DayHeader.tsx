@@ -29,7 +29,7 @@ function describeCounts({ sessions, assignments, plans }: Agenda, t: Translate):
 export function DayHeader({ date, agenda }: { date: LocalDate; agenda: Agenda }): ReactElement {
   const { t, format } = useLocalization();
   const today = useToday();
-  const openDayMenu = useDayMenu();
+  const showDayMenu = useDayMenu();
   const hasTimetable = useTimetableSummaries().length > 0;
   const dayLabel = describeDay({ holiday: agenda.holidays[0], substituteDay: agenda.substituteDays[0] }, { t, format });
 
@@ -54,7 +54,7 @@ export function DayHeader({ date, agenda }: { date: LocalDate; agenda: Agenda })
           label={t('plans.day.menu')}
           variant="plain"
           color="textSecondary"
-          onPress={() => openDayMenu(date)}
+          onPress={() => showDayMenu(date)}
         />
       )}
     </View>

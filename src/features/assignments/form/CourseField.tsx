@@ -4,7 +4,8 @@ import type { Course } from '../../../domain/model';
 import { useLocalization } from '../../../i18n/I18nProvider';
 import { Badge } from '../../../ui/Badge';
 import { ListRow } from '../../../ui/ListRow';
-import { useCourseMenu } from '../useCourseMenu';
+import { useOptionMenu } from '../../../ui/useOptionMenu';
+import { buildCourseOptions } from '../courseOptions';
 
 type CourseFieldProps = {
   courses: readonly Course[];
@@ -14,7 +15,7 @@ type CourseFieldProps = {
 
 export function CourseField({ courses, course, onChange }: CourseFieldProps): ReactElement {
   const { t, format } = useLocalization();
-  const openCourseMenu = useCourseMenu();
+  const showOptionMenu = useOptionMenu();
   const title = t('assignments.form.course');
   const nullLabel = t('assignments.form.noCourse');
 
@@ -26,7 +27,12 @@ export function CourseField({ courses, course, onChange }: CourseFieldProps): Re
       trailing={course && <Badge label={course.name} tint={course.color} />}
       hasChevron
       onPress={() =>
-        void openCourseMenu({ title, nullLabel, courses, selectedCourseId: course?.id ?? null, onSelect: onChange })
+        showOptionMenu({
+          label: title,
+          options: buildCourseOptions(courses, nullLabel),
+          value: course?.id ?? null,
+          onChange,
+        })
       }
     />
   );

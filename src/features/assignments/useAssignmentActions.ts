@@ -1,6 +1,6 @@
-import type { Command } from '../../commands/store';
 import { useStore } from '../../commands/StoreProvider';
 import { useCommand } from '../../commands/useCommand';
+import { useUndoOffer } from '../../commands/useUndoOffer';
 import { deleteAssignment, listFollowingAssignments, restoreAssignments } from '../../database/assignmentCommands';
 import { completeAssignment, reopenAssignment } from '../../database/assignments';
 import type { Assignment } from '../../domain/model';
@@ -8,7 +8,6 @@ import type { SeriesScope } from '../../domain/series';
 import type { Instant } from '../../domain/times';
 import { useTranslation } from '../../i18n/I18nProvider';
 import { useServices } from '../../services/ServicesProvider';
-import { useSnackbar } from '../../ui/SnackbarProvider';
 import { useSeriesScopeChoice } from '../series/useSeriesScopeChoice';
 
 type AssignmentActions = {
@@ -25,12 +24,8 @@ export function useAssignmentActions(): AssignmentActions {
   const { haptics } = useServices();
   const { database } = useStore();
   const runCommand = useCommand();
-  const snackbar = useSnackbar();
+  const offerUndo = useUndoOffer();
   const chooseSeriesScope = useSeriesScopeChoice();
-
-  function offerUndo(message: string, undoCommand: Command<void>): void {
-    snackbar.show({ message, actionLabel: t('common.undo'), onAction: () => runCommand(undoCommand) });
-  }
 
   function markDone({ id, title }: Assignment): void {
     if (runCommand((transaction, now) => completeAssignment(transaction, id, now)).kind === 'failed') return;

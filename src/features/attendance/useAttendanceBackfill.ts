@@ -1,13 +1,13 @@
 import { useState } from 'react';
 
 import { useCommand } from '../../commands/useCommand';
+import { useUndoOffer } from '../../commands/useUndoOffer';
 import { backfillAttendance, revertAttendanceBackfill } from '../../database/attendanceCommands';
 import { listSessionHistory, listUnrecordedSessions } from '../../domain/attendance/sessionHistory';
 import { getSessionId, type Session } from '../../domain/sessions';
 import { useTranslation } from '../../i18n/I18nProvider';
 import { useToday } from '../../services/NowProvider';
 import { useServices } from '../../services/ServicesProvider';
-import { useSnackbar } from '../../ui/SnackbarProvider';
 import { useCourseTimetable } from './useCourseTimetable';
 
 type AttendanceBackfill = { sessions: Session[]; unrecordedCount: number; markAllAttended: () => void };
@@ -16,7 +16,7 @@ type AttendanceBackfill = { sessions: Session[]; unrecordedCount: number; markAl
 export function useAttendanceBackfill(courseId: string | undefined): AttendanceBackfill {
   const { t } = useTranslation();
   const { haptics } = useServices();
-  const snackbar = useSnackbar();
+  const offerUndo = useUndoOffer();
   const runCommand = useCommand();
   const today = useToday();
   const timetable = useCourseTimetable(courseId);
@@ -29,11 +29,9 @@ export function useAttendanceBackfill(courseId: string | undefined): AttendanceB
     const result = runCommand((database, now) => backfillAttendance(database, unrecordedSessions, now));
     if (result.kind === 'failed') return;
     haptics.playSuccess();
-    snackbar.show({
-      message: t('attendance.backfill.markedAll', { count: unrecordedSessions.length }),
-      actionLabel: t('common.undo'),
-      onAction: () => runCommand((database) => revertAttendanceBackfill(database, unrecordedSessions)),
-    });
+    offerUndo(t('attendance.backfill.markedAll', { count: unrecordedSessions.length }), (database) =>
+      revertAttendanceBackfill(database, unrecordedSessions),
+    );
   }
 
   return {

@@ -3,6 +3,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { Command } from '../../commands/store';
 import { useStore } from '../../commands/StoreProvider';
 import { useCommand } from '../../commands/useCommand';
+import { useUndoOffer } from '../../commands/useUndoOffer';
 import type { Database } from '../../database/database';
 import {
   deleteHoliday,
@@ -15,7 +16,6 @@ import type { LocalDate } from '../../domain/dates';
 import type { Timetable } from '../../domain/model';
 import { findCoveringTimetable, findHoliday, findSubstituteDay, isDateInTerm } from '../../domain/terms';
 import { useLocalization } from '../../i18n/I18nProvider';
-import { useSnackbar } from '../../ui/SnackbarProvider';
 import { useActionMenu, type MenuAction } from '../../ui/useActionMenu';
 
 function findTimetableForDate(database: Database, date: LocalDate): Timetable | null {
@@ -32,12 +32,11 @@ export function useDayMenu(): (date: LocalDate, timetable?: Timetable) => void {
   const navigation = useNavigation();
   const store = useStore();
   const runCommand = useCommand();
-  const snackbar = useSnackbar();
+  const offerUndo = useUndoOffer();
   const showActionMenu = useActionMenu();
 
   function removeWithUndo(message: string, remove: Command<void>, restore: Command<void>): void {
-    if (runCommand(remove).kind === 'failed') return;
-    snackbar.show({ message, actionLabel: t('common.undo'), onAction: () => runCommand(restore) });
+    if (runCommand(remove).kind === 'committed') offerUndo(message, restore);
   }
 
   function listHolidayActions({ id: timetableId, holidays }: Timetable, date: LocalDate): MenuAction[] {

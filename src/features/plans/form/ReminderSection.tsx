@@ -18,7 +18,7 @@ export function ReminderSection({ form: { control } }: { form: PlanFormHandle })
   const { t, format } = useLocalization();
   const now = useNow();
   const today = useToday();
-  const requestPermission = useRequestReminderPermission();
+  const requestReminderPermission = useRequestReminderPermission();
   const [schedule, repeat] = useWatch({ control, name: ['schedule', 'repeat'] });
   const { value: reminderOffsetMinutes, onChange } = useController({ control, name: 'reminderOffsetMinutes' }).field;
   const reminderTimes = listOccurrences(schedule, repeat).flatMap(
@@ -27,7 +27,7 @@ export function ReminderSection({ form: { control } }: { form: PlanFormHandle })
 
   function changeOffset(offsetMinutes: number | null): void {
     onChange(offsetMinutes);
-    if (offsetMinutes !== null) void requestPermission();
+    if (offsetMinutes !== null) void requestReminderPermission();
   }
 
   function describeNextReminder(): string | undefined {

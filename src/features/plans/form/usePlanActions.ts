@@ -1,11 +1,11 @@
 import { useCommand } from '../../../commands/useCommand';
+import { useUndoOffer } from '../../../commands/useUndoOffer';
 import { createPlans, deletePlansInScope, updatePlans } from '../../../database/planCommands';
 import { upsertPlans } from '../../../database/plans';
 import type { Plan } from '../../../domain/model';
 import { diffPlan, isPlanEditEmpty } from '../../../domain/plans/planEdits';
 import type { PlanInput } from '../../../domain/plans/planForm';
 import { useTranslation } from '../../../i18n/I18nProvider';
-import { useSnackbar } from '../../../ui/SnackbarProvider';
 import { useRequestReminderPermission } from '../../reminders/useRequestReminderPermission';
 import { useSeriesScopeChoice } from '../../series/useSeriesScopeChoice';
 
@@ -16,32 +16,28 @@ type PlanActions = { savePlan(input: PlanInput): Promise<boolean>; deletePlan(pl
 export function usePlanActions(plan: Plan | null, hasFollowingPlans: boolean): PlanActions {
   const { t } = useTranslation();
   const runCommand = useCommand();
-  const snackbar = useSnackbar();
-  const chooseScope = useSeriesScopeChoice();
-  const requestPermission = useRequestReminderPermission();
+  const offerUndo = useUndoOffer();
+  const chooseSeriesScope = useSeriesScopeChoice();
+  const requestReminderPermission = useRequestReminderPermission();
 
   async function savePlan(input: PlanInput): Promise<boolean> {
     const needsScope = plan !== null && hasFollowingPlans && !isPlanEditEmpty(diffPlan(plan, input));
-    const scope = needsScope ? await chooseScope('save') : 'single';
+    const scope = needsScope ? await chooseSeriesScope('save') : 'single';
     if (scope === null) return false;
     const result = runCommand((database) =>
       plan === null ? createPlans(database, input) : updatePlans(database, plan.id, input, scope),
     );
     if (result.kind === 'failed') return false;
-    if (input.reminderOffsetMinutes !== null) void requestPermission();
+    if (input.reminderOffsetMinutes !== null) void requestReminderPermission();
     return true;
   }
 
   async function deletePlan(planId: string): Promise<boolean> {
-    const scope = hasFollowingPlans ? await chooseScope('delete') : 'single';
+    const scope = hasFollowingPlans ? await chooseSeriesScope('delete') : 'single';
     if (scope === null) return false;
     const result = runCommand((database) => deletePlansInScope(database, planId, scope));
     if (result.kind === 'failed') return false;
-    snackbar.show({
-      message: t('plans.deleted', { count: result.value.length }),
-      actionLabel: t('common.undo'),
-      onAction: () => runCommand((database) => upsertPlans(database, result.value)),
-    });
+    offerUndo(t('plans.deleted', { count: result.value.length }), (database) => upsertPlans(database, result.value));
     return true;
   }
 

@@ -40,8 +40,9 @@ export function getDurationMinutes({ startTime, endTime }: TimeRange): number {
   return toMinuteOfDay(endTime) - toMinuteOfDay(startTime);
 }
 
-/** Keeps the duration, except that the end stops at 23:59. */
+/** Keeps the duration, except that the end stops at 23:59. An invalid `range` keeps its end, so `startTime` can correct it. */
 export function moveTimeRange(range: TimeRange, startTime: TimeOfDay): TimeRange {
+  if (range.endTime <= range.startTime) return { ...range, startTime };
   return { startTime, endTime: fromMinuteOfDay(toMinuteOfDay(startTime) + getDurationMinutes(range)) };
 }
 

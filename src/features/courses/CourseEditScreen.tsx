@@ -8,10 +8,10 @@ import { buildCourseFormSchema, toCourseFormValues, type CourseInput } from '../
 import { useTranslation } from '../../i18n/I18nProvider';
 import type { CourseEditParams, ScreenProps } from '../../routes';
 import { useToday } from '../../services/NowProvider';
-import { FormFieldError, FormTextField } from '../../ui/form/FormFields';
+import { FormFieldError } from '../../ui/form/FormFields';
 import { FormScreen } from '../../ui/form/FormScreen';
+import { MemoSection } from '../../ui/form/MemoSection';
 import { MissingRecordScreen } from '../../ui/form/MissingRecordScreen';
-import { FormSection } from '../../ui/FormSection';
 import { AbsenceLimitSection, CourseDetailsSection, CourseReminderSection } from './CourseFormSections';
 import { SlotListSection } from './SlotListSection';
 import { useCourseEditTarget, type CourseEditTarget } from './useCourseEditTarget';
@@ -70,15 +70,7 @@ function CourseForm({ timetable, course, params }: CourseEditTarget & { params: 
       </SlotListSection>
       <CourseReminderSection control={control} />
       <AbsenceLimitSection control={control} />
-      <FormSection label={t('common.memo')}>
-        <FormTextField
-          control={control}
-          name="memo"
-          variant="multiline"
-          label={t('common.memo')}
-          placeholder={t('courses.memoPlaceholder')}
-        />
-      </FormSection>
+      <MemoSection placeholder={t('courses.memoPlaceholder')} />
     </FormScreen>
   );
 }

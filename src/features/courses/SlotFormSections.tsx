@@ -1,7 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 
-import { listWeekdays } from '../../domain/dates';
 import { resolveSlotTime } from '../../domain/periods';
 import { togglePeriod } from '../../domain/courses/slots';
 import type { TimeRange } from '../../domain/times';
@@ -10,11 +9,10 @@ import { joinDetails } from '../../i18n/joinDetails';
 import { CardContent } from '../../ui/Card';
 import { FormField, FormTextField } from '../../ui/form/FormFields';
 import { FormSection } from '../../ui/FormSection';
-import { toggleOption } from '../../ui/options';
 import { DateRow } from '../../ui/PickerRows';
 import { SegmentedControl } from '../../ui/SegmentedControl';
 import { ToggleGrid } from '../../ui/ToggleGrid';
-import { useWeekStart } from '../preferences/usePreferences';
+import { WeekdayToggles } from '../preferences/WeekdayToggles';
 import { CustomTimeRow } from './CustomTimeRow';
 import type { SlotFormControl } from './useSlotForm';
 
@@ -23,27 +21,13 @@ type FieldProps = { control: SlotFormControl };
 const MAX_PERIODS_IN_ONE_LINE = 6;
 
 export function SlotWeekdaySection({ control }: FieldProps): ReactElement {
-  const { t, format } = useLocalization();
-  const options = listWeekdays(useWeekStart()).map((weekday) => ({
-    value: weekday,
-    label: format.weekday(weekday, 'short'),
-    accessibilityLabel: format.weekday(weekday, 'long'),
-  }));
+  const { t } = useTranslation();
   return (
     <FormSection label={t('courses.slot.day')}>
       <FormField
         control={control}
         name="weekdays"
-        render={({ value, onChange }) => (
-          <CardContent>
-            <ToggleGrid
-              label={t('courses.slot.day')}
-              options={options}
-              values={value}
-              onToggle={(weekday) => onChange(toggleOption(options, value, weekday))}
-            />
-          </CardContent>
-        )}
+        render={(field) => <WeekdayToggles {...field} label={t('courses.slot.day')} />}
       />
     </FormSection>
   );

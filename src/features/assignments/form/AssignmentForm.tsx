@@ -15,6 +15,7 @@ import { CardContent } from '../../../ui/Card';
 import { ChipGroup } from '../../../ui/Chip';
 import { FormField, FormSwitchRow, FormTextField } from '../../../ui/form/FormFields';
 import { FormScreen } from '../../../ui/form/FormScreen';
+import { MemoSection } from '../../../ui/form/MemoSection';
 import { FormSection } from '../../../ui/FormSection';
 import { useRequestReminderPermission } from '../../reminders/useRequestReminderPermission';
 import { KIND_ICONS } from '../kindIcons';
@@ -92,15 +93,7 @@ export function AssignmentForm({ original, isNew, hasDefaultDeadline }: Assignme
       </FormSection>
       <DeadlineSection control={control} timetable={timetable} onChange={changeDeadline} />
       <ReminderSection control={control} />
-      <FormSection label={t('common.memo')}>
-        <FormTextField
-          control={control}
-          name="memo"
-          label={t('common.memo')}
-          placeholder={t('assignments.form.memoPlaceholder')}
-          variant="multiline"
-        />
-      </FormSection>
+      <MemoSection placeholder={t('assignments.form.memoPlaceholder')} />
       {original.seriesId === null && <RepeatSection control={control} timetable={timetable} />}
       <FormSection footnote={original.seriesId === null ? undefined : t('assignments.form.inSeries')}>
         <FormSwitchRow control={control} name="isDone" label={t('common.done')} />

@@ -18,6 +18,7 @@ import { CardContent } from '../../../ui/Card';
 import { ChipGroup } from '../../../ui/Chip';
 import { FormField, FormTextField } from '../../../ui/form/FormFields';
 import { FormScreen } from '../../../ui/form/FormScreen';
+import { MemoSection } from '../../../ui/form/MemoSection';
 import { FormSection } from '../../../ui/FormSection';
 import type { IconComponent } from '../../../ui/icon';
 import { ListRow } from '../../../ui/ListRow';
@@ -128,15 +129,7 @@ export function PlanForm({ defaultValues, plan, followingPlans }: PlanFormProps)
 
       <ReminderSection form={form} />
 
-      <FormSection label={t('common.memo')}>
-        <FormTextField
-          control={control}
-          name="memo"
-          variant="multiline"
-          label={t('common.memo')}
-          placeholder={t('plans.form.memoPlaceholder')}
-        />
-      </FormSection>
+      <MemoSection placeholder={t('plans.form.memoPlaceholder')} />
     </FormScreen>
   );
 }

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useController, useWatch } from 'react-hook-form';
 
-import { getWeekday, listWeekdays } from '../../../domain/dates';
+import { getWeekday } from '../../../domain/dates';
 import { getDefaultRepeatDate, getMaxRepeatDate, listRepeatDates, type WeeklyRepeat } from '../../../domain/series';
 import { findCoveringTimetable } from '../../../domain/terms';
 import { useLocalization } from '../../../i18n/I18nProvider';
@@ -10,10 +10,8 @@ import { CardContent } from '../../../ui/Card';
 import { ChipGroup } from '../../../ui/Chip';
 import { FormFieldError } from '../../../ui/form/FormFields';
 import { FormSection } from '../../../ui/FormSection';
-import { toggleOption } from '../../../ui/options';
 import { DateRow } from '../../../ui/PickerRows';
-import { ToggleGrid } from '../../../ui/ToggleGrid';
-import { useWeekStart } from '../../preferences/usePreferences';
+import { WeekdayToggles } from '../../preferences/WeekdayToggles';
 import { useTimetableSummaries } from '../../timetables/useTimetables';
 import type { PlanFormHandle } from './planFormHandle';
 
@@ -23,11 +21,6 @@ export function RepeatSection({ form: { control } }: { form: PlanFormHandle }): 
   const timetables = useTimetableSummaries();
   const { startDate } = useWatch({ control, name: 'schedule' });
   const { value: repeat, onChange } = useController({ control, name: 'repeat' }).field;
-  const weekdayOptions = listWeekdays(useWeekStart()).map((weekday) => ({
-    value: weekday,
-    label: format.weekday(weekday, 'narrow'),
-    accessibilityLabel: format.weekday(weekday, 'long'),
-  }));
 
   function changeInterval(intervalWeeks: WeeklyRepeat['intervalWeeks'] | null): void {
     const timetable = findCoveringTimetable(timetables, startDate) ?? timetables.find(({ isActive }) => isActive);
@@ -62,16 +55,12 @@ export function RepeatSection({ form: { control } }: { form: PlanFormHandle }): 
       </CardContent>
       {repeat !== null && (
         <>
-          <CardContent>
-            <ToggleGrid
-              label={t('plans.form.weekdays')}
-              options={weekdayOptions}
-              values={repeat.weekdays}
-              onToggle={(weekday) =>
-                onChange({ ...repeat, weekdays: toggleOption(weekdayOptions, repeat.weekdays, weekday) })
-              }
-            />
-          </CardContent>
+          <WeekdayToggles
+            label={t('plans.form.weekdays')}
+            nameWidth="narrow"
+            value={repeat.weekdays}
+            onChange={(weekdays) => onChange({ ...repeat, weekdays })}
+          />
           <DateRow
             label={t('series.until')}
             value={repeat.until}

@@ -3,7 +3,7 @@ import { useController } from 'react-hook-form';
 
 import { replaceItem } from '../../../domain/collections';
 import { MAX_PERIOD_COUNT } from '../../../domain/limits';
-import { getDurationMinutes, moveTimeRange, type TimeOfDay, type TimeRange } from '../../../domain/times';
+import { moveTimeRange } from '../../../domain/times';
 import {
   findCommonPeriodLength,
   PERIOD_LENGTH_OPTIONS_MINUTES,
@@ -18,11 +18,6 @@ import { TimeRangeRow } from '../../../ui/PickerRows';
 import { StepperRow } from '../../../ui/StepperRow';
 import { useActionMenu } from '../../../ui/useActionMenu';
 import type { TimetableControlProps } from './timetableControl';
-
-/** A period whose end is not after its start has no length to keep, so only its start changes. */
-function movePeriod(range: TimeRange, startTime: TimeOfDay): TimeRange {
-  return getDurationMinutes(range) > 0 ? moveTimeRange(range, startTime) : { ...range, startTime };
-}
 
 export function PeriodsSection({ control }: TimetableControlProps): ReactElement {
   const { t } = useTranslation();
@@ -63,7 +58,7 @@ export function PeriodsSection({ control }: TimetableControlProps): ReactElement
           <TimeRangeRow
             label={t('timetables.periods.period', { period: index + 1 })}
             value={range}
-            onStartChange={(startTime) => onChange(replaceItem(periods, index, movePeriod(range, startTime)))}
+            onStartChange={(startTime) => onChange(replaceItem(periods, index, moveTimeRange(range, startTime)))}
             onEndChange={(endTime) => onChange(replaceItem(periods, index, { ...range, endTime }))}
           />
           <FormFieldError control={control} name={`periods.${index}`} />

@@ -1,26 +1,19 @@
 import type { ReactElement } from 'react';
 
-import { getDateParts, listWeekdays } from '../../../domain/dates';
-import { useLocalization } from '../../../i18n/I18nProvider';
+import { getDateParts } from '../../../domain/dates';
+import { useTranslation } from '../../../i18n/I18nProvider';
 import { useToday } from '../../../services/NowProvider';
-import { CardContent } from '../../../ui/Card';
 import { FormField, FormTextField } from '../../../ui/form/FormFields';
 import { FormSection } from '../../../ui/FormSection';
-import { toggleOption } from '../../../ui/options';
-import { ToggleGrid } from '../../../ui/ToggleGrid';
-import { useWeekStart } from '../../preferences/usePreferences';
+import { WeekdayToggles } from '../../preferences/WeekdayToggles';
 import type { TimetableControlProps } from './timetableControl';
 
 type TitleSectionProps = TimetableControlProps & { hasDays: boolean; shouldFocus: boolean };
 
 export function TitleSection({ control, hasDays, shouldFocus }: TitleSectionProps): ReactElement {
-  const { t, format } = useLocalization();
+  const { t } = useTranslation();
   const { year } = getDateParts(useToday());
-  const dayOptions = listWeekdays(useWeekStart()).map((weekday) => ({
-    value: weekday,
-    label: format.weekday(weekday, 'short'),
-    accessibilityLabel: format.weekday(weekday, 'long'),
-  }));
+
   return (
     <FormSection>
       <FormTextField
@@ -35,16 +28,7 @@ export function TitleSection({ control, hasDays, shouldFocus }: TitleSectionProp
         <FormField
           control={control}
           name="days"
-          render={({ value, onChange }) => (
-            <CardContent>
-              <ToggleGrid
-                label={t('timetables.days')}
-                options={dayOptions}
-                values={value}
-                onToggle={(weekday) => onChange(toggleOption(dayOptions, value, weekday))}
-              />
-            </CardContent>
-          )}
+          render={(field) => <WeekdayToggles {...field} label={t('timetables.days')} />}
         />
       )}
     </FormSection>

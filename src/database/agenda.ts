@@ -1,5 +1,5 @@
 import { listCalendarSessions, selectCalendarTimetables, type Agenda } from '../domain/agenda/agenda';
-import { isDateInRange, type DateRange } from '../domain/dates';
+import { doDateRangesOverlap, isDateInRange, type DateRange } from '../domain/dates';
 import type { Timetable } from '../domain/model';
 import { listAssignmentsInRange } from './assignments';
 import type { Database } from './database';
@@ -19,7 +19,7 @@ export function loadAgenda(database: Database, range: DateRange): Agenda {
     sessions: listCalendarSessions(timetables, range),
     holidays: timetables
       .flatMap(({ holidays }) => holidays)
-      .filter(({ startDate, endDate }) => startDate <= range.to && endDate >= range.from),
+      .filter(({ startDate, endDate }) => doDateRangesOverlap({ from: startDate, to: endDate }, range)),
     substituteDays: timetables
       .flatMap(({ substituteDays }) => substituteDays)
       .filter(({ date }) => isDateInRange(date, range)),

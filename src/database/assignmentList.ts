@@ -2,7 +2,7 @@
 import { and, count, desc, eq, gte, isNotNull, isNull, lt, type SQL } from 'drizzle-orm';
 
 import type { AssignmentStatusFilter } from '../domain/assignments/assignmentGroups';
-import type { LocalDate } from '../domain/dates';
+import { toSingleDateRange, type LocalDate } from '../domain/dates';
 import type { AssignmentWithCourse } from '../domain/model';
 import { toInstantRange } from '../domain/times';
 import { buildAssignmentQuery, selectAssignments } from './assignments';
@@ -41,7 +41,7 @@ function selectLatest(database: Database, condition: SQL | undefined, limit: num
 
 export function loadAssignmentList(database: Database, query: AssignmentListQuery): AssignmentList {
   const { status, courseId, today, overdueLimit, earlierLimit } = query;
-  const { start } = toInstantRange({ from: today, to: today });
+  const { start } = toInstantRange(toSingleDateRange(today));
   const isInCourse = courseId === null ? undefined : eq(assignments.courseId, courseId);
   const isPast = and(isInCourse, lt(assignments.deadline, start));
   const isOverdue = and(isPast, isIncomplete);
@@ -62,7 +62,7 @@ export function loadAssignmentList(database: Database, query: AssignmentListQuer
 
 /** Counts the incomplete assignments that are overdue or due on `today`. */
 export function countDueAssignments(database: Database, today: LocalDate): number {
-  const { end } = toInstantRange({ from: today, to: today });
+  const { end } = toInstantRange(toSingleDateRange(today));
   return countAssignments(database, and(isIncomplete, lt(assignments.deadline, end)));
 }
 

@@ -4,7 +4,7 @@ import type { ExportRecords } from '../domain/calendar-export/exportCalendar';
 import type { TimetableChanges } from '../domain/calendar-import/planCourses';
 import type { ImportChanges } from '../domain/calendar-import/planImport';
 import type { StoredRecords } from '../domain/calendar-import/types';
-import type { DateRange } from '../domain/dates';
+import { doDateRangesOverlap, type DateRange } from '../domain/dates';
 import type { ImportState, Timetable } from '../domain/model';
 import { listAssignmentsInRange, selectAssignments, upsertAssignments } from './assignments';
 import { upsertCourse } from './courses';
@@ -17,7 +17,7 @@ import { findActiveTimetable, findTimetable, listTimetableSummaries, upsertTimet
 /** Returns the active timetable and those whose term can overlap `range`, newest first. */
 export function listCandidateTimetables(database: Database, range: DateRange): Timetable[] {
   return listTimetableSummaries(database)
-    .filter(({ isActive, term }) => isActive || term === null || (term.from <= range.to && term.to >= range.from))
+    .filter(({ isActive, term }) => isActive || term === null || doDateRangesOverlap(term, range))
     .flatMap(({ id }) => findTimetable(database, id) ?? []);
 }
 

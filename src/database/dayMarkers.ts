@@ -1,8 +1,9 @@
 import { and, gte, lt, lte, or, sql } from 'drizzle-orm';
 
 import { listCalendarSessions } from '../domain/agenda/agenda';
-import { buildMarkers, toSingleDateRange, type MarkersByMonth } from '../domain/agenda/dayMarkers';
+import { buildMarkers, type MarkersByMonth } from '../domain/agenda/dayMarkers';
 import { getMonthsDateRange, type MonthNumber } from '../domain/agenda/months';
+import { toSingleDateRange } from '../domain/dates';
 import { getPlanDateRange } from '../domain/plans/plans';
 import { toInstantRange, toLocalDate } from '../domain/times';
 import { listCalendarTimetables } from './agenda';

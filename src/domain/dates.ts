@@ -15,6 +15,7 @@ export type DateParts = { year: number; month: number; day: number };
 export const DAYS_PER_WEEK = 7;
 export const MONDAY: Weekday = 1;
 export const WEEKDAYS: readonly Weekday[] = [0, 1, 2, 3, 4, 5, 6];
+export const WEEKEND_DAYS: readonly Weekday[] = [6, 0];
 
 const MILLISECONDS_PER_DAY = 86_400_000;
 const EPOCH_WEEKDAY = 4;
@@ -99,4 +100,21 @@ export function getEarlierDate(first: LocalDate, second: LocalDate): LocalDate {
 
 export function getLaterDate(first: LocalDate, second: LocalDate): LocalDate {
   return first >= second ? first : second;
+}
+
+export function toSingleDateRange(date: LocalDate): DateRange {
+  return { from: date, to: date };
+}
+
+export function getWeekRange(firstDate: LocalDate): DateRange {
+  return { from: firstDate, to: addDays(firstDate, DAYS_PER_WEEK - 1) };
+}
+
+export function doDateRangesOverlap(first: DateRange, second: DateRange): boolean {
+  return first.from <= second.to && second.from <= first.to;
+}
+
+/** Returns the first date on or after `date` that falls on `weekday`. */
+export function advanceToWeekday(date: LocalDate, weekday: Weekday): LocalDate {
+  return addDays(date, toWeekday(weekday - getWeekday(date)));
 }

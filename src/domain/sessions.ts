@@ -1,4 +1,13 @@
-import { getWeekday, isDateInRange, listDates, type DateRange, type LocalDate, type Weekday } from './dates';
+import {
+  getLaterDate,
+  getWeekday,
+  isDateInRange,
+  listDates,
+  toSingleDateRange,
+  type DateRange,
+  type LocalDate,
+  type Weekday,
+} from './dates';
 import type { AttendanceStatus, Course, CourseSlot, SessionKey, SessionOverride, Timetable } from './model';
 import { resolveSlotTime } from './periods';
 import { findHoliday, findSubstituteDay, getWeekNumber, isDateInTerm } from './terms';
@@ -74,7 +83,7 @@ export function findSession(timetable: Timetable, key: SessionKey): Session | un
   const sessionId = getSessionId(key);
   const date =
     timetable.overrides.find((override) => getSessionId(override) === sessionId)?.newDate ?? key.scheduledDate;
-  return listSessions(timetable, { from: date, to: date }).find((session) => getSessionId(session) === sessionId);
+  return listSessions(timetable, toSingleDateRange(date)).find((session) => getSessionId(session) === sessionId);
 }
 
 /** Returns `timetable` with only the course `courseId`, so that listSessions yields that course's sessions. */
@@ -97,6 +106,11 @@ export function listExceptionDates({ courses, overrides }: Timetable): LocalDate
     ...slots.flatMap(({ recurrence }) => (recurrence.kind === 'oneDate' ? recurrence.date : [])),
     ...overrides.flatMap(({ newDate }) => newDate ?? []),
   ];
+}
+
+/** No session is later than the result, provided that no weekly slot meets after `lastWeeklyDate`. */
+export function getLastSessionDateBound(timetable: Timetable, lastWeeklyDate: LocalDate): LocalDate {
+  return listExceptionDates(timetable).reduce(getLaterDate, lastWeeklyDate);
 }
 
 /** Also builds the history entry of an attendance record whose slot no longer meets on `scheduledDate`. */
@@ -141,7 +155,7 @@ function listMovedSources(timetable: Timetable, range: DateRange): SessionSource
   return timetable.overrides
     .filter(({ newDate }) => newDate !== null && isDateInRange(newDate, range))
     .flatMap(({ slotId, scheduledDate }) =>
-      listScheduledSources(timetableWithoutHolidays, { from: scheduledDate, to: scheduledDate }).filter(
+      listScheduledSources(timetableWithoutHolidays, toSingleDateRange(scheduledDate)).filter(
         ({ slot }) => slot.id === slotId,
       ),
     );

@@ -1,10 +1,10 @@
-import { addDays, DAYS_PER_WEEK, getLaterDate, type LocalDate } from './dates';
+import { addDays, DAYS_PER_WEEK, toSingleDateRange, type LocalDate } from './dates';
 import { MAX_TERM_WEEK_COUNT } from './limits';
 import type { Timetable } from './model';
 import {
+  getLastSessionDateBound,
   getSessionEnd,
   getSessionStart,
-  listExceptionDates,
   listSessions,
   selectCourse,
   type Session,
@@ -18,7 +18,7 @@ const EXAM_COUNTDOWN_DAY_COUNT = 14;
 /** Without a term, weekly slots never end, so the search covers the length of the longest term. */
 function getSearchEnd(timetable: Timetable, from: LocalDate): LocalDate {
   const lastWeeklyDate = timetable.term?.to ?? addDays(from, MAX_TERM_WEEK_COUNT * DAYS_PER_WEEK);
-  return listExceptionDates(timetable).reduce(getLaterDate, lastWeeklyDate);
+  return getLastSessionDateBound(timetable, lastWeeklyDate);
 }
 
 /** Returns the uncancelled sessions of the first date on or after `from` that has any; an empty list when none does. */
@@ -51,7 +51,7 @@ export function findCurrentOrNextSession(sessions: readonly Session[], now: Inst
 /** Returns the session in progress, otherwise the latest one that ended within RECENT_SESSION_MINUTES. */
 export function findRecentSession(timetable: Timetable, now: Instant): Session | undefined {
   const today = toLocalDate(now);
-  const startedSessions = listSessions(timetable, { from: today, to: today })
+  const startedSessions = listSessions(timetable, toSingleDateRange(today))
     .filter((session) => getSessionStart(session) <= now)
     .reverse();
   return (
@@ -69,6 +69,6 @@ export function listUpcomingExams(timetable: Timetable, today: LocalDate): Sessi
 /** Returns every session after `today`, cancelled ones included. Without a term, weekly slots cover `weekCount` weeks. */
 export function listFutureSessions(timetable: Timetable, today: LocalDate, weekCount: number): Session[] {
   const lastWeeklyDate = timetable.term?.to ?? addDays(today, weekCount * DAYS_PER_WEEK);
-  const to = listExceptionDates(timetable).reduce(getLaterDate, lastWeeklyDate);
+  const to = getLastSessionDateBound(timetable, lastWeeklyDate);
   return listSessions(timetable, { from: addDays(today, 1), to });
 }

@@ -1,4 +1,4 @@
-import { listDates, type DateRange } from '../dates';
+import { doDateRangesOverlap, listDates, type DateRange } from '../dates';
 import type { AssignmentWithCourse, Holiday, Plan, SubstituteDay, Timetable, TimetableSummary } from '../model';
 import { compareSessions, listSessions, type Session } from '../sessions';
 import { findCoveringTimetable } from '../terms';
@@ -18,7 +18,7 @@ export function selectCalendarTimetables(
   range: DateRange,
 ): TimetableSummary[] {
   const candidates = timetables.filter(
-    ({ isActive, term }) => isActive || (term !== null && term.from <= range.to && term.to >= range.from),
+    ({ isActive, term }) => isActive || (term !== null && doDateRangesOverlap(term, range)),
   );
   const coveringTimetables = new Set(listDates(range).map((date) => findCoveringTimetable(candidates, date)));
   return candidates.filter((timetable) => timetable.isActive || coveringTimetables.has(timetable));

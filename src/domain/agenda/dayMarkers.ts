@@ -23,10 +23,6 @@ export function hasMarker(mask: MarkerMask, kind: MarkerKind): boolean {
   return (mask & MARKER_BITS[kind]) !== 0;
 }
 
-export function toSingleDateRange(date: LocalDate): DateRange {
-  return { from: date, to: date };
-}
-
 /** Marks every date of every range that lies between `firstMonth` and `lastMonth`, inclusive. */
 export function buildMarkers(
   firstMonth: MonthNumber,

@@ -1,11 +1,11 @@
 /** Month arithmetic for the calendar, on integers. */
 import {
+  addDays,
   buildDate,
+  countDaysBetween,
   DAYS_PER_WEEK,
-  fromDayNumber,
   getDateParts,
   getWeekday,
-  toDayNumber,
   toWeekday,
   type DateRange,
   type LocalDate,
@@ -37,11 +37,11 @@ export function getDateInMonth(monthNumber: MonthNumber, day: number): LocalDate
 
 /** `firstMonth` and `lastMonth` are inclusive. */
 export function getMonthsDateRange(firstMonth: MonthNumber, lastMonth: MonthNumber): DateRange {
-  return { from: getDateInMonth(firstMonth, 1), to: fromDayNumber(toDayNumber(getDateInMonth(lastMonth + 1, 1)) - 1) };
+  return { from: getDateInMonth(firstMonth, 1), to: addDays(getDateInMonth(lastMonth + 1, 1), -1) };
 }
 
 export function countDaysInMonth(monthNumber: MonthNumber): number {
-  return toDayNumber(getDateInMonth(monthNumber + 1, 1)) - toDayNumber(getDateInMonth(monthNumber, 1));
+  return countDaysBetween(getDateInMonth(monthNumber, 1), getDateInMonth(monthNumber + 1, 1));
 }
 
 export function getMonthLayout(monthNumber: MonthNumber, weekStart: Weekday): MonthLayout {

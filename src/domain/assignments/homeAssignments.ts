@@ -1,4 +1,4 @@
-import { addDays, type LocalDate } from '../dates';
+import { addDays, toSingleDateRange, type LocalDate } from '../dates';
 import type { Assignment } from '../model';
 import { toInstantRange, type Instant } from '../times';
 
@@ -12,6 +12,6 @@ export function getDueSoonEnd(today: LocalDate): Instant {
 
 /** Returns how many of the oldest `assignments` Home replaces with a link, so that a backlog cannot bury today. */
 export function countHiddenOverdue(assignments: readonly Assignment[], today: LocalDate): number {
-  const { start } = toInstantRange({ from: today, to: today });
+  const { start } = toInstantRange(toSingleDateRange(today));
   return Math.max(0, assignments.filter((assignment) => assignment.deadline < start).length - MAX_LISTED_OVERDUE_COUNT);
 }

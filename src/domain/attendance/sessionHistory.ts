@@ -3,6 +3,7 @@ import type { Timetable } from '../model';
 import {
   buildSession,
   compareSessions,
+  getLastSessionDateBound,
   getSessionId,
   listExceptionDates,
   listSessions,
@@ -16,10 +17,9 @@ export const HISTORY_PAGE_WEEK_COUNT = 15;
 function getHistoryRange(timetable: Timetable, today: LocalDate, pageCount: number): DateRange {
   const { term } = timetable;
   if (term === null) return { from: addDays(today, -pageCount * HISTORY_PAGE_WEEK_COUNT * DAYS_PER_WEEK), to: today };
-  const exceptionDates = listExceptionDates(timetable);
   return {
-    from: exceptionDates.reduce(getEarlierDate, term.from),
-    to: getEarlierDate(today, exceptionDates.reduce(getLaterDate, term.to)),
+    from: listExceptionDates(timetable).reduce(getEarlierDate, term.from),
+    to: getEarlierDate(today, getLastSessionDateBound(timetable, term.to)),
   };
 }
 

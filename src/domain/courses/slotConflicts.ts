@@ -1,4 +1,4 @@
-import type { DateRange, LocalDate } from '../dates';
+import { toSingleDateRange, type DateRange, type LocalDate } from '../dates';
 import type { Course, CourseSlot, Timetable } from '../model';
 import { resolveSlotTime } from '../periods';
 import { listSessions, type Session } from '../sessions';
@@ -11,7 +11,7 @@ export type SlotConflict = { slotId: string; course: Pick<Course, 'id' | 'name'>
 /** Returns null when both slots repeat without end. */
 function getComparisonRange(timetable: Timetable, slots: readonly CourseSlot[]): DateRange | null {
   for (const { recurrence } of slots) {
-    if (recurrence.kind === 'oneDate') return { from: recurrence.date, to: recurrence.date };
+    if (recurrence.kind === 'oneDate') return toSingleDateRange(recurrence.date);
   }
   return timetable.term;
 }
@@ -32,7 +32,7 @@ export function doSlotsOverlap(timetable: Timetable, course: Course, slot: Cours
 
 /** Returns the uncancelled sessions on `date` that overlap `time`. */
 export function listOverlappingSessions(timetable: Timetable, date: LocalDate, time: TimeRange): Session[] {
-  return listSessions(timetable, { from: date, to: date }).filter(
+  return listSessions(timetable, toSingleDateRange(date)).filter(
     (session) => !session.isCancelled && doTimeRangesOverlap(session, time),
   );
 }

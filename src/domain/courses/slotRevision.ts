@@ -1,5 +1,5 @@
 /** Applies edited slots to a stored course without losing an attendance record or rewriting its history. */
-import { addDays, DAYS_PER_WEEK, getLaterDate, getStartOfWeek, MONDAY, type LocalDate } from '../dates';
+import { addDays, getLaterDate, getStartOfWeek, getWeekRange, MONDAY, type LocalDate } from '../dates';
 import type { AttendanceRecord, Course, CourseSlot, SessionOverride, Timetable } from '../model';
 import { isOverrideEmpty } from './sessionChanges';
 import { doSlotsOverlap } from './slotConflicts';
@@ -135,8 +135,7 @@ function transferOverrides(
       // The edited date supersedes an earlier move.
       overrideByDate.set(recurrence.date, { ...override, newDate: null });
     } else {
-      const monday = getStartOfWeek(override.scheduledDate, MONDAY);
-      const week = { from: monday, to: addDays(monday, DAYS_PER_WEEK - 1) };
+      const week = getWeekRange(getStartOfWeek(override.scheduledDate, MONDAY));
       const date = listSlotDates(timetable, course, target, week).find((candidate) => !overrideByDate.has(candidate));
       if (date !== undefined) {
         overrideByDate.set(date, { ...override, newDate: override.newDate === date ? null : override.newDate });

@@ -1,6 +1,6 @@
 import {
   addDays,
-  countDaysBetween,
+  advanceToWeekday,
   DAYS_PER_WEEK,
   getEarlierDate,
   getLaterDate,
@@ -11,7 +11,7 @@ import {
 } from '../dates';
 import type { Course, CourseSlot, Holiday, Timetable } from '../model';
 import { resolveSlotTime } from '../periods';
-import { buildSession, getSessionStart, listSessions, type Session } from '../sessions';
+import { buildSession, getLastSessionDateBound, getSessionStart, listSessions, type Session } from '../sessions';
 import { FIRST_MINUTE_OF_DAY, toInstant, toLocalDate, type Instant } from '../times';
 import { MAX_PENDING_REQUEST_COUNT, type Reminder } from './reminder';
 import { buildWeeklyTrigger, getNextWeeklyFireTime, subtractOffset } from './triggers';
@@ -72,14 +72,13 @@ function hasUpcomingException(timetable: Timetable, slotId: string, weekday: Wee
 }
 
 function doesHolidayCoverWeekday({ startDate, endDate }: Holiday, weekday: Weekday, today: LocalDate): boolean {
-  const firstDate = getLaterDate(startDate, today);
-  return toWeekday(weekday - getWeekday(firstDate)) <= countDaysBetween(firstDate, endDate);
+  return advanceToWeekday(getLaterDate(startDate, today), weekday) <= endDate;
 }
 
 /** Lists sessions in batches and stops once the cap is exceeded, so the cost does not depend on the term's length. */
 function listDateReminders(timetable: Timetable, now: Instant): Reminder[] {
   const today = toLocalDate(now);
-  const lastDate = getLastSessionDateBound(timetable, today);
+  const lastDate = getSearchEnd(timetable, today);
   const reminders: Reminder[] = [];
   for (let from = today; from <= lastDate; from = addDays(from, BATCH_DAY_COUNT)) {
     const to = addDays(from, BATCH_DAY_COUNT - 1);
@@ -93,16 +92,15 @@ function listDateReminders(timetable: Timetable, now: Instant): Reminder[] {
   return reminders;
 }
 
-/** No session within the lookahead is later than the result. */
-function getLastSessionDateBound({ term, courses, overrides }: Timetable, today: LocalDate): LocalDate {
+/** Without a weekly slot, the search ends at the last one-date or moved session, so it scans no empty weeks. */
+function getSearchEnd(timetable: Timetable, today: LocalDate): LocalDate {
   const lookaheadEnd = addDays(today, MAX_LOOKAHEAD_DAY_COUNT);
-  const slotEndDates = courses
+  const lastWeeklyDate = timetable.courses
     .flatMap(({ slots }) => slots)
-    .map(({ recurrence, effectiveUntil }) =>
-      recurrence.kind === 'oneDate' ? recurrence.date : (effectiveUntil ?? term?.to ?? lookaheadEnd),
-    );
-  const movedDates = overrides.flatMap(({ newDate }) => newDate ?? []);
-  return getEarlierDate([...slotEndDates, ...movedDates].reduce(getLaterDate, today), lookaheadEnd);
+    .filter(({ recurrence }) => recurrence.kind === 'weekly')
+    .map(({ effectiveUntil }) => effectiveUntil ?? timetable.term?.to ?? lookaheadEnd)
+    .reduce(getLaterDate, today);
+  return getEarlierDate(getLastSessionDateBound(timetable, lastWeeklyDate), lookaheadEnd);
 }
 
 function buildDateReminder(session: Session): Reminder {

@@ -1,22 +1,23 @@
 /** The data that a notification carries, so that a tap can find its record after any number of restarts. */
 import * as v from 'valibot';
 
-import { addDays, getWeekday, isLocalDate, toWeekday, WEEKDAYS, type LocalDate } from '../dates';
+import { getStartOfWeek } from '../dates';
 import type { SessionKey } from '../model';
 import { MILLISECONDS_PER_MINUTE, toLocalDate, type Instant } from '../times';
+import { localDateSchema, weekdaySchema } from '../validation';
 
 const payloadSchema = v.variant('kind', [
   v.object({
     kind: v.literal('session'),
     courseId: v.string(),
     slotId: v.string(),
-    scheduledDate: v.custom<LocalDate>(isLocalDate),
+    scheduledDate: localDateSchema,
   }),
   v.object({
     kind: v.literal('weeklySession'),
     courseId: v.string(),
     slotId: v.string(),
-    weekday: v.picklist(WEEKDAYS),
+    weekday: weekdaySchema,
     offsetMinutes: v.number(),
   }),
   v.object({ kind: v.literal('assignment'), assignmentId: v.string() }),
@@ -43,5 +44,5 @@ export function getRemindedSessionKey(payload: SessionPayload, deliveredAt: Inst
     return { slotId: payload.slotId, scheduledDate: payload.scheduledDate };
   }
   const date = toLocalDate(deliveredAt + payload.offsetMinutes * MILLISECONDS_PER_MINUTE);
-  return { slotId: payload.slotId, scheduledDate: addDays(date, -toWeekday(getWeekday(date) - payload.weekday)) };
+  return { slotId: payload.slotId, scheduledDate: getStartOfWeek(date, payload.weekday) };
 }

@@ -1,5 +1,5 @@
 /** When a reminder fires. */
-import { addDays, DAYS_PER_WEEK, getWeekday, toWeekday, type Weekday } from '../dates';
+import { addDays, advanceToWeekday, DAYS_PER_WEEK, toWeekday, type Weekday } from '../dates';
 import type { Assignment, Plan } from '../model';
 import {
   addCalendarDays,
@@ -62,8 +62,7 @@ export function buildWeeklyTrigger(weekday: Weekday, startTime: TimeOfDay, offse
 
 /** The result is later than `now`. */
 export function getNextWeeklyFireTime({ weekday, time }: WeeklyTrigger, now: Instant): Instant {
-  const today = toLocalDate(now);
-  const date = addDays(today, toWeekday(weekday - getWeekday(today)));
+  const date = advanceToWeekday(toLocalDate(now), weekday);
   const fireAt = toInstant(date, time);
   return fireAt > now ? fireAt : toInstant(addDays(date, DAYS_PER_WEEK), time);
 }

@@ -1,14 +1,13 @@
 /** What the grid shows for one week, independent of the screen size. */
 import {
-  addDays,
-  DAYS_PER_WEEK,
+  advanceToWeekday,
   getWeekday,
+  getWeekRange,
   listDates,
   MONDAY,
-  toWeekday,
+  WEEKEND_DAYS,
   type DateRange,
   type LocalDate,
-  type Weekday,
 } from '../dates';
 import type { Course, CourseSlot, Holiday, SubstituteDay, Timetable } from '../model';
 import { resolveSlotTime } from '../periods';
@@ -16,8 +15,6 @@ import { getSessionId, listSessions, type Session } from '../sessions';
 import { listCurrentSlots } from '../courses/slots';
 import { countTermWeeks, findHoliday, findSubstituteDay, getWeekNumber, isDateInTerm } from '../terms';
 import { doTimeRangesOverlap, type TimeRange } from '../times';
-
-const WEEKEND_DAYS: readonly Weekday[] = [6, 0];
 
 /** `session` is null for a weekly slot that does not meet in the week. */
 export type GridEntry = TimeRange & {
@@ -59,7 +56,7 @@ export function sumCredits(courses: readonly Course[]): number {
 }
 
 export function buildGridWeek(timetable: Timetable, firstDate: LocalDate, showWeekend: boolean): GridWeek {
-  const weekRange = { from: firstDate, to: addDays(firstDate, DAYS_PER_WEEK - 1) };
+  const weekRange = getWeekRange(firstDate);
   const sessions = listSessions(timetable, weekRange);
   const meetingSlotIds = new Set(sessions.map((session) => session.slotId));
   const visibleWeekdays = [...timetable.days, ...(showWeekend ? WEEKEND_DAYS : [])];
@@ -92,7 +89,7 @@ export function buildGridWeek(timetable: Timetable, firstDate: LocalDate, showWe
 /** A displayed week that starts on Saturday or Sunday takes the number of its Monday. */
 function findWeekNumber(term: DateRange | null, firstDate: LocalDate): number | null {
   if (term === null) return null;
-  const weekNumber = getWeekNumber(term, addDays(firstDate, toWeekday(MONDAY - getWeekday(firstDate))));
+  const weekNumber = getWeekNumber(term, advanceToWeekday(firstDate, MONDAY));
   return weekNumber >= 1 && weekNumber <= countTermWeeks(term) ? weekNumber : null;
 }
 

@@ -9,16 +9,18 @@ import {
   getWeekday,
   listDates,
   MONDAY,
+  toSingleDateRange,
   type DateRange,
   type LocalDate,
+  type Weekday,
 } from '../dates';
 import type { Holiday, Timetable } from '../model';
 import { DEFAULT_PERIOD_COUNT, DEFAULT_PERIODS } from '../periods';
-import { countTermWeeks, isDateInTerm } from '../terms';
+import { countTermWeeks, getDateInTermWeek, isDateInTerm } from '../terms';
 import type { HolidayFormValues, TimetableFormValues } from './timetableSchemas';
 
 const DEFAULT_TERM_WEEK_COUNT = 15;
-const MONDAY_TO_FRIDAY_DAY_COUNT = 4;
+const FRIDAY: Weekday = 5;
 
 type TermCalendar = Pick<TimetableFormValues, 'days' | 'term' | 'substituteDays'> & {
   holidays: Pick<Holiday, 'startDate' | 'endDate'>[];
@@ -57,8 +59,7 @@ export function buildNextTermFormValues({ days, periods, term }: Timetable, toda
 
 /** The term starts on `from` and ends on the Friday of its last week, or on `from` if that is later. */
 export function suggestTerm(from: LocalDate, weekCount = DEFAULT_TERM_WEEK_COUNT): DateRange {
-  const lastMonday = addDays(getStartOfWeek(from, MONDAY), (weekCount - 1) * DAYS_PER_WEEK);
-  return { from, to: getLaterDate(from, addDays(lastMonday, MONDAY_TO_FRIDAY_DAY_COUNT)) };
+  return { from, to: getLaterDate(from, getDateInTermWeek(toSingleDateRange(from), weekCount, FRIDAY)) };
 }
 
 /** The term ends on `to` and starts on the Monday of its first week. */

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 
-import { addDays } from '../../domain/dates';
+import { addDays, toSingleDateRange } from '../../domain/dates';
 import type { Assignment, Timetable } from '../../domain/model';
 import { getSessionId, listSessions } from '../../domain/sessions';
 import { findSubstituteDay } from '../../domain/terms';
@@ -29,7 +29,7 @@ export function TimetableSections({
   const format = useFormat();
   const navigation = useNavigation();
   const today = useToday();
-  const todaySessions = listSessions(timetable, { from: today, to: today });
+  const todaySessions = listSessions(timetable, toSingleDateRange(today));
   const nextDaySessions = listNextDaySessions(timetable, addDays(today, 1));
   const exams = listUpcomingExams(timetable, today);
   const substituteDay = findSubstituteDay(timetable.substituteDays, today);

@@ -5,7 +5,7 @@ import { View } from 'react-native';
 
 import { useDatabaseQuery } from '../../commands/useDatabaseQuery';
 import { loadAgenda } from '../../database/agenda';
-import type { LocalDate } from '../../domain/dates';
+import { toSingleDateRange, type LocalDate } from '../../domain/dates';
 import { listDayItems, type DayItem } from '../../domain/agenda/dayItems';
 import { useTranslation } from '../../i18n/I18nProvider';
 import { ListRow } from '../../ui/ListRow';
@@ -26,7 +26,7 @@ function DayItemRow({ item, date }: { item: DayItem; date: LocalDate }): ReactEl
 export function DayPanel({ date, onAddPlan }: { date: LocalDate; onAddPlan: () => void }): ReactElement {
   const styles = useStyles();
   const { t } = useTranslation();
-  const agenda = useDatabaseQuery(['dayAgenda', date], (database) => loadAgenda(database, { from: date, to: date }));
+  const agenda = useDatabaseQuery(['dayAgenda', date], (database) => loadAgenda(database, toSingleDateRange(date)));
   const listRef = useRef<FlashListRef<DayItem>>(null);
 
   useLayoutEffect(() => {

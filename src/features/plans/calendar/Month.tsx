@@ -1,7 +1,7 @@
 import { memo, useMemo, useState, type ReactElement } from 'react';
 import { View, type ViewStyle } from 'react-native';
 
-import { DAYS_PER_WEEK, toWeekday, type LocalDate, type Weekday } from '../../../domain/dates';
+import { DAYS_PER_WEEK, toWeekday, WEEKEND_DAYS, type LocalDate, type Weekday } from '../../../domain/dates';
 import { hasMarker, type MarkerMask } from '../../../domain/agenda/dayMarkers';
 import { getDateInMonth, getMonthLayout, type MonthNumber } from '../../../domain/agenda/months';
 import { createThemedStyles } from '../../../ui/theme/createThemedStyles';
@@ -24,8 +24,6 @@ type MonthProps = {
   onSelectDate: (date: LocalDate) => void;
 };
 
-const WEEKEND: readonly Weekday[] = [0, 6];
-
 export const Month = memo(function Month({
   month,
   weekStart,
@@ -45,7 +43,7 @@ export const Month = memo(function Month({
     if (day === selectedDay) return 'selected';
     if (day === currentDay) return 'today';
     if (hasMarker(mask, 'holiday')) return 'holiday';
-    return WEEKEND.includes(toWeekday(weekStart + layout.firstColumn + day - 1)) ? 'weekend' : 'weekday';
+    return WEEKEND_DAYS.includes(toWeekday(weekStart + layout.firstColumn + day - 1)) ? 'weekend' : 'weekday';
   }
 
   function renderCircle(day: number | null, style: ViewStyle): ReactElement | null {

@@ -1,9 +1,7 @@
 import * as v from 'valibot';
 
-import { backfillAttendance, revertAttendanceBackfill } from '../../src/database/attendanceCommands';
-import { recordAttendance } from '../../src/database/attendanceCommands';
-import { deleteCourse } from '../../src/database/courseCommands';
-import { saveCourse } from '../../src/database/courseCommands';
+import { backfillAttendance, recordAttendance, revertAttendanceBackfill } from '../../src/database/attendanceCommands';
+import { deleteCourse, saveCourse } from '../../src/database/courseCommands';
 import { createId } from '../../src/database/createId';
 import { changeSession } from '../../src/database/sessionCommands';
 import {

@@ -144,6 +144,10 @@ describe('periods', () => {
     expect(inferPeriodTexts(['10:00-11:30', '08:15-11:30', '08:15-09:45'])).toEqual(['08:15-09:45', '10:00-11:30']);
   });
 
+  test('a class that runs long past the last period adds one', () => {
+    expect(inferPeriodTexts(['12:00-14:00', '12:00-14:00', '13:00-17:00'])).toEqual(['12:00-14:00', '14:00-17:00']);
+  });
+
   test('times that overlap give equal periods', () => {
     expect(inferPeriodTexts(['09:10-10:00', '09:30-10:45'])).toEqual(['09:00-10:00', '10:00-11:00']);
   });

@@ -34,9 +34,21 @@ function selectDisjointTimes(times: readonly TimeRange[]): TimeRange[] {
   return periods.sort((first, second) => compareStrings(first.startTime, second.startTime));
 }
 
+function findLatestEnd(times: readonly TimeRange[]): number {
+  return times.reduce((latest, time) => Math.max(latest, toMinuteOfDay(time.endTime)), 0);
+}
+
+/** Adds a last period when classes run an hour or more past `periods`, so that the time axis covers them. */
+function extendToLatestEnd(periods: TimeRange[], times: readonly TimeRange[]): TimeRange[] {
+  const lastEnd = findLatestEnd(periods);
+  const latestEnd = findLatestEnd(times);
+  if (periods.length === MAX_PERIOD_COUNT || latestEnd - lastEnd < MINUTES_PER_HOUR) return periods;
+  return [...periods, { startTime: fromMinuteOfDay(lastEnd), endTime: fromMinuteOfDay(latestEnd) }];
+}
+
 function buildEqualPeriods(times: readonly TimeRange[]): TimeRange[] {
   const earliestStart = times.reduce((earliest, time) => Math.min(earliest, toMinuteOfDay(time.startTime)), Infinity);
-  const latestEnd = times.reduce((latest, time) => Math.max(latest, toMinuteOfDay(time.endTime)), 0);
+  const latestEnd = findLatestEnd(times);
   const firstMinute = Math.floor(earliestStart / MINUTES_PER_HOUR) * MINUTES_PER_HOUR;
   const stepCount = Math.ceil((latestEnd - firstMinute) / MAX_PERIOD_COUNT / PERIOD_LENGTH_STEP_MINUTES);
   const length = Math.max(MINUTES_PER_HOUR, stepCount * PERIOD_LENGTH_STEP_MINUTES);
@@ -60,7 +72,6 @@ export function inferPeriods(times: readonly TimeRange[]): TimeRange[] {
     periods.length <= MAX_PERIOD_COUNT &&
     groups.filter((group) => toSlotTime(group[0], periods).kind === 'periods').flat().length >=
       MIN_ALIGNED_SHARE * times.length;
-  return (
-    [shortestFirst, commonestFirst].map(selectDisjointTimes).find(fitsMeetings) ?? buildEqualPeriods(commonestFirst)
-  );
+  const periods = [shortestFirst, commonestFirst].map(selectDisjointTimes).find(fitsMeetings);
+  return periods ? extendToLatestEnd(periods, commonestFirst) : buildEqualPeriods(commonestFirst);
 }

@@ -8,6 +8,7 @@ import { listSessions, type Session } from '../sessions';
 import { doTimeRangesOverlap } from '../times';
 import { listMeetings } from './findOverlaps';
 import { findReferencedCourse } from './groupDeadlines';
+import { mergeDuplicates } from './inferPatterns';
 import { findDateSpan } from './inferTerm';
 import { createCourseMatcher, createRecordMatchers, isProtected, toCourseName } from './matchRecords';
 import { normalizeTitle } from './text';
@@ -167,11 +168,15 @@ export function needsTimetable(groups: readonly ChosenGroup[]): boolean {
 type RecordCounts = Record<'courseCount' | 'sessionCount' | 'assignmentCount' | 'planCount' | 'holidayCount', number>;
 
 export function countChosenRecords(groups: readonly ChosenGroup[]): RecordCounts {
+  const courseGroups = groups.filter((group) => group.kind === 'course');
   const countItems = (kind: GroupKind): number =>
     groups.reduce((total, group) => total + (group.kind === kind ? group.items.length : 0), 0);
   return {
-    courseCount: groups.filter((group) => group.kind === 'course').length,
-    sessionCount: countItems('course'),
+    courseCount: courseGroups.length,
+    sessionCount: courseGroups.reduce(
+      (total, group) => total + mergeDuplicates(listMeetings(group)).meetings.length,
+      0,
+    ),
     assignmentCount: countItems('assignment'),
     planCount: countItems('plan'),
     holidayCount: countItems('holiday'),

@@ -125,6 +125,7 @@ function TargetCard({ draft }: { draft: ImportDraft }): ReactElement {
       )}
       {timetable === null && (
         <TextField
+          variant="title"
           label={t('calendarImport.timetableTitle')}
           value={draft.newTimetableTitle}
           maxLength={MAX_TEXT_LENGTH.timetableTitle}

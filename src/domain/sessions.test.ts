@@ -149,6 +149,14 @@ describe('an override', () => {
     expect(listSessionDates(buildTimetableWithSlot({}, { overrides, holidays }), juneRange)).toEqual(['2025-06-04']);
   });
 
+  test('keeps a moved session when its scheduled date becomes a substitute day', () => {
+    const substituteDays = [{ date: KEY.scheduledDate, sourceDate: '2025-05-08' }];
+
+    expect(listSessionDates(buildTimetableWithSlot({}, { overrides, substituteDays }), juneRange)).toEqual([
+      '2025-06-04',
+    ]);
+  });
+
   test('has no effect once its slot no longer meets on the scheduled date', () => {
     const timetable = buildTimetableWithSlot({ recurrence: buildWeeklyRecurrence(5) }, { overrides });
 

@@ -149,16 +149,18 @@ function listScheduledSources(timetable: Timetable, range: DateRange): SessionSo
   return sources;
 }
 
-/** A holiday on the original date does not remove a moved session, because it is a common reason for the move. */
+/** A holiday or a substitute day on the original date is a common reason for a move, so neither removes the session. */
 function listMovedSources(timetable: Timetable, range: DateRange): SessionSource[] {
-  const timetableWithoutHolidays = { ...timetable, holidays: [] };
+  const withoutHolidays = { ...timetable, holidays: [] };
+  const withoutSubstituteDays = { ...withoutHolidays, substituteDays: [] };
   return timetable.overrides
     .filter(({ newDate }) => newDate !== null && isDateInRange(newDate, range))
-    .flatMap(({ slotId, scheduledDate }) =>
-      listScheduledSources(timetableWithoutHolidays, toSingleDateRange(scheduledDate)).filter(
-        ({ slot }) => slot.id === slotId,
-      ),
-    );
+    .flatMap((key) => findSource(withoutHolidays, key) ?? findSource(withoutSubstituteDays, key) ?? []);
+}
+
+function findSource(timetable: Timetable, { slotId, scheduledDate }: SessionKey): SessionSource | undefined {
+  const sources = listScheduledSources(timetable, toSingleDateRange(scheduledDate));
+  return sources.find(({ slot }) => slot.id === slotId);
 }
 
 /** Returns null when no weekly slot meets on `date`. A substitute day takes precedence over a holiday. */

@@ -114,6 +114,18 @@ describe('updateTimetable', () => {
     expect(listStoredSessions().map(({ date }) => date)).toEqual(expectedDates);
   });
 
+  test.each([
+    ['odd weeks continue', [1, 3], [1, 3, 5]],
+    ['even weeks continue', [2, 4], [2, 4, 6]],
+    ['chosen weeks stay', [1, 2], [1, 2]],
+  ])('when a term of 4 weeks is extended to 6, %s', (_description, weekNumbers, expectedWeekNumbers) => {
+    insertWithSlot({ recurrence: buildWeeklyRecurrence(1, weekNumbers) }, { term: { ...term, to: '2025-05-02' } });
+
+    applyChanges({ term: { ...term, to: '2025-05-16' } });
+
+    expect(loadTimetable().courses[0]?.slots[0]?.recurrence).toMatchObject({ weekNumbers: expectedWeekNumbers });
+  });
+
   test('a retired slot keeps its dates when the courses move with the term', () => {
     insertWithSlot({ recurrence: buildWeeklyRecurrence(1, [2]), effectiveUntil: '2025-05-01' });
 

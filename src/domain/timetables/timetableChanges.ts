@@ -3,7 +3,7 @@ import { addDays, type DateRange } from '../dates';
 import { MAX_TERM_WEEK_COUNT } from '../limits';
 import type { Course, CourseSlot, Timetable } from '../model';
 import { resolveSlotTime } from '../periods';
-import { listCurrentSlots } from '../courses/slots';
+import { getWeekPattern, listCurrentSlots, listTermWeekNumbers } from '../courses/slots';
 import { getWeekNumber } from '../terms';
 import type { TimetableInput } from './timetableSchemas';
 
@@ -28,6 +28,13 @@ function renumberWeeks(weekNumbers: readonly number[], weekShift: number): numbe
   return weekNumbers
     .map((weekNumber) => weekNumber - weekShift)
     .filter((weekNumber) => weekNumber >= 1 && weekNumber <= MAX_TERM_WEEK_COUNT);
+}
+
+/** Odd or even weeks cover the whole of `term`, whatever its length. Any other list is returned unchanged. */
+function fitWeekPattern(weekNumbers: number[], previousTerm: DateRange | null, term: DateRange | null): number[] {
+  const pattern = getWeekPattern(weekNumbers, previousTerm);
+  const fittedWeekNumbers = term === null || pattern === 'chosen' ? [] : listTermWeekNumbers(term, pattern);
+  return fittedWeekNumbers.length === 0 ? weekNumbers : fittedWeekNumbers;
 }
 
 export function isWeekListPolicyRequired(timetable: Timetable, term: DateRange | null): boolean {
@@ -75,7 +82,10 @@ export function adaptCourses(timetable: Timetable, input: TimetableInput, policy
     const { recurrence, effectiveUntil } = slot;
     if (recurrence.kind === 'oneDate' || recurrence.weekNumbers === null) return slot;
     // A retired slot is history, so it keeps its dates under either policy.
-    if (effectiveUntil === null && policy === 'moveWithTerm') return slot;
+    if (effectiveUntil === null && (policy === 'moveWithTerm' || weekShift === 0)) {
+      const fittedWeekNumbers = fitWeekPattern(recurrence.weekNumbers, timetable.term, input.term);
+      return { ...slot, recurrence: { ...recurrence, weekNumbers: fittedWeekNumbers } };
+    }
 
     const weekNumbers = input.term === null ? [] : renumberWeeks(recurrence.weekNumbers, weekShift);
     if (weekNumbers.length === 0 && effectiveUntil !== null) {

@@ -174,6 +174,24 @@ describe('a weekly slot with records', () => {
     expect(listHistory()).toEqual([['2025-05-05', 'attended']]);
   });
 
+  test('changes from even to odd weeks from today on', async () => {
+    const courses = [{ ...COURSE, slots: [{ ...MONDAY_SLOT, recurrence: buildWeeklyRecurrence(1, [2, 4]) }] }];
+    const { update, listDates } = await setUp({ courses, attendanceRecords });
+
+    update({ slots: [{ ...MONDAY_SLOT, recurrence: buildWeeklyRecurrence(1, [1, 3]) }] });
+
+    expect(listDates()).toEqual(['2025-05-05', TODAY]);
+  });
+
+  test('gains a past week in place while every recorded week stays', async () => {
+    const courses = [{ ...COURSE, slots: [{ ...MONDAY_SLOT, recurrence: buildWeeklyRecurrence(1, [2, 4]) }] }];
+    const { update, listDates } = await setUp({ courses, attendanceRecords });
+
+    update({ slots: [{ ...MONDAY_SLOT, recurrence: buildWeeklyRecurrence(1, [1, 2, 4]) }] });
+
+    expect(listDates()).toEqual(['2025-04-28', '2025-05-05', '2025-05-19']);
+  });
+
   test('keeps past overrides and passes upcoming ones to its successor', async () => {
     const overrides = (['2025-04-28', '2025-05-19'] as const).map((scheduledDate) =>
       buildOverride({ slotId: MONDAY_SLOT.id, scheduledDate, isCancelled: true }),

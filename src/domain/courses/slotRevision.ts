@@ -3,7 +3,7 @@ import { addDays, getLaterDate, getStartOfWeek, getWeekRange, MONDAY, type Local
 import type { AttendanceRecord, Course, CourseSlot, SessionOverride, Timetable } from '../model';
 import { isOverrideEmpty } from './sessionChanges';
 import { doSlotsOverlap } from './slotConflicts';
-import { isSlotRetired, listSlotDates } from './slots';
+import { hasSameSchedule, isSlotRetired, listSlotDates } from './slots';
 
 /** Every slot, override and attendance record that the course has after the edit. */
 export type SlotRevision = {
@@ -59,7 +59,11 @@ function reviseStoredSlot(context: RevisionContext, history: SlotHistory): SlotR
 
   const editedSlot = context.course.slots.find(({ id }) => id === slot.id);
   if (editedSlot === undefined) return hasRecords ? retireSlot(history, context.today).revision : EMPTY_REVISION;
-  if (hasSameDay(slot, editedSlot)) return { slots: [editedSlot], overrides, attendanceRecords };
+  if (hasSameDay(slot, editedSlot)) {
+    return isWeekSwap(context, history, editedSlot)
+      ? replaceSlot(context, history, editedSlot)
+      : { slots: [editedSlot], overrides, attendanceRecords };
+  }
   if (!hasRecords || isPastDateCorrection(slot, editedSlot, context.today))
     return moveSlot(context, history, editedSlot);
   return replaceSlot(context, history, editedSlot);
@@ -68,6 +72,25 @@ function reviseStoredSlot(context: RevisionContext, history: SlotHistory): SlotR
 function hasSameDay({ recurrence: first }: CourseSlot, { recurrence: second }: CourseSlot): boolean {
   if (first.kind === 'weekly') return second.kind === 'weekly' && first.weekday === second.weekday;
   return second.kind === 'oneDate' && first.date === second.date;
+}
+
+/**
+ * True when `editedSlot` loses a recorded date and gains a past one, as in a change from odd to even weeks.
+ * Applied in place, it would add sessions that never took place to the history.
+ */
+function isWeekSwap(
+  { timetable, course, today }: RevisionContext,
+  { slot, attendanceRecords }: SlotHistory,
+  editedSlot: CourseSlot,
+): boolean {
+  if (timetable.term === null || attendanceRecords.length === 0 || hasSameSchedule(slot, editedSlot)) return false;
+  const storedDates = listSlotDates(timetable, course, slot, timetable.term);
+  const editedDates = listSlotDates(timetable, course, editedSlot, timetable.term);
+  return (
+    attendanceRecords.some(
+      ({ scheduledDate }) => storedDates.includes(scheduledDate) && !editedDates.includes(scheduledDate),
+    ) && editedDates.some((date) => date < today && !storedDates.includes(date))
+  );
 }
 
 /** The record of a one-date slot can follow it to any date up to `today`. */

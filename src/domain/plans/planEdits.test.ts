@@ -1,4 +1,4 @@
-import { buildPlan, buildPlanInput, buildPlanSchedule } from '../../../test/builders';
+import { buildPlan, buildPlanInput, buildPlanSchedule, buildTimedTiming } from '../../../test/builders';
 import type { Plan } from '../model';
 import { applyPlanEdit, diffPlan } from './planEdits';
 import type { PlanInput } from './planForm';
@@ -33,4 +33,11 @@ describe('an imported plan', () => {
   test('stays user-edited after a save without changes', () => {
     expect(editPlan({ ...importedPlan, isUserEdited: true }, {}).isUserEdited).toBe(true);
   });
+});
+
+test('a move by one day keeps the times of a later plan that has its own', () => {
+  const edit = diffPlan(buildPlan(), buildPlanInput({ schedule: buildPlanSchedule({ startDate: '2025-05-13' }) }));
+  const laterPlan = buildPlan({ timing: buildTimedTiming('2025-05-19T09:00', '2025-05-19T12:00') });
+
+  expect(applyPlanEdit(laterPlan, edit).timing).toEqual(buildTimedTiming('2025-05-20T09:00', '2025-05-20T12:00'));
 });

@@ -7,8 +7,11 @@ import { areSchedulesEqual, moveStartDate, toSchedule, toTiming, type PlanSchedu
 /** Holds only what the student changed, so an edit to a series keeps the other differences between its plans. */
 export type PlanEdit = {
   fields: Partial<Pick<Plan, 'title' | 'category' | 'location' | 'memo' | 'reminderOffsetMinutes'>>;
-  /** Null when the dates and times are unchanged. `dayOffset` is the number of days by which the start moved. */
-  move: { schedule: PlanSchedule; dayOffset: number } | null;
+  /**
+   * Null when the dates and times are unchanged. `dayOffset` is the number of days by which the start moved.
+   * `schedule` is null when the times and the duration are unchanged.
+   */
+  move: { schedule: PlanSchedule | null; dayOffset: number } | null;
 };
 
 /** The form trims text, which must not count as an edit of an imported plan. */
@@ -27,7 +30,9 @@ export function diffPlan(plan: Plan, input: PlanInput): PlanEdit {
 
   const storedSchedule = toSchedule(plan.timing);
   const dayOffset = countDaysBetween(storedSchedule.startDate, schedule.startDate);
-  return { fields, move: areSchedulesEqual(storedSchedule, schedule) ? null : { schedule, dayOffset } };
+  const hasSameTimes = areSchedulesEqual(moveStartDate(storedSchedule, schedule.startDate), schedule);
+  if (hasSameTimes && dayOffset === 0) return { fields, move: null };
+  return { fields, move: { schedule: hasSameTimes ? null : schedule, dayOffset } };
 }
 
 export function isPlanEditEmpty({ fields, move }: PlanEdit): boolean {
@@ -44,5 +49,5 @@ export function applyPlanEdit(plan: Plan, edit: PlanEdit): Plan {
   const editedPlan = { ...plan, ...edit.fields, isUserEdited };
   if (edit.move === null) return editedPlan;
   const startDate = addDays(getPlanDateRange(plan.timing).from, edit.move.dayOffset);
-  return { ...editedPlan, timing: toTiming(moveStartDate(edit.move.schedule, startDate)) };
+  return { ...editedPlan, timing: toTiming(moveStartDate(edit.move.schedule ?? toSchedule(plan.timing), startDate)) };
 }

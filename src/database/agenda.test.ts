@@ -1,4 +1,4 @@
-import { buildAssignment, buildCourse, buildPlan, buildTimetable } from '../../test/builders';
+import { buildAssignment, buildCourse, buildPlan, buildSlot, buildTimetable } from '../../test/builders';
 import { buildSemesterTimetable, readExpectedSessions, readSemester, SEMESTER_NAMES } from '../../test/semesters';
 import { createTestDatabase } from '../../test/sqlite/createTestDatabase';
 import { toInstant } from '../domain/times';
@@ -44,6 +44,30 @@ test('outside the active term, the agenda uses the timetable that covers the dat
   );
 
   expect(loadDay('2025-05-12').sessions.map((session) => session.course.name)).toEqual(['Spring course']);
+});
+
+describe('an exam after the end of its term', () => {
+  const buildExamSlots = () => [buildSlot({ isExam: true, recurrence: { kind: 'oneDate', date: '2025-08-04' } })];
+  const buildSpring = (isActive) =>
+    buildTimetable({
+      isActive,
+      term: { from: '2025-04-07', to: '2025-07-25' },
+      courses: [buildCourse({ slots: buildExamSlots() })],
+    });
+
+  test('stays in the agenda when the next term is active', () => {
+    insertTimetable(database, buildSpring(true));
+    insertTimetable(database, buildTimetable({ term: { from: '2025-10-01', to: '2026-01-30' } }));
+
+    expect(loadDay('2025-08-04').sessions).toHaveLength(1);
+  });
+
+  test('is listed once when its timetable has a copy', () => {
+    insertTimetable(database, buildSpring(true));
+    insertTimetable(database, buildSpring(false));
+
+    expect(loadDay('2025-08-04').sessions).toHaveLength(1);
+  });
 });
 
 test.each([

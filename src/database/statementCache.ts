@@ -17,7 +17,11 @@ export function createStatementCache(connection: SqliteConnection): { prepareSyn
     if (oldestEntry === undefined) return;
     const [source, statement] = oldestEntry;
     statementBySource.delete(source);
-    statement.finalizeSync();
+    try {
+      statement.finalizeSync();
+    } catch {
+      // SQLite has destroyed the statement. The error is that of its last execution, whose caller already received it.
+    }
   }
 
   function getStatement(source: string): SqliteStatement {

@@ -112,7 +112,27 @@ describe('subscribeToOpenedFiles', () => {
     expect(await subscribeToOpenedFiles(files)).not.toHaveBeenCalled();
   });
 
-  test.each(['file:///Inbox/term.ics', 'content://downloads/term.ics'])('passes on %s while running', async (url) => {
+  test('passes on the file that started a second Android activity in the same process', async () => {
+    const files = createDeviceFiles();
+    await subscribeToOpenedFiles(files);
+    jest.mocked(Linking.getInitialURL).mockResolvedValue('content://downloads/term.ics');
+
+    expect(await subscribeToOpenedFiles(files)).toHaveBeenCalledWith(expect.objectContaining({ name: 'term.ics' }));
+  });
+
+  test('does not use an Android document id as the name', async () => {
+    const listener = await subscribeToOpenedFiles();
+
+    emitUrl('content://com.android.providers.downloads.documents/document/msf%3A1042');
+
+    expect(listener).toHaveBeenCalledWith(expect.objectContaining({ name: null }));
+  });
+
+  test.each([
+    'file:///Inbox/term.ics',
+    'content://downloads/term.ics',
+    'content://com.android.externalstorage.documents/document/primary%3Aterm.ics',
+  ])('passes on %s while running', async (url) => {
     const listener = await subscribeToOpenedFiles();
 
     emitUrl(url);

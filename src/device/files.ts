@@ -7,9 +7,12 @@ import { DATABASE_FILE_NAME } from './database';
 /** expo-sqlite's default directory, inside the document directory on both systems. */
 const DATABASE_DIRECTORY_NAME = 'SQLite';
 const FILE_URL_PATTERN = /^(file|content):/;
+/** `File.name` is the last segment of the URI. On Android that is a document id: `primary:term.ics` or `msf:1042`. */
+const FILE_NAME_PATTERN = /[^:]+\.[a-z]+$/i;
 
 function toIncomingFile(file: File): IncomingFile {
-  return { name: file.name, size: file.size, readBytes: () => file.bytes() };
+  const name = FILE_NAME_PATTERN.exec(file.name)?.[0] ?? null;
+  return { name, size: file.size, readBytes: () => file.bytes() };
 }
 
 async function pickFile(): Promise<IncomingFile | null> {
@@ -41,7 +44,7 @@ async function archiveDatabaseFile(): Promise<void> {
 }
 
 export function createDeviceFiles(): Files {
-  let hasReadInitialUrl = false;
+  let handledInitialUrl: string | null | undefined;
 
   function subscribeToOpenedFiles(listener: (file: IncomingFile) => void): () => void {
     function handleUrl(url: string | null | undefined): void {
@@ -50,11 +53,12 @@ export function createDeviceFiles(): Files {
       }
     }
 
-    // getInitialURL returns the same URL for the life of the process.
-    if (!hasReadInitialUrl) {
-      hasReadInitialUrl = true;
-      void Linking.getInitialURL().then(handleUrl);
-    }
+    // getInitialURL repeats its URL to every subscriber, until Android starts another activity in the same process.
+    void Linking.getInitialURL().then((url) => {
+      if (url === handledInitialUrl) return;
+      handledInitialUrl = url;
+      handleUrl(url);
+    });
     const subscription = Linking.addEventListener('url', ({ url }) => handleUrl(url));
     return () => subscription.remove();
   }

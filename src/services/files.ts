@@ -1,5 +1,6 @@
 export type IncomingFile = {
-  name: string;
+  /** Null when an Android provider identifies the file only by an id. */
+  name: string | null;
   /** In bytes, or 0 when an Android provider does not report it. `readBytes` loads the whole file. */
   size: number;
   readBytes(): Promise<Uint8Array>;

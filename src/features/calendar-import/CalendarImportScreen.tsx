@@ -26,12 +26,13 @@ function FileImport({ file }: { file: IncomingFile }): ReactElement {
   const { t } = useTranslation();
   const state = useCalendarFile(file);
   const importCalendarFile = useImportCalendarFile();
+  const fileName = file.name ?? t('calendarImport.unnamedFile');
 
-  if (state.kind === 'analyzed') return <ImportPreview fileName={file.name} initialAnalysis={state.analysis} />;
+  if (state.kind === 'analyzed') return <ImportPreview fileName={fileName} initialAnalysis={state.analysis} />;
   if (state.kind === 'reading') {
     return (
       <Screen>
-        <EmptyState icon={CalendarDays} title={t('calendarImport.reading')} message={file.name}>
+        <EmptyState icon={CalendarDays} title={t('calendarImport.reading')} message={fileName}>
           <ProgressBar label={t('calendarImport.reading')} progress={state.progress} />
         </EmptyState>
       </Screen>

@@ -1,5 +1,6 @@
 export const calendarImport = {
   title: 'Import',
+  unnamedFile: 'Calendar file',
   reading: 'Reading the calendar…',
   working: 'Getting it ready…',
   chooseAnother: 'Choose another file',

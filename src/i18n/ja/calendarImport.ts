@@ -3,6 +3,7 @@ import type { calendarImport as english } from '../en/calendarImport';
 
 export const calendarImport: JapaneseCatalog<typeof english> = {
   title: '読み込み',
+  unnamedFile: 'カレンダーファイル',
   reading: 'カレンダーを読み込んでいます…',
   working: '準備しています…',
   chooseAnother: '別のファイルを選ぶ',

@@ -85,8 +85,8 @@ test('content without a category has no categoryIdentifier', async () => {
   expect(getSubmittedRequest().content).not.toHaveProperty('categoryIdentifier');
 });
 
-test('configure creates three high-importance channels on Android and none on iOS', async () => {
-  const importance = Notifications.AndroidImportance.HIGH;
+test('configure creates three vibrating high-importance channels on Android and none on iOS', async () => {
+  const settings = { importance: Notifications.AndroidImportance.HIGH, enableVibrate: true };
 
   await notificationScheduler.configure(labels);
 
@@ -94,9 +94,9 @@ test('configure creates three high-importance channels on Android and none on iO
     Platform.select({
       ios: [],
       android: [
-        ['course', { name: 'Classes', importance }],
-        ['assignment', { name: 'Assignments', importance }],
-        ['plan', { name: 'Plans', importance }],
+        ['course', { name: 'Classes', ...settings }],
+        ['assignment', { name: 'Assignments', ...settings }],
+        ['plan', { name: 'Plans', ...settings }],
       ],
     }),
   );

@@ -41,6 +41,8 @@ async function createChannels(names: NotificationLabels['channels']): Promise<vo
     await Notifications.setNotificationChannelAsync(channel, {
       name: names[channel],
       importance: Notifications.AndroidImportance.HIGH,
+      // A channel does not vibrate by default, and the app cannot change that after creating it.
+      enableVibrate: true,
     });
   }
 }

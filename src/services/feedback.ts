@@ -1,4 +1,7 @@
-/** Short system messages, visible above modals. They have no action button. */
+/**
+ * Short system messages, visible above modals. They have no action button, and iOS truncates them after two lines of
+ * about 22 Latin or 11 Japanese characters.
+ */
 export type Toast = {
   showSuccess(message: string): void;
   showError(message: string): void;

@@ -144,7 +144,7 @@ describe('an attendance button', () => {
 
     await respond(app, 'course', 'attended');
 
-    expect(app.services.toast.showError).toHaveBeenCalledWith('You can record attendance on the day of the class');
+    expect(app.services.toast.showError).toHaveBeenCalledWith('Record attendance on the day of class');
   });
 
   test('explains that the class is deleted', async () => {

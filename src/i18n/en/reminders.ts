@@ -17,7 +17,7 @@ export const reminders = {
     attended: 'Marked as attended',
     absent: 'Marked as absent',
     done: 'Marked as done',
-    notRecordable: 'You can record attendance on the day of the class',
+    notRecordable: 'Record attendance on the day of class',
     sessionNotFound: 'That class is no longer in your timetable',
     assignmentNotFound: 'This assignment has been deleted',
     deleted: {

@@ -1,5 +1,5 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
-import { AccessibilityInfo } from 'react-native';
+import { AccessibilityInfo, Keyboard } from 'react-native';
 import { renderWithProviders } from '../../test/renderWithProviders';
 import { Button } from './Button';
 import { SnackbarProvider, useSnackbar } from './SnackbarProvider';
@@ -30,6 +30,14 @@ test('the message is announced to screen readers', async () => {
   await showSnackbar();
 
   expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith('Deleted');
+});
+
+test('showing a snackbar dismisses the keyboard', async () => {
+  const dismissKeyboard = jest.spyOn(Keyboard, 'dismiss');
+
+  await showSnackbar();
+
+  expect(dismissKeyboard).toHaveBeenCalled();
 });
 
 test('the action button runs the action', async () => {

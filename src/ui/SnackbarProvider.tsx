@@ -1,5 +1,5 @@
 import { createContext, useContext, useEffect, useMemo, useState, type ReactElement, type ReactNode } from 'react';
-import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import { AccessibilityInfo, Keyboard, StyleSheet, View } from 'react-native';
 import { Snackbar } from './Snackbar';
 
 type SnackbarContent = { message: string; actionLabel?: string; onAction?: () => void };
@@ -22,6 +22,8 @@ export function SnackbarProvider({ children }: { children: ReactNode }): ReactEl
     if (content === null) {
       return undefined;
     }
+    // The keyboard would cover the snackbar.
+    Keyboard.dismiss();
     AccessibilityInfo.announceForAccessibility(content.message);
     const timer = setTimeout(() => setContent(null), SNACKBAR_TIMEOUT_MS);
     return () => clearTimeout(timer);

@@ -1,5 +1,6 @@
 import { useDeferredValue, useState, type ReactElement } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
+import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 
 import { Screen } from '../../ui/Screen';
 import { spacing } from '../../ui/theme/metrics';
@@ -15,13 +16,13 @@ export function SearchScreen(): ReactElement {
   return (
     <Screen isScrollable={false}>
       <SearchField value={query} onChange={setQuery} />
-      <ScrollView
+      <KeyboardAwareScrollView
         keyboardDismissMode="on-drag"
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={[styles.content, contentStyle]}
       >
         <SearchResultList query={deferredQuery} />
-      </ScrollView>
+      </KeyboardAwareScrollView>
     </Screen>
   );
 }

@@ -30,8 +30,9 @@ export function useModalHeader({ title, cancelLabel, actionLabel, onAction }: Mo
       headerBackVisible: false,
       headerShadowVisible: false,
       headerLeft: () => <HeaderButton label={cancelLabel ?? t('common.cancel')} onPress={() => navigation.goBack()} />,
+      // For any result but null or undefined, iOS gets a bar button item, and iOS 26 draws its background.
       headerRight: () =>
-        actionLabel !== undefined && (
+        actionLabel === undefined ? null : (
           <HeaderButton label={actionLabel} isPrimary onPress={() => onActionRef.current?.()} />
         ),
     } satisfies NativeStackNavigationOptions);

@@ -1,5 +1,5 @@
-import { Fragment, useEffect, useMemo, useState, type ReactElement } from 'react';
-import { DevSettings, Platform } from 'react-native';
+import { Fragment, type ReactElement } from 'react';
+import { Platform } from 'react-native';
 import { FullWindowOverlay } from 'react-native-screens';
 import { App } from '../../src/App';
 import { createDeviceServices } from '../../src/device/createDeviceServices';
@@ -16,26 +16,21 @@ const ToastOverlay = Platform.OS === 'ios' ? FullWindowOverlay : Fragment;
 keepSplashScreenVisible();
 
 function createExpoGoServices(sampleName: string | undefined): Services {
-  const services = createDeviceServices(standInToast);
+  const deviceServices = createDeviceServices(standInToast);
   if (sampleName === undefined) {
-    return services;
+    return deviceServices;
   }
-  return { ...services, openDatabase: () => openSampleDatabase(sampleName, services.clock.getNow()) };
+  return { ...deviceServices, openDatabase: () => openSampleDatabase(sampleName, deviceServices.clock.getNow()) };
 }
 
-export function ExpoGoRoot(): ReactElement {
-  const [sampleName, setSampleName] = useState(process.env.EXPO_PUBLIC_SAMPLE);
-  const services = useMemo(() => createExpoGoServices(sampleName), [sampleName]);
-  const toastMessage = useToastMessage();
+const services = createExpoGoServices(process.env.EXPO_PUBLIC_SAMPLE);
 
-  useEffect(() => {
-    DevSettings.addMenuItem('Show the sample semester', () => setSampleName('semester'));
-    DevSettings.addMenuItem('Show the stored data', () => setSampleName(undefined));
-  }, []);
+export function ExpoGoRoot(): ReactElement {
+  const toastMessage = useToastMessage();
 
   return (
     <DeviceHost>
-      <App key={sampleName} services={services} />
+      <App services={services} />
       {toastMessage !== null && (
         <ThemeProvider appearance="system">
           <ToastOverlay>

@@ -5,13 +5,12 @@ import {
   type SessionChange,
 } from '../domain/courses/sessionChanges';
 import type { AttendanceStatus, SessionKey } from '../domain/model';
-import { findSession } from '../domain/sessions';
 import { toLocalDate, type Instant } from '../domain/times';
 import { deleteAttendanceRecord } from './attendanceRecords';
 import { upsertCourse } from './courses';
 import type { Database } from './database';
 import { deleteSessionOverride, upsertSessionOverrides } from './sessionOverrides';
-import { findTimetableBySlotId } from './timetables';
+import { findStoredSession } from './timetables';
 
 export type ChangeSessionResult =
   { kind: 'changed' } | { kind: 'sessionNotFound' } | { kind: 'attendanceConflict'; status: AttendanceStatus };
@@ -24,9 +23,9 @@ export function changeSession(
   { key, change, canDeleteRecord }: ChangeSessionRequest,
   now: Instant,
 ): ChangeSessionResult {
-  const timetable = findTimetableBySlotId(database, key.slotId);
-  const session = timetable === null ? undefined : findSession(timetable, key);
-  if (timetable === null || session === undefined) return { kind: 'sessionNotFound' };
+  const storedSession = findStoredSession(database, key);
+  if (storedSession === null) return { kind: 'sessionNotFound' };
+  const { timetable, session } = storedSession;
 
   const override = buildChangedOverride(timetable, session, change);
   const status = session.attendanceStatus;

@@ -4,6 +4,7 @@ import type { LocalDate } from '../domain/dates';
 import { MAX_TEXT_LENGTH } from '../domain/limits';
 import type { Holiday, SubstituteDay, Timetable } from '../domain/model';
 import { listCurrentSlots } from '../domain/courses/slots';
+import { findSubstituteDay } from '../domain/terms';
 import { countCodePoints, truncateCodePoints } from '../domain/text';
 import type { Instant } from '../domain/times';
 import {
@@ -27,8 +28,9 @@ import {
 } from './timetables';
 import { upsertRows } from './upsertRows';
 
-export type UpdateTimetableResult =
-  { kind: 'saved' } | { kind: 'timetableNotFound' } | { kind: 'conflict'; conflict: TimetableConflict };
+type SaveResult = { kind: 'saved' } | { kind: 'timetableNotFound' };
+
+export type UpdateTimetableResult = SaveResult | { kind: 'conflict'; conflict: TimetableConflict };
 
 /** The new timetable becomes active. */
 export function createTimetable(database: Database, input: TimetableInput, now: Instant): void {
@@ -119,12 +121,35 @@ export function upsertHoliday(database: Database, timetableId: string, holiday: 
   upsertRows(database, holidays, [{ ...holiday, timetableId }]);
 }
 
+export function saveHoliday(database: Database, timetableId: string, holiday: Holiday): SaveResult {
+  if (findTimetable(database, timetableId) === null) return { kind: 'timetableNotFound' };
+  upsertHoliday(database, timetableId, holiday);
+  return { kind: 'saved' };
+}
+
 export function deleteHoliday(database: Database, holidayId: string): void {
   database.delete(holidays).where(eq(holidays.id, holidayId)).run();
 }
 
 export function upsertSubstituteDay(database: Database, timetableId: string, substituteDay: SubstituteDay): void {
   upsertRows(database, substituteDays, [{ ...substituteDay, timetableId }]);
+}
+
+/** Replaces the substitute day on `previousDate`, if there is one. */
+export function saveSubstituteDay(
+  database: Database,
+  timetableId: string,
+  previousDate: LocalDate,
+  substituteDay: SubstituteDay,
+): SaveResult | { kind: 'duplicateDate' } {
+  const timetable = findTimetable(database, timetableId);
+  if (timetable === null) return { kind: 'timetableNotFound' };
+  if (substituteDay.date !== previousDate && findSubstituteDay(timetable.substituteDays, substituteDay.date)) {
+    return { kind: 'duplicateDate' };
+  }
+  deleteSubstituteDay(database, timetableId, previousDate);
+  upsertSubstituteDay(database, timetableId, substituteDay);
+  return { kind: 'saved' };
 }
 
 export function deleteSubstituteDay(database: Database, timetableId: string, date: LocalDate): void {

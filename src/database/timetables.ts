@@ -1,6 +1,7 @@
 import { desc, eq, sql } from 'drizzle-orm';
 
-import type { Timetable, TimetableSummary } from '../domain/model';
+import type { SessionKey, Timetable, TimetableSummary } from '../domain/model';
+import { findSession, type Session } from '../domain/sessions';
 import { listAttendanceRecords, upsertAttendanceRecords } from './attendanceRecords';
 import { listCourses, upsertCourse } from './courses';
 import { definePreparedQuery, type Database } from './database';
@@ -9,6 +10,8 @@ import { listSessionOverrides, upsertSessionOverrides } from './sessionOverrides
 import { upsertRows } from './upsertRows';
 
 export type TimetableSettings = Omit<Timetable, 'courses' | 'overrides' | 'attendanceRecords'>;
+
+export type StoredSession = { timetable: Timetable; session: Session };
 
 type TimetableRow = typeof timetables.$inferSelect;
 
@@ -74,6 +77,12 @@ export function findTimetableBySlotId(database: Database, slotId: string): Timet
     .where(eq(courseSlots.id, slotId))
     .get();
   return row === undefined ? null : findTimetableByCourseId(database, row.courseId);
+}
+
+export function findStoredSession(database: Database, key: SessionKey): StoredSession | null {
+  const timetable = findTimetableBySlotId(database, key.slotId);
+  const session = timetable === null ? undefined : findSession(timetable, key);
+  return timetable === null || session === undefined ? null : { timetable, session };
 }
 
 /** Inserts or updates the timetable and replaces its periods, holidays and substitute days. An active one deactivates the others. */

@@ -1,6 +1,6 @@
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 
-import { useStore } from '../../commands/StoreProvider';
+import { useFormRecord } from '../../commands/useFormRecord';
 import { findAssignment } from '../../database/assignments';
 import { createId } from '../../database/createId';
 import type { Database } from '../../database/database';
@@ -29,19 +29,22 @@ function loadOriginal(
 
 export function AssignmentEditScreen({ route: { params } }: ScreenProps<'AssignmentEdit'>): ReactElement {
   const { t } = useTranslation();
-  const { database } = useStore();
+
   const { clock } = useServices();
-  // It is read once, because a save writes the difference from the values that the form opened with.
-  const [original] = useState(() => loadOriginal(database, params, clock.getNow()));
+  const { record: original, isDeleted } = useFormRecord((database) => loadOriginal(database, params, clock.getNow()));
 
   if (original === null) {
     return (
-      <MissingRecordScreen title={t('assignments.form.deletedTitle')} message={t('assignments.form.deletedMessage')} />
+      <MissingRecordScreen
+        title={t('assignments.form.notFoundTitle')}
+        message={t('assignments.form.notFoundMessage')}
+      />
     );
   }
   return (
     <AssignmentForm
       original={original}
+      isDeleted={isDeleted}
       isNew={params.kind === 'create'}
       hasDefaultDeadline={params.kind === 'create' && params.date === undefined}
     />

@@ -9,7 +9,7 @@ import { useTranslation } from '../../i18n/I18nProvider';
 import type { CourseEditParams, ScreenProps } from '../../routes';
 import { useToday } from '../../services/NowProvider';
 import { FormFieldError } from '../../ui/form/FormFields';
-import { FormScreen } from '../../ui/form/FormScreen';
+import { FormScreen, type DeletionNotice } from '../../ui/form/FormScreen';
 import { MemoSection } from '../../ui/form/MemoSection';
 import { MissingRecordScreen } from '../../ui/form/MissingRecordScreen';
 import { AbsenceLimitSection, CourseDetailsSection, CourseReminderSection } from './CourseFormSections';
@@ -20,14 +20,16 @@ import { useSaveCourse } from './useSaveCourse';
 
 export function CourseEditScreen({ route }: ScreenProps<'CourseEdit'>): ReactElement {
   const { t } = useTranslation();
-  const target = useCourseEditTarget(route.params);
-  if (target === null) {
-    return <MissingRecordScreen title={t('courses.notFound')} message={t('courses.notFoundMessage')} />;
-  }
-  return <CourseForm {...target} params={route.params} />;
+  const { record: target, isDeleted } = useCourseEditTarget(route.params);
+  const notice = { title: t('courses.notFound'), message: t('courses.notFoundMessage') };
+
+  if (target === null) return <MissingRecordScreen {...notice} />;
+  return <CourseForm {...target} params={route.params} deletionNotice={isDeleted ? notice : undefined} />;
 }
 
-function CourseForm({ timetable, course, params }: CourseEditTarget & { params: CourseEditParams }): ReactElement {
+type CourseFormProps = CourseEditTarget & { params: CourseEditParams; deletionNotice?: DeletionNotice };
+
+function CourseForm({ timetable, course, params, deletionNotice }: CourseFormProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const today = useToday();
@@ -61,6 +63,7 @@ function CourseForm({ timetable, course, params }: CourseEditTarget & { params: 
     <FormScreen
       title={t(isNew ? 'courses.newTitle' : 'courses.editTitle')}
       form={form}
+      deletionNotice={deletionNotice}
       onSubmit={submitCourse}
       deleteAction={isNew ? undefined : { label: t('courses.delete'), onDelete: () => deleteCourse(course) }}
     >

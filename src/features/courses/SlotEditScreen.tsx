@@ -8,12 +8,12 @@ import { useTranslation } from '../../i18n/I18nProvider';
 import type { ScreenProps } from '../../routes';
 import { useToday } from '../../services/NowProvider';
 import { FormField, FormSwitchRow } from '../../ui/form/FormFields';
-import { FormScreen } from '../../ui/form/FormScreen';
+import { FormScreen, type DeletionNotice } from '../../ui/form/FormScreen';
 import { MissingRecordScreen } from '../../ui/form/MissingRecordScreen';
 import { FormSection } from '../../ui/FormSection';
 import { SegmentedControl } from '../../ui/SegmentedControl';
 import { SwitchRow } from '../../ui/SwitchRow';
-import { useTimetable } from '../timetables/useTimetables';
+import { useFormTimetable } from '../timetables/useTimetables';
 import { SlotConflictMessage } from './SlotConflictMessage';
 import { SlotDateField, SlotTextFields, SlotTimeSection, SlotWeekdaySection } from './SlotFormSections';
 import { SlotWeekSection } from './SlotWeekSection';
@@ -21,15 +21,17 @@ import { useSlotForm } from './useSlotForm';
 
 export function SlotEditScreen(props: ScreenProps<'SlotEdit'>): ReactElement {
   const { t } = useTranslation();
-  const timetable = useTimetable(props.route.params.course.timetableId);
-  if (timetable === null) {
-    return <MissingRecordScreen title={t('courses.notFound')} message={t('courses.notFoundMessage')} />;
-  }
-  return <SlotForm {...props} timetable={timetable} />;
+  const { record: timetable, isDeleted } = useFormTimetable(props.route.params.course.timetableId);
+  const notice = { title: t('courses.notFound'), message: t('courses.notFoundMessage') };
+
+  if (timetable === null) return <MissingRecordScreen {...notice} />;
+  return <SlotForm {...props} timetable={timetable} deletionNotice={isDeleted ? notice : undefined} />;
 }
 
-/** It stores nothing: it returns the course's slots to Class Edit, which saves them. */
-function SlotForm({ route, navigation, timetable }: ScreenProps<'SlotEdit'> & { timetable: Timetable }): ReactElement {
+type SlotFormProps = ScreenProps<'SlotEdit'> & { timetable: Timetable; deletionNotice?: DeletionNotice };
+
+/** It stores nothing: it returns the course's slots to CourseEdit, which saves them. */
+function SlotForm({ route, navigation, timetable, deletionNotice }: SlotFormProps): ReactElement {
   const { formParams, course, slotId } = route.params;
   const { t } = useTranslation();
   const today = useToday();
@@ -56,6 +58,7 @@ function SlotForm({ route, navigation, timetable }: ScreenProps<'SlotEdit'> & { 
     <FormScreen
       title={t('courses.slot.title')}
       form={form}
+      deletionNotice={deletionNotice}
       submitLabel={t('common.done')}
       onSubmit={(values) => replaceSlot(buildSlots(values))}
       deleteAction={slotId === null ? undefined : { label: t('courses.slot.remove'), onDelete: () => replaceSlot([]) }}

@@ -1,6 +1,4 @@
-import { useState } from 'react';
-
-import { useStore } from '../../commands/StoreProvider';
+import { useFormRecord, type FormRecord } from '../../commands/useFormRecord';
 import { createId } from '../../database/createId';
 import type { Database } from '../../database/database';
 import { getPreferences } from '../../database/preferences';
@@ -26,12 +24,6 @@ function loadTarget(database: Database, params: CourseEditParams): CourseEditTar
   return { timetable, course: buildNewCourse(createId(), slots, timetable, getPreferences(database)) };
 }
 
-/**
- * Reads once, when the form opens, so that deleting the course does not replace a form that is still on screen.
- * `saveCourse` validates against the current data.
- */
-export function useCourseEditTarget(params: CourseEditParams): CourseEditTarget | null {
-  const { database } = useStore();
-  const [target] = useState(() => loadTarget(database, params));
-  return target;
+export function useCourseEditTarget(params: CourseEditParams): FormRecord<CourseEditTarget> {
+  return useFormRecord((database) => loadTarget(database, params));
 }

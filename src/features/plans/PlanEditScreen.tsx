@@ -1,6 +1,6 @@
 import { useState, type ReactElement } from 'react';
 
-import { useDatabaseQuery } from '../../commands/useDatabaseQuery';
+import { useFormRecord } from '../../commands/useFormRecord';
 import { findPlan, listFollowingPlans } from '../../database/plans';
 import type { LocalDate } from '../../domain/dates';
 import { buildNewPlanFormValues, toPlanFormValues } from '../../domain/plans/planForm';
@@ -28,20 +28,20 @@ function NewPlan({ date }: { date: LocalDate | undefined }): ReactElement {
       defaultValues={buildNewPlanFormValues(schedule, defaultPlanOffsetMinutes)}
       plan={null}
       followingPlans={[]}
+      isDeleted={false}
     />
   );
 }
 
 function StoredPlan({ planId }: { planId: string }): ReactElement {
   const { t } = useTranslation();
-  const storedPlan = useDatabaseQuery(['plan', planId], (database) => {
+  const { record, isDeleted } = useFormRecord((database) => {
     const plan = findPlan(database, planId);
     return plan && { plan, followingPlans: listFollowingPlans(database, plan) };
   });
-  // The form keeps the plan that it opened with, so that a deletion cannot remove typed text.
-  const [openedPlan] = useState(storedPlan);
-  if (openedPlan === null) {
+
+  if (record === null) {
     return <MissingRecordScreen title={t('plans.form.notFoundTitle')} message={t('plans.form.notFoundMessage')} />;
   }
-  return <PlanForm {...openedPlan} defaultValues={toPlanFormValues(openedPlan.plan)} />;
+  return <PlanForm {...record} isDeleted={isDeleted} defaultValues={toPlanFormValues(record.plan)} />;
 }

@@ -7,7 +7,7 @@ import { addDays, getLaterDate } from '../../domain/dates';
 import { useTranslation } from '../../i18n/I18nProvider';
 import type { ScreenProps } from '../../routes';
 import { useToday } from '../../services/NowProvider';
-import { FormScreen } from '../../ui/form/FormScreen';
+import { FormScreen, type DeletionNotice } from '../../ui/form/FormScreen';
 import { MissingRecordScreen } from '../../ui/form/MissingRecordScreen';
 import { FormSection } from '../../ui/FormSection';
 import { SlotConflictMessage } from '../courses/SlotConflictMessage';
@@ -20,14 +20,22 @@ import { CourseHeadingRow } from './CourseHeadingRow';
 /** Adds a make-up class or an exam, which is a one-date slot of the course. */
 export function SessionCreateScreen({ route }: ScreenProps<'SessionCreate'>): ReactElement {
   const { t } = useTranslation();
-  const target = useCourseEditTarget({ kind: 'edit', courseId: route.params.courseId });
-  if (target === null) {
-    return <MissingRecordScreen title={t('courses.notFound')} message={t('courses.notFoundMessage')} />;
-  }
-  return <OneDateSlotForm {...target} isExam={route.params.kind === 'exam'} />;
+  const { record: target, isDeleted } = useCourseEditTarget({ kind: 'edit', courseId: route.params.courseId });
+  const notice = { title: t('courses.notFound'), message: t('courses.notFoundMessage') };
+
+  if (target === null) return <MissingRecordScreen {...notice} />;
+  return (
+    <OneDateSlotForm
+      {...target}
+      isExam={route.params.kind === 'exam'}
+      deletionNotice={isDeleted ? notice : undefined}
+    />
+  );
 }
 
-function OneDateSlotForm({ timetable, course, isExam }: CourseEditTarget & { isExam: boolean }): ReactElement {
+type OneDateSlotFormProps = CourseEditTarget & { isExam: boolean; deletionNotice?: DeletionNotice };
+
+function OneDateSlotForm({ timetable, course, isExam, deletionNotice }: OneDateSlotFormProps): ReactElement {
   const { t } = useTranslation();
   const today = useToday();
   const saveCourse = useSaveCourse();
@@ -50,7 +58,12 @@ function OneDateSlotForm({ timetable, course, isExam }: CourseEditTarget & { isE
   }
 
   return (
-    <FormScreen title={t(isExam ? 'sessions.examTitle' : 'sessions.makeUpTitle')} form={form} onSubmit={submitSlot}>
+    <FormScreen
+      title={t(isExam ? 'sessions.examTitle' : 'sessions.makeUpTitle')}
+      form={form}
+      deletionNotice={deletionNotice}
+      onSubmit={submitSlot}
+    >
       <FormSection footnote={isExam ? t('sessions.examHint') : undefined}>
         <CourseHeadingRow course={course} />
         <SlotDateField control={control} />

@@ -1,21 +1,19 @@
 import { valibotResolver } from '@hookform/resolvers/valibot';
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 
-import { useStore } from '../../commands/StoreProvider';
-import type { Database } from '../../database/database';
-import { findTimetableBySlotId } from '../../database/timetables';
+import { useFormRecord } from '../../commands/useFormRecord';
+import { findStoredSession, type StoredSession } from '../../database/timetables';
 import { getOriginalSession, sessionFormSchema } from '../../domain/courses/sessionChanges';
 import { listOverlappingSessions } from '../../domain/courses/slotConflicts';
-import type { SessionKey, Timetable } from '../../domain/model';
-import { findSession, getSessionId, type Session } from '../../domain/sessions';
+import { getSessionId } from '../../domain/sessions';
 import { useLocalization, useTranslation } from '../../i18n/I18nProvider';
 import { joinDetails } from '../../i18n/joinDetails';
 import type { ScreenProps } from '../../routes';
 import { useToday } from '../../services/NowProvider';
 import { FieldError } from '../../ui/form/FieldError';
 import { FormField, FormTextField } from '../../ui/form/FormFields';
-import { FormScreen } from '../../ui/form/FormScreen';
+import { FormScreen, type DeletionNotice } from '../../ui/form/FormScreen';
 import { MissingRecordScreen } from '../../ui/form/MissingRecordScreen';
 import { FormSection } from '../../ui/FormSection';
 import { DateRow } from '../../ui/PickerRows';
@@ -23,30 +21,24 @@ import { CustomTimeRow } from '../courses/CustomTimeRow';
 import { CourseHeadingRow } from './CourseHeadingRow';
 import { useChangeSession } from './useChangeSession';
 
-type SessionEditTarget = { timetable: Timetable; session: Session };
-
-function loadTarget(database: Database, key: SessionKey): SessionEditTarget | null {
-  const timetable = findTimetableBySlotId(database, key.slotId);
-  const session = timetable === null ? undefined : findSession(timetable, key);
-  return timetable === null || session === undefined ? null : { timetable, session };
-}
-
 export function SessionEditScreen({ route }: ScreenProps<'SessionEdit'>): ReactElement {
   const { t } = useTranslation();
-  const { database } = useStore();
-  // Read once, so that the form keeps its input; `changeSession` reports a session that was deleted meanwhile.
-  const [target] = useState(() => loadTarget(database, route.params));
-  if (target === null) {
-    return <MissingRecordScreen title={t('sessions.notFound')} message={t('sessions.notFoundMessage')} />;
-  }
-  return <SessionForm {...target} isRoomFocused={route.params.isRoomFocused} />;
+  const { record: target, isDeleted } = useFormRecord((database) => findStoredSession(database, route.params));
+  const notice = { title: t('sessions.notFound'), message: t('sessions.notFoundMessage') };
+
+  if (target === null) return <MissingRecordScreen {...notice} />;
+  return (
+    <SessionForm
+      {...target}
+      isRoomFocused={route.params.isRoomFocused}
+      deletionNotice={isDeleted ? notice : undefined}
+    />
+  );
 }
 
-function SessionForm({
-  timetable,
-  session,
-  isRoomFocused,
-}: SessionEditTarget & { isRoomFocused?: boolean }): ReactElement {
+type SessionFormProps = StoredSession & { isRoomFocused?: boolean; deletionNotice?: DeletionNotice };
+
+function SessionForm({ timetable, session, isRoomFocused, deletionNotice }: SessionFormProps): ReactElement {
   const { t, format } = useLocalization();
   const today = useToday();
   const changeSession = useChangeSession();
@@ -70,6 +62,7 @@ function SessionForm({
     <FormScreen
       title={t('sessions.editTitle')}
       form={form}
+      deletionNotice={deletionNotice}
       onSubmit={(values) => changeSession(session, { kind: 'edit', ...values })}
     >
       <FormSection>

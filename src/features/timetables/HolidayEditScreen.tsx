@@ -5,7 +5,7 @@ import * as v from 'valibot';
 
 import { useCommand } from '../../commands/useCommand';
 import { createId } from '../../database/createId';
-import { deleteHoliday, upsertHoliday } from '../../database/timetableCommands';
+import { deleteHoliday, saveHoliday } from '../../database/timetableCommands';
 import type { LocalDate } from '../../domain/dates';
 import type { Holiday, Timetable } from '../../domain/model';
 import { findHoliday } from '../../domain/terms';
@@ -13,28 +13,32 @@ import { toHolidayFormValues } from '../../domain/timetables/timetableDefaults';
 import { holidaySchema } from '../../domain/timetables/timetableSchemas';
 import { useTranslation } from '../../i18n/I18nProvider';
 import type { ScreenProps } from '../../routes';
+import { useServices } from '../../services/ServicesProvider';
 import { FormField } from '../../ui/form/FormFields';
-import { FormScreen } from '../../ui/form/FormScreen';
+import { FormScreen, type DeletionNotice } from '../../ui/form/FormScreen';
 import { FormSection } from '../../ui/FormSection';
 import { MissingRecordScreen } from '../../ui/form/MissingRecordScreen';
 import { HolidayFields } from './form/HolidayFields';
-import { useTimetable } from './useTimetables';
+import { useFormTimetable } from './useTimetables';
 
 const formSchema = v.object({ holiday: holidaySchema });
 
 export function HolidayEditScreen({ route: { params } }: ScreenProps<'HolidayEdit'>): ReactElement {
   const { t } = useTranslation();
-  const timetable = useTimetable(params.timetableId);
-  if (timetable === null) {
-    return <MissingRecordScreen title={t('timetables.notFound')} message={t('timetables.notFoundMessage')} />;
-  }
-  return <HolidayForm timetable={timetable} date={params.date} />;
+  const { record: timetable, isDeleted } = useFormTimetable(params.timetableId);
+  const notice = { title: t('timetables.notFound'), message: t('timetables.notFoundMessage') };
+
+  if (timetable === null) return <MissingRecordScreen {...notice} />;
+  return <HolidayForm timetable={timetable} date={params.date} deletionNotice={isDeleted ? notice : undefined} />;
 }
 
-function HolidayForm({ timetable, date }: { timetable: Timetable; date: LocalDate }): ReactElement {
+type HolidayFormProps = { timetable: Timetable; date: LocalDate; deletionNotice?: DeletionNotice };
+
+function HolidayForm({ timetable, date, deletionNotice }: HolidayFormProps): ReactElement {
   const { t } = useTranslation();
+  const { toast } = useServices();
   const runCommand = useCommand();
-  const [storedHoliday] = useState(() => findHoliday(timetable.holidays, date));
+  const storedHoliday = findHoliday(timetable.holidays, date);
   const [initialHoliday] = useState(
     () => storedHoliday ?? { id: createId(), name: null, startDate: date, endDate: date },
   );
@@ -43,8 +47,11 @@ function HolidayForm({ timetable, date }: { timetable: Timetable; date: LocalDat
     defaultValues: { holiday: toHolidayFormValues(initialHoliday) },
   });
 
-  function saveHoliday({ holiday }: { holiday: Holiday }): boolean {
-    return runCommand((database) => upsertHoliday(database, timetable.id, holiday)).kind === 'committed';
+  function submitHoliday({ holiday }: { holiday: Holiday }): boolean {
+    const result = runCommand((database) => saveHoliday(database, timetable.id, holiday));
+    if (result.kind === 'failed') return false;
+    if (result.value.kind === 'timetableNotFound') toast.showError(t('timetables.notFound'));
+    return result.value.kind === 'saved';
   }
 
   function removeHoliday(): boolean {
@@ -55,7 +62,8 @@ function HolidayForm({ timetable, date }: { timetable: Timetable; date: LocalDat
     <FormScreen
       title={t(storedHoliday ? 'timetables.holiday.edit' : 'timetables.holiday.new')}
       form={form}
-      onSubmit={saveHoliday}
+      deletionNotice={deletionNotice}
+      onSubmit={submitHoliday}
       deleteAction={storedHoliday && { label: t('timetables.holiday.remove'), onDelete: removeHoliday }}
     >
       <FormSection label={timetable.title} footnote={t('timetables.holiday.footnote')}>

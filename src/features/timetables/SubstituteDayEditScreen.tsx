@@ -1,10 +1,10 @@
 import { valibotResolver } from '@hookform/resolvers/valibot';
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import * as v from 'valibot';
 
 import { useCommand } from '../../commands/useCommand';
-import { deleteSubstituteDay, upsertSubstituteDay } from '../../database/timetableCommands';
+import { deleteSubstituteDay, saveSubstituteDay } from '../../database/timetableCommands';
 import type { LocalDate } from '../../domain/dates';
 import type { SubstituteDay, Timetable } from '../../domain/model';
 import { findSubstituteDay } from '../../domain/terms';
@@ -12,41 +12,41 @@ import { suggestSourceDate } from '../../domain/timetables/timetableDefaults';
 import { buildSubstituteDaySchema } from '../../domain/timetables/timetableSchemas';
 import { useTranslation } from '../../i18n/I18nProvider';
 import type { ScreenProps } from '../../routes';
+import { useServices } from '../../services/ServicesProvider';
 import { FormField } from '../../ui/form/FormFields';
-import { FormScreen } from '../../ui/form/FormScreen';
+import { FormScreen, type DeletionNotice } from '../../ui/form/FormScreen';
 import { FormSection } from '../../ui/FormSection';
 import { MissingRecordScreen } from '../../ui/form/MissingRecordScreen';
 import { SubstituteDayFields } from './form/SubstituteDayFields';
-import { useTimetable } from './useTimetables';
+import { useFormTimetable } from './useTimetables';
 
 export function SubstituteDayEditScreen({ route: { params } }: ScreenProps<'SubstituteDayEdit'>): ReactElement {
   const { t } = useTranslation();
-  const timetable = useTimetable(params.timetableId);
-  if (timetable === null) {
-    return <MissingRecordScreen title={t('timetables.notFound')} message={t('timetables.notFoundMessage')} />;
-  }
-  return <SubstituteDayForm timetable={timetable} date={params.date} />;
+  const { record: timetable, isDeleted } = useFormTimetable(params.timetableId);
+  const notice = { title: t('timetables.notFound'), message: t('timetables.notFoundMessage') };
+
+  if (timetable === null) return <MissingRecordScreen {...notice} />;
+  return <SubstituteDayForm timetable={timetable} date={params.date} deletionNotice={isDeleted ? notice : undefined} />;
 }
 
-function SubstituteDayForm({ timetable, date }: { timetable: Timetable; date: LocalDate }): ReactElement {
+type SubstituteDayFormProps = { timetable: Timetable; date: LocalDate; deletionNotice?: DeletionNotice };
+
+function SubstituteDayForm({ timetable, date, deletionNotice }: SubstituteDayFormProps): ReactElement {
   const { t } = useTranslation();
+  const { toast } = useServices();
   const runCommand = useCommand();
-  const [storedDay] = useState(() => findSubstituteDay(timetable.substituteDays, date));
+  const storedDay = findSubstituteDay(timetable.substituteDays, date);
   const form = useForm({
     resolver: valibotResolver(v.object({ substituteDay: buildSubstituteDaySchema(timetable.term) })),
     defaultValues: { substituteDay: storedDay ?? { date, sourceDate: suggestSourceDate(timetable, date) } },
   });
 
-  function saveSubstituteDay({ substituteDay }: { substituteDay: SubstituteDay }): boolean {
-    if (substituteDay.date !== date && findSubstituteDay(timetable.substituteDays, substituteDay.date)) {
-      form.setError('substituteDay', { message: 'duplicateSubstituteDay' });
-      return false;
-    }
-    const result = runCommand((database) => {
-      deleteSubstituteDay(database, timetable.id, date);
-      upsertSubstituteDay(database, timetable.id, substituteDay);
-    });
-    return result.kind === 'committed';
+  function submitSubstituteDay({ substituteDay }: { substituteDay: SubstituteDay }): boolean {
+    const result = runCommand((database) => saveSubstituteDay(database, timetable.id, date, substituteDay));
+    if (result.kind === 'failed') return false;
+    if (result.value.kind === 'timetableNotFound') toast.showError(t('timetables.notFound'));
+    if (result.value.kind === 'duplicateDate') form.setError('substituteDay', { message: 'duplicateSubstituteDay' });
+    return result.value.kind === 'saved';
   }
 
   function removeSubstituteDay(): boolean {
@@ -57,7 +57,8 @@ function SubstituteDayForm({ timetable, date }: { timetable: Timetable; date: Lo
     <FormScreen
       title={t(storedDay ? 'timetables.substituteDay.edit' : 'timetables.substituteDay.new')}
       form={form}
-      onSubmit={saveSubstituteDay}
+      deletionNotice={deletionNotice}
+      onSubmit={submitSubstituteDay}
       deleteAction={storedDay && { label: t('timetables.substituteDay.remove'), onDelete: removeSubstituteDay }}
     >
       <FormSection label={timetable.title} footnote={t('timetables.substituteDay.footnote')}>

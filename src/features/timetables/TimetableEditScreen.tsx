@@ -13,7 +13,7 @@ import { timetableSchema, type TimetableFormValues } from '../../domain/timetabl
 import { useTranslation } from '../../i18n/I18nProvider';
 import type { ScreenProps } from '../../routes';
 import { useToday } from '../../services/NowProvider';
-import { FormScreen } from '../../ui/form/FormScreen';
+import { FormScreen, type DeletionNotice } from '../../ui/form/FormScreen';
 import { MissingRecordScreen } from '../../ui/form/MissingRecordScreen';
 import { HolidaysSection } from './form/HolidaysSection';
 import { PeriodsSection } from './form/PeriodsSection';
@@ -21,7 +21,7 @@ import { SubstituteDaysSection } from './form/SubstituteDaysSection';
 import { TermSection } from './form/TermSection';
 import { TitleSection } from './form/TitleSection';
 import { useSaveTimetable } from './form/useSaveTimetable';
-import { useTimetable } from './useTimetables';
+import { useFormTimetable } from './useTimetables';
 
 type TimetableEditParams = ScreenProps<'TimetableEdit'>['route']['params'];
 
@@ -38,21 +38,27 @@ const SECTION_FIELDS = { title: ['title'], periods: ['periods'], holidays: ['hol
 
 export function TimetableEditScreen({ route: { params } }: ScreenProps<'TimetableEdit'>): ReactElement {
   const { t } = useTranslation();
-  const timetable = useTimetable(params.kind === 'create' ? null : params.timetableId);
-  if (params.kind !== 'create' && timetable === null) {
-    return <MissingRecordScreen title={t('timetables.notFound')} message={t('timetables.notFoundMessage')} />;
-  }
-  return <TimetableForm params={params} timetable={timetable} />;
+  const { record: timetable, isDeleted } = useFormTimetable(params.kind === 'create' ? null : params.timetableId);
+  const notice = { title: t('timetables.notFound'), message: t('timetables.notFoundMessage') };
+
+  if (params.kind !== 'create' && timetable === null) return <MissingRecordScreen {...notice} />;
+  return (
+    <TimetableForm
+      params={params}
+      timetable={timetable}
+      deletionNotice={params.kind === 'edit' && isDeleted ? notice : undefined}
+    />
+  );
 }
 
-type TimetableFormProps = { params: TimetableEditParams; timetable: Timetable | null };
+type TimetableFormProps = { params: TimetableEditParams; timetable: Timetable | null; deletionNotice?: DeletionNotice };
 
 function buildDefaultValues({ params, timetable }: TimetableFormProps, today: LocalDate): TimetableFormValues {
   if (timetable === null) return DEFAULT_TIMETABLE_FORM_VALUES;
   return params.kind === 'nextTerm' ? buildNextTermFormValues(timetable, today) : toTimetableFormValues(timetable);
 }
 
-function TimetableForm({ params, timetable }: TimetableFormProps): ReactElement {
+function TimetableForm({ params, timetable, deletionNotice }: TimetableFormProps): ReactElement {
   const { t } = useTranslation();
   const today = useToday();
   const form = useForm({
@@ -71,7 +77,12 @@ function TimetableForm({ params, timetable }: TimetableFormProps): ReactElement 
   }
 
   return (
-    <FormScreen title={t(SCREEN_TITLE_KEYS[section ?? params.kind])} form={form} onSubmit={saveTimetable}>
+    <FormScreen
+      title={t(SCREEN_TITLE_KEYS[section ?? params.kind])}
+      form={form}
+      deletionNotice={deletionNotice}
+      onSubmit={saveTimetable}
+    >
       {section === undefined && (
         <>
           <TitleSection control={control} hasDays shouldFocus={editedTimetable === null} />

@@ -1,4 +1,5 @@
 import { useDatabaseQuery } from '../../commands/useDatabaseQuery';
+import { useFormRecord, type FormRecord } from '../../commands/useFormRecord';
 import { findActiveTimetable, findTimetable, listTimetableSummaries } from '../../database/timetables';
 import type { Timetable, TimetableSummary } from '../../domain/model';
 
@@ -11,9 +12,7 @@ export function useTimetableSummaries(): TimetableSummary[] {
   return useDatabaseQuery(['timetableSummaries'], listTimetableSummaries);
 }
 
-/** Returns null for a null or unknown `timetableId`. */
-export function useTimetable(timetableId: string | null): Timetable | null {
-  return useDatabaseQuery(['timetable', timetableId], (database) =>
-    timetableId === null ? null : findTimetable(database, timetableId),
-  );
+/** The record is null for a null or unknown `timetableId`. */
+export function useFormTimetable(timetableId: string | null): FormRecord<Timetable> {
+  return useFormRecord((database) => (timetableId === null ? null : findTimetable(database, timetableId)));
 }

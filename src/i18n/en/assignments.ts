@@ -63,8 +63,7 @@ export const assignments = {
     noRemindersWhenDone: 'You get no reminders for a finished assignment.',
     memoPlaceholder: 'Pages, links, anything else',
     delete: 'Delete assignment',
-    deletedTitle: 'This assignment was deleted',
-    deletedMessage: 'It is no longer in your tasks.',
-    saveToRestore: 'Save to add it again.',
+    notFoundTitle: 'This assignment was deleted',
+    notFoundMessage: 'It is no longer in your tasks.',
   },
 } as const;

@@ -20,6 +20,7 @@ export const common = {
   save: 'Save',
   saved: 'Saved',
   saveFailed: "Couldn't save",
+  saveToRestore: 'Save to add it again.',
   search: 'Search',
   today: 'Today',
   tomorrow: 'Tomorrow',

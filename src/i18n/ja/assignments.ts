@@ -63,8 +63,7 @@ export const assignments: JapaneseCatalog<typeof english> = {
     noRemindersWhenDone: '完了した課題は通知されません。',
     memoPlaceholder: '範囲、リンクなど',
     delete: '課題を削除',
-    deletedTitle: 'この課題は削除されました',
-    deletedMessage: '課題の一覧にはもうありません。',
-    saveToRestore: '保存すると、もう一度追加されます。',
+    notFoundTitle: 'この課題は削除されました',
+    notFoundMessage: '課題の一覧にはもうありません。',
   },
 };

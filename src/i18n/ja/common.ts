@@ -23,6 +23,7 @@ export const common: JapaneseCatalog<typeof english> = {
   save: '保存',
   saved: '保存しました',
   saveFailed: '保存できませんでした',
+  saveToRestore: '保存すると、もう一度追加されます。',
   search: '検索',
   today: '今日',
   tomorrow: '明日',

@@ -1,8 +1,10 @@
+import Trash from 'lucide-react-native/icons/trash';
 import type { ReactElement, ReactNode } from 'react';
 import { FormProvider, useFormState, type FieldValues, type UseFormReturn } from 'react-hook-form';
 import { View } from 'react-native';
 import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 import { useTranslation } from '../../i18n/I18nProvider';
+import { Banner } from '../Banner';
 import { Card } from '../Card';
 import { ListRow } from '../ListRow';
 import { createThemedStyles } from '../theme/createThemedStyles';
@@ -11,6 +13,8 @@ import { useContentStyle } from '../useContentStyle';
 import { useFormExit, type ClosingAction } from './useFormExit';
 import { useModalHeader } from './useModalHeader';
 import { RegisterErrorViewContext, useScrollToError } from './useScrollToError';
+
+export type DeletionNotice = { title: string; message: string };
 
 type FormScreenProps<Values extends FieldValues, Output> = {
   title: string;
@@ -21,6 +25,8 @@ type FormScreenProps<Values extends FieldValues, Output> = {
   submitLabel?: string;
   /** Adds a destructive row at the end of the form. */
   deleteAction?: { label: string; onDelete: ClosingAction };
+  /** Set it while the record is deleted. It appears above the fields, and hides `deleteAction`. */
+  deletionNotice?: DeletionNotice;
   /** Replaces going back after a successful submit or delete. */
   onClose?: () => void;
   children: ReactNode;
@@ -32,6 +38,7 @@ export function FormScreen<Values extends FieldValues, Output>({
   onSubmit,
   submitLabel,
   deleteAction,
+  deletionNotice,
   onClose,
   children,
 }: FormScreenProps<Values, Output>): ReactElement {
@@ -39,7 +46,9 @@ export function FormScreen<Values extends FieldValues, Output>({
   const contentStyle = useContentStyle();
   const { t } = useTranslation();
   const { isDirty } = useFormState({ control: form.control });
-  const runClosingAction = useFormExit({ isDirty, onClose });
+  const { runClosingAction, isClosing } = useFormExit({ isDirty, onClose });
+  // The form's own delete action needs no notice.
+  const visibleNotice = isClosing ? undefined : deletionNotice;
   const { scrollViewRef, contentRef, registerErrorView, scrollToFirstError } = useScrollToError();
 
   async function submitForm(): Promise<boolean> {
@@ -70,8 +79,9 @@ export function FormScreen<Values extends FieldValues, Output>({
           style={styles.screen}
         >
           <View ref={contentRef} collapsable={false} style={[styles.content, contentStyle]}>
+            {visibleNotice && <Banner icon={Trash} {...visibleNotice} />}
             {children}
-            {deleteAction && (
+            {deleteAction && !visibleNotice && (
               <Card>
                 <ListRow
                   title={deleteAction.label}

@@ -8,11 +8,13 @@ export type ClosingAction = () => boolean | Promise<boolean>;
 
 type FormExitOptions = { isDirty: boolean; onClose?: () => void };
 
+type FormExit = { runClosingAction: (action: ClosingAction) => Promise<void>; isClosing: boolean };
+
 /**
- * Asks before a dirty form is left. The returned function runs an action and closes the form, without asking, when
+ * Asks before a dirty form is left. `runClosingAction` runs an action and closes the form, without asking, when
  * the action succeeds. It ignores calls while an action is running and after one has succeeded.
  */
-export function useFormExit({ isDirty, onClose }: FormExitOptions): (action: ClosingAction) => Promise<void> {
+export function useFormExit({ isDirty, onClose }: FormExitOptions): FormExit {
   const { t } = useTranslation();
   const { dialogs } = useServices();
   const navigation = useNavigation();
@@ -44,7 +46,7 @@ export function useFormExit({ isDirty, onClose }: FormExitOptions): (action: Clo
     }
   }, [isClosing]);
 
-  return async function runClosingAction(action) {
+  async function runClosingAction(action: ClosingAction): Promise<void> {
     if (isLockedRef.current) {
       return;
     }
@@ -56,5 +58,7 @@ export function useFormExit({ isDirty, onClose }: FormExitOptions): (action: Clo
       isLockedRef.current = hasSucceeded;
       setIsClosing(hasSucceeded);
     }
-  };
+  }
+
+  return { runClosingAction, isClosing };
 }

@@ -1,16 +1,12 @@
-import Trash from 'lucide-react-native/icons/trash';
 import type { ReactElement } from 'react';
 
 import { useCommand } from '../../../commands/useCommand';
-import { useDatabaseQuery } from '../../../commands/useDatabaseQuery';
 import { saveAssignment } from '../../../database/assignmentCommands';
-import { findAssignment } from '../../../database/assignments';
 import { diffAssignment } from '../../../domain/assignments/assignmentEdits';
 import { hasEnabledReminder, type AssignmentInput } from '../../../domain/assignments/assignmentForm';
 import { ASSIGNMENT_KINDS, type Assignment } from '../../../domain/model';
 import { useTranslation } from '../../../i18n/I18nProvider';
 import { useServices } from '../../../services/ServicesProvider';
-import { Banner } from '../../../ui/Banner';
 import { CardContent } from '../../../ui/Card';
 import { ChipGroup } from '../../../ui/Chip';
 import { FormField, FormSwitchRow, FormTextField } from '../../../ui/form/FormFields';
@@ -26,9 +22,9 @@ import { ReminderSection } from './ReminderSection';
 import { RepeatSection } from './RepeatSection';
 import { useAssignmentForm } from './useAssignmentForm';
 
-type AssignmentFormProps = { original: Assignment; isNew: boolean; hasDefaultDeadline: boolean };
+type AssignmentFormProps = { original: Assignment; isNew: boolean; isDeleted: boolean; hasDefaultDeadline: boolean };
 
-export function AssignmentForm({ original, isNew, hasDefaultDeadline }: AssignmentFormProps): ReactElement {
+export function AssignmentForm({ original, isNew, isDeleted, hasDefaultDeadline }: AssignmentFormProps): ReactElement {
   const { t } = useTranslation();
   const { haptics } = useServices();
   const runCommand = useCommand();
@@ -39,10 +35,7 @@ export function AssignmentForm({ original, isNew, hasDefaultDeadline }: Assignme
     hasDefaultDeadline,
   );
   const { control } = form;
-  const isStored = useDatabaseQuery(
-    ['isAssignmentStored', original.id],
-    (database) => findAssignment(database, original.id) !== null,
-  );
+
   const kindOptions = ASSIGNMENT_KINDS.map((kind) => ({
     value: kind,
     label: t(`assignments.kinds.${kind}`),
@@ -66,14 +59,12 @@ export function AssignmentForm({ original, isNew, hasDefaultDeadline }: Assignme
       form={form}
       onSubmit={submitAssignment}
       deleteAction={
-        !isNew && isStored
-          ? { label: t('assignments.form.delete'), onDelete: () => deleteWithUndo(original) }
-          : undefined
+        isNew ? undefined : { label: t('assignments.form.delete'), onDelete: () => deleteWithUndo(original) }
+      }
+      deletionNotice={
+        isDeleted ? { title: t('assignments.form.notFoundTitle'), message: t('common.saveToRestore') } : undefined
       }
     >
-      {!isNew && !isStored && (
-        <Banner icon={Trash} title={t('assignments.form.deletedTitle')} message={t('assignments.form.saveToRestore')} />
-      )}
       <FormSection>
         <FormTextField
           control={control}

@@ -35,6 +35,7 @@ type PlanFormProps = {
   /** Null for a new plan. */
   plan: Plan | null;
   followingPlans: readonly Plan[];
+  isDeleted: boolean;
 };
 
 const ICON_BY_CATEGORY: Record<PlanCategory, IconComponent> = {
@@ -44,7 +45,7 @@ const ICON_BY_CATEGORY: Record<PlanCategory, IconComponent> = {
   other: Ellipsis,
 };
 
-export function PlanForm({ defaultValues, plan, followingPlans }: PlanFormProps): ReactElement {
+export function PlanForm({ defaultValues, plan, followingPlans, isDeleted }: PlanFormProps): ReactElement {
   const { t, format } = useLocalization();
   const today = useToday();
   const form: PlanFormHandle = useForm({ resolver: valibotResolver(planFormSchema), defaultValues });
@@ -70,6 +71,9 @@ export function PlanForm({ defaultValues, plan, followingPlans }: PlanFormProps)
       form={form}
       onSubmit={savePlan}
       deleteAction={plan === null ? undefined : { label: t('plans.form.delete'), onDelete: () => deletePlan(plan.id) }}
+      deletionNotice={
+        isDeleted ? { title: t('plans.form.notFoundTitle'), message: t('common.saveToRestore') } : undefined
+      }
     >
       <FormSection>
         <FormTextField

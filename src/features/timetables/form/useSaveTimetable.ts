@@ -21,7 +21,7 @@ export function useSaveTimetable(
   setError: UseFormSetError<TimetableFormValues>,
 ): (input: TimetableInput) => Promise<boolean> {
   const { t } = useTranslation();
-  const { dialogs } = useServices();
+  const { dialogs, toast } = useServices();
   const runCommand = useCommand();
 
   function chooseWeekListPolicy(): Promise<WeekListPolicy | null> {
@@ -45,6 +45,7 @@ export function useSaveTimetable(
 
     const result = runCommand((database) => updateTimetable(database, editedTimetable.id, input, policy));
     if (result.kind === 'failed') return false;
+    if (result.value.kind === 'timetableNotFound') toast.showError(t('timetables.notFound'));
     if (result.value.kind === 'conflict') {
       const { kind, courseName } = result.value.conflict;
       setError(FIELD_BY_CONFLICT[kind], { message: `${kind}:${courseName}` });

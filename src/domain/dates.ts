@@ -17,8 +17,9 @@ export const MONDAY: Weekday = 1;
 export const WEEKDAYS: readonly Weekday[] = [0, 1, 2, 3, 4, 5, 6];
 export const WEEKEND_DAYS: readonly Weekday[] = [6, 0];
 
-const MILLISECONDS_PER_DAY = 86_400_000;
-const EPOCH_WEEKDAY = 4;
+export const MILLISECONDS_PER_DAY = 86_400_000;
+/** The weekday of day number 0. */
+export const EPOCH_WEEKDAY = 4;
 const LOCAL_DATE_PATTERN = /^[1-9]\d{3}-\d{2}-\d{2}$/;
 
 export function padTwoDigits(value: number): string {
@@ -117,4 +118,9 @@ export function doDateRangesOverlap(first: DateRange, second: DateRange): boolea
 /** Returns the first date on or after `date` that falls on `weekday`. */
 export function advanceToWeekday(date: LocalDate, weekday: Weekday): LocalDate {
   return addDays(date, toWeekday(weekday - getWeekday(date)));
+}
+
+/** Returns null for an empty list. */
+export function findDateSpan(dates: readonly LocalDate[]): DateRange | null {
+  return dates.length === 0 ? null : { from: dates.reduce(getEarlierDate), to: dates.reduce(getLaterDate) };
 }

@@ -20,3 +20,7 @@ export const CREDIT_STEP = 0.5;
 export const COURSE_OFFSET_OPTIONS_MINUTES: readonly number[] = [0, 5, 10, 15, 30, 60];
 export const ASSIGNMENT_OFFSET_OPTIONS_MINUTES: readonly number[] = [1440, 180, 60];
 export const PLAN_OFFSET_OPTIONS_MINUTES: readonly number[] = [0, 10, 30, 60, 1440];
+
+/** The largest calendar or backup file that the app reads. */
+export const MAX_FILE_MEGABYTES = 10;
+export const MAX_FILE_BYTES = MAX_FILE_MEGABYTES * 2 ** 20;

@@ -31,3 +31,7 @@ export function resolveSlotTime(time: SlotTime, periods: readonly TimeRange[]): 
     endTime: getPeriod(periods, time.periodTo).endTime,
   };
 }
+
+export function isDefaultPeriod({ startTime, endTime }: TimeRange, index: number): boolean {
+  return startTime === DEFAULT_PERIODS[index]?.startTime && endTime === DEFAULT_PERIODS[index].endTime;
+}

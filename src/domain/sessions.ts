@@ -1,4 +1,5 @@
 import {
+  findDateSpan,
   getLaterDate,
   getWeekday,
   isDateInRange,
@@ -106,6 +107,11 @@ export function listExceptionDates({ courses, overrides }: Timetable): LocalDate
     ...slots.flatMap(({ recurrence }) => (recurrence.kind === 'oneDate' ? recurrence.date : [])),
     ...overrides.flatMap(({ newDate }) => newDate ?? []),
   ];
+}
+
+/** Returns `term`, extended to the one-date and moved sessions. Returns null when there is neither. */
+export function findTimetableSpan(timetable: Timetable, term: DateRange | null): DateRange | null {
+  return findDateSpan([...(term === null ? [] : [term.from, term.to]), ...listExceptionDates(timetable)]);
 }
 
 /** No session is later than the result, provided that no weekly slot meets after `lastWeeklyDate`. */

@@ -1,3 +1,4 @@
+import { listUnique } from '../collections';
 import { getEarlierDate, getWeekday } from '../dates';
 import type { Timetable } from '../model';
 import { getMaxRepeatDate, listRepeatDates } from '../series';
@@ -36,5 +37,5 @@ function listSessionDeadlines(
   const sessionStarts = listSessions(selectCourse(timetable, courseId), { from, to })
     .filter((session) => !session.isCancelled && !session.slot.isExam)
     .map(getSessionStart);
-  return [...new Set(sessionStarts)].filter((start) => start > deadline);
+  return listUnique(sessionStarts).filter((start) => start > deadline);
 }

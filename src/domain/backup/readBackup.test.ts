@@ -2,7 +2,7 @@ import { createBackupText } from '../../../test/backup/backupFiles';
 import { insertSampleRecords, SAMPLE_NOW } from '../../../test/backup/insertSampleRecords';
 import { SAMPLE_CALENDAR } from '../../../test/calendars';
 import { createTestDatabase } from '../../../test/sqlite/createTestDatabase';
-import { MAX_FILE_BYTES } from '../calendar-file/types';
+import { MAX_FILE_BYTES } from '../limits';
 import type { BackupProblem, TableName } from './backup';
 import { readBackup } from './readBackup';
 

@@ -1,6 +1,6 @@
 import * as v from 'valibot';
 
-import { MAX_FILE_BYTES } from '../calendar-file/types';
+import { MAX_FILE_BYTES } from '../limits';
 import {
   BACKUP_FORMAT,
   BACKUP_VERSION,

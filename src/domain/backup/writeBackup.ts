@@ -1,4 +1,4 @@
-import { MAX_FILE_BYTES } from '../calendar-file/types';
+import { MAX_FILE_BYTES } from '../limits';
 import {
   BACKUP_FORMAT,
   BACKUP_VERSION,

@@ -1,8 +1,14 @@
 import { writeCalendar, type OutputEvent } from '../calendar-file/writeCalendar';
-import { findTimetableSpan } from '../calendar-import/inferTerm';
 import { addDays, DAYS_PER_WEEK, getStartOfWeek, MONDAY } from '../dates';
 import type { AssignmentWithCourse, Plan, Timetable } from '../model';
-import { getSessionEnd, getSessionId, getSessionStart, listSessions, type Session } from '../sessions';
+import {
+  findTimetableSpan,
+  getSessionEnd,
+  getSessionId,
+  getSessionStart,
+  listSessions,
+  type Session,
+} from '../sessions';
 import { toLocalDate, type Instant } from '../times';
 
 export type ExportRecords = { timetable: Timetable | null; assignments: AssignmentWithCourse[]; plans: Plan[] };

@@ -45,8 +45,8 @@ export function createPropertyParser(propertyNames: readonly string[]): ParsePro
         property = parseProperty(line.trim());
         propertiesByLine.set(line, property);
       }
-      const namesakes = propertiesByName.get(property[0]);
-      if (namesakes) namesakes.push(property);
+      const sameNameProperties = propertiesByName.get(property[0]);
+      if (sameNameProperties) sameNameProperties.push(property);
       else propertiesByName.set(property[0], [property]);
     }
     return propertiesByName;

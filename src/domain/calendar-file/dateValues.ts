@@ -1,10 +1,10 @@
-import { MILLISECONDS_PER_MINUTE, MINUTES_PER_DAY, type Instant } from '../times';
+import { MILLISECONDS_PER_DAY } from '../dates';
+import { MILLISECONDS_PER_MINUTE, type Instant } from '../times';
 import { UnreadableEventError, type PropertiesByName } from './contentLines';
 import type { DateValue, TimeZone, WallClock } from './types';
 
 export const MILLISECONDS_PER_SECOND = 1000;
 export const MILLISECONDS_PER_HOUR = 3_600_000;
-export const MILLISECONDS_PER_DAY = MINUTES_PER_DAY * MILLISECONDS_PER_MINUTE;
 
 /** Returns null when `timeZoneId` is unknown. */
 export type ResolveTimeZone = (timeZoneId: string) => TimeZone | null;

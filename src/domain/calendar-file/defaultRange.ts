@@ -2,6 +2,7 @@ import {
   DAYS_PER_WEEK,
   fromDayNumber,
   getStartOfWeek,
+  MILLISECONDS_PER_DAY,
   MONDAY,
   toDayNumber,
   type DateRange,
@@ -9,7 +10,6 @@ import {
 } from '../dates';
 import { MILLISECONDS_PER_MINUTE } from '../times';
 import { forEachInBatches, type BatchedTask } from './batchedTask';
-import { MILLISECONDS_PER_DAY } from './dateValues';
 import { listRuleStarts, resolveStarts } from './expandEvents';
 import type { CalendarEvent } from './types';
 

@@ -1,8 +1,8 @@
-import { fromDayNumber, toDayNumber, type DateRange } from '../dates';
+import { fromDayNumber, MILLISECONDS_PER_DAY, toDayNumber, type DateRange } from '../dates';
 import type { PlanTiming } from '../model';
 import { toInstantRange, type Instant } from '../times';
 import type { BatchedTask } from './batchedTask';
-import { getStartOfDay, getZone, MILLISECONDS_PER_DAY, resolveInstant } from './dateValues';
+import { getStartOfDay, getZone, resolveInstant } from './dateValues';
 import { expandRule, type ExpansionWindow } from './expandRule';
 import {
   MAX_OCCURRENCE_COUNT,

@@ -2,9 +2,10 @@
  * Expands a recurrence rule with day numbers. ical.js's iterator is not used: it cannot skip to a date, and it never
  * returns for a rule that matches no date, such as FREQ=DAILY;BYMONTH=2;BYMONTHDAY=30.
  */
-import { DAYS_PER_WEEK, toWeekday } from '../dates';
+import { MONTHS_PER_YEAR } from '../agenda/months';
+import { DAYS_PER_WEEK, EPOCH_WEEKDAY, MILLISECONDS_PER_DAY, toWeekday } from '../dates';
 import { MILLISECONDS_PER_MINUTE } from '../times';
-import { getStartOfDay, MILLISECONDS_PER_DAY, MILLISECONDS_PER_HOUR, MILLISECONDS_PER_SECOND } from './dateValues';
+import { getStartOfDay, MILLISECONDS_PER_HOUR, MILLISECONDS_PER_SECOND } from './dateValues';
 import type { Frequency, RecurrenceRule, WallClock } from './types';
 
 /** `to` is exclusive. Expansion stops after `maxCount` results. */
@@ -13,8 +14,6 @@ export type ExpansionWindow = { from: WallClock; to: WallClock; maxCount: number
 /** Day numbers; `end` is exclusive. */
 type DaySpan = { start: number; end: number };
 
-const EPOCH_WEEKDAY = 4;
-const MONTHS_PER_YEAR = 12;
 const SUB_DAILY_STEPS: Partial<Record<Frequency, number>> = {
   SECONDLY: MILLISECONDS_PER_SECOND,
   MINUTELY: MILLISECONDS_PER_MINUTE,

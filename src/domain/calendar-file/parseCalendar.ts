@@ -1,9 +1,10 @@
 /** Splits a file into components and parses them one by one, so that a damaged event does not affect the others. */
+import { MAX_FILE_BYTES } from '../limits';
 import { forEachInBatches, scaleProgress, type BatchedTask } from './batchedTask';
 import { unfoldLines } from './contentLines';
 import { createEventParser, findRawTitle } from './parseEvent';
 import { createIntlZone, parseTimeZone } from './timeZones';
-import { MAX_FILE_BYTES, type CalendarFile, type Refusal, type RefusalCause, type TimeZone } from './types';
+import type { CalendarFile, Refusal, RefusalCause, TimeZone } from './types';
 
 export type ParseResult = { kind: 'parsed'; calendar: CalendarFile } | Refusal;
 

@@ -1,12 +1,7 @@
 import ICAL from 'ical.js';
+import { MILLISECONDS_PER_DAY } from '../dates';
 import { createPropertyParser, getText, UnreadableEventError, type PropertiesByName } from './contentLines';
-import {
-  MILLISECONDS_PER_DAY,
-  MILLISECONDS_PER_SECOND,
-  readDateValues,
-  resolveInstant,
-  type ResolveTimeZone,
-} from './dateValues';
+import { MILLISECONDS_PER_SECOND, readDateValues, resolveInstant, type ResolveTimeZone } from './dateValues';
 import { readRule } from './parseRule';
 import {
   RECORD_KINDS,

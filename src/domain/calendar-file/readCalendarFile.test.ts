@@ -7,13 +7,13 @@ import {
   buildWeeklyMeeting,
   SAMPLE_CALENDAR,
 } from '../../../test/calendars';
+import { MAX_FILE_BYTES } from '../limits';
 import { toInstant, toLocalDate } from '../times';
 import { runToCompletion } from './batchedTask';
 import { decodeCalendar } from './decodeCalendar';
 import { findDefaultRange } from './defaultRange';
 import { expandEvents } from './expandEvents';
 import { parseCalendar } from './parseCalendar';
-import { MAX_FILE_BYTES } from './types';
 
 const RANGE = { from: '2025-01-01', to: '2025-12-31' };
 

@@ -1,8 +1,9 @@
 /** Resolves a TZID from the file's VTIMEZONE, or through Intl when the file has none. */
 import ICAL from 'ical.js';
+import { MILLISECONDS_PER_DAY } from '../dates';
 import type { Instant } from '../times';
 import { createPropertyParser, getText, UnreadableEventError } from './contentLines';
-import { getStartOfDay, MILLISECONDS_PER_DAY, MILLISECONDS_PER_SECOND, readDateValues } from './dateValues';
+import { getStartOfDay, MILLISECONDS_PER_SECOND, readDateValues } from './dateValues';
 import { expandRule } from './expandRule';
 import { readRule } from './parseRule';
 import type { RecurrenceRule, TimeZone, WallClock } from './types';

@@ -1,8 +1,6 @@
 import type { PlanTiming } from '../model';
 import type { Instant } from '../times';
 
-export const MAX_FILE_MEGABYTES = 10;
-export const MAX_FILE_BYTES = MAX_FILE_MEGABYTES * 2 ** 20;
 export const MAX_OCCURRENCE_COUNT = 50_000;
 
 export type RefusalCause =

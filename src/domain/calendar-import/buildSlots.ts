@@ -1,11 +1,11 @@
 /** Turns the patterns of one course into slots and overrides, reusing the stored slots that they match. */
+import { rankByFrequency } from '../collections';
 import { isDateInRange, type DateRange } from '../dates';
 import { MAX_TEXT_LENGTH } from '../limits';
 import type { CourseSlot, SessionOverride, SlotRecurrence, Timetable } from '../model';
 import { resolveSlotTime } from '../periods';
 import { listTermWeekNumbers } from '../courses/slots';
 import { findHoliday, getDateInTermWeek, getWeekNumber } from '../terms';
-import { rankByFrequency } from './collections';
 import { isWeeklyPattern, type MeetingPattern } from './inferPatterns';
 import { toSlotTime } from './inferPeriods';
 import { shortenLocation, shortenText } from './text';

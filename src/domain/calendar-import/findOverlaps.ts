@@ -1,6 +1,6 @@
 import { forEachInBatches, type BatchedTask } from '../calendar-file/batchedTask';
+import { listGroups } from '../collections';
 import { compareStrings } from '../text';
-import { listGroups } from './collections';
 import type { CalendarAnalysis, ImportGroup, Meeting } from './types';
 
 type GroupMeeting = { group: ImportGroup; meeting: Meeting };

@@ -1,6 +1,6 @@
 /** Recognises deadlines, and finds the class that each one names. */
 import type { Occurrence } from '../calendar-file/types';
-import { rankByFrequency } from './collections';
+import { rankByFrequency } from '../collections';
 import { findCourseCode, parseTitle } from './parseTitle';
 import { collapseWhitespace, normalizeTitle } from './text';
 import type { CourseReference, ImportItem } from './types';

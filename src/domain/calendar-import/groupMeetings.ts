@@ -1,9 +1,9 @@
 /** Groups timed events by course, and decides which groups are classes. */
 import { forEachInBatches, scaleProgress, type BatchedTask } from '../calendar-file/batchedTask';
 import type { CalendarEvent, Occurrence } from '../calendar-file/types';
+import { listGroups, listUnique } from '../collections';
 import { getWeekday } from '../dates';
 import { MILLISECONDS_PER_MINUTE, toLocalDate, toTimeOfDay } from '../times';
-import { listGroups, listUnique } from './collections';
 import { nameCourses, type CourseNaming } from './nameCourses';
 import { parseTitle, type ParsedTitle } from './parseTitle';
 import { normalizeTitle } from './text';

@@ -1,8 +1,8 @@
 /** Reduces the meetings of one course to as few weekly patterns as possible. */
+import { listGroups, listUnique, type NonEmptyList } from '../collections';
 import { countDaysBetween, DAYS_PER_WEEK, getWeekday, type Weekday } from '../dates';
 import { compareStrings } from '../text';
 import { doTimeRangesOverlap, type TimeRange } from '../times';
-import { listGroups, listUnique, type NonEmptyList } from './collections';
 import type { Meeting } from './types';
 
 /** Becomes a weekly slot, or a one-date slot when it has one meeting. Its meetings have distinct dates. */

@@ -1,3 +1,4 @@
+import { listGroups } from '../collections';
 import { MAX_PERIOD_COUNT } from '../limits';
 import type { SlotTime } from '../model';
 import { compareStrings } from '../text';
@@ -9,7 +10,6 @@ import {
   toMinuteOfDay,
   type TimeRange,
 } from '../times';
-import { listGroups } from './collections';
 
 /** The file's own times serve as periods when at least this share of the meetings starts and ends on them. */
 const MIN_ALIGNED_SHARE = 2 / 3;

@@ -1,28 +1,11 @@
-import { getEarlierDate, getLaterDate, MONDAY, type DateRange, type LocalDate } from '../dates';
-import type { Course, Timetable } from '../model';
+import { listUnique } from '../collections';
+import { MONDAY, type DateRange } from '../dates';
+import type { Course } from '../model';
 import { listTermWeekNumbers } from '../courses/slots';
 import { countTermWeeks, getDateInTermWeek, getWeekNumber } from '../terms';
-import { listUnique } from './collections';
 import { isWeeklyPattern, type MeetingPattern } from './inferPatterns';
 
 const SUNDAY = 0;
-
-/** Returns null for an empty list. */
-export function findDateSpan(dates: readonly LocalDate[]): DateRange | null {
-  return dates.length === 0 ? null : { from: dates.reduce(getEarlierDate), to: dates.reduce(getLaterDate) };
-}
-
-/** The term plus the dates of one-date slots and moved sessions. Returns null when the timetable has none of them. */
-export function findTimetableSpan({ courses, overrides }: Timetable, term: DateRange | null): DateRange | null {
-  const slotDates = courses
-    .flatMap((course) => course.slots)
-    .flatMap(({ recurrence }) => (recurrence.kind === 'oneDate' ? recurrence.date : []));
-  return findDateSpan([
-    ...(term ? [term.from, term.to] : []),
-    ...slotDates,
-    ...overrides.flatMap(({ newDate }) => newDate ?? []),
-  ]);
-}
 
 /** A break is a run of whole weeks without any meeting, next to two weeks in which some slot meets consecutively. */
 export function inferBreaks(patterns: readonly MeetingPattern[], term: DateRange): DateRange[] {

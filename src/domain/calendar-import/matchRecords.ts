@@ -1,7 +1,8 @@
 /** Finds the stored record that an imported one corresponds to. */
+import { getEndOfDayDeadline } from '../assignments/deadlines';
 import { MAX_TEXT_LENGTH } from '../limits';
 import type { Assignment, Course, ImportState, Plan, PlanTiming, Timetable } from '../model';
-import { LAST_MINUTE_OF_DAY, toInstant, type Instant } from '../times';
+import type { Instant } from '../times';
 import { collapseWhitespace, normalizeTitle, shortenText } from './text';
 import type { ImportGroup, ImportItem, StoredRecords } from './types';
 
@@ -14,7 +15,7 @@ export function isProtected({ importKey, isUserEdited }: ImportState): boolean {
 
 /** A date without a time is due at 23:59. */
 export function getDeadline(timing: PlanTiming): Instant {
-  return timing.kind === 'timed' ? timing.start : toInstant(timing.startDate, LAST_MINUTE_OF_DAY);
+  return timing.kind === 'timed' ? timing.start : getEndOfDayDeadline(timing.startDate);
 }
 
 function getStart(timing: PlanTiming): Instant | string {
@@ -36,9 +37,11 @@ export function createCourseMatcher(timetable: Timetable | null): (group: Import
   const coursesByKey = new Map(courses.map((course) => [course.importKey, course]));
   const coursesByName = new Map(courses.map((course) => [normalizeTitle(course.name), course]));
   return ({ courseKey, name, code }) => {
-    const namesake = coursesByName.get(courseKey) ?? coursesByName.get(normalizeTitle(name));
+    const sameNameCourse = coursesByName.get(courseKey) ?? coursesByName.get(normalizeTitle(name));
     // Two course codes with one name are different courses.
-    return coursesByKey.get(courseKey) ?? (code === null || namesake?.importKey === null ? namesake : undefined);
+    return (
+      coursesByKey.get(courseKey) ?? (code === null || sameNameCourse?.importKey === null ? sameNameCourse : undefined)
+    );
   };
 }
 
@@ -53,17 +56,17 @@ function createMatcher<Record extends ImportState & { title: string }>(
   getItemStart: (timing: PlanTiming) => Instant | string,
 ): RecordMatcher<Record> {
   const recordsByKey = new Map(records.map((record) => [record.importKey, record]));
-  const unclaimedRecords = records.filter((record) => !fileKeys.has(record.importKey));
+  const unreservedRecords = records.filter((record) => !fileKeys.has(record.importKey));
   const recordsByContent = new Map(
-    unclaimedRecords.map((record) => [`${getRecordStart(record)} ${record.title}`, record]),
+    unreservedRecords.map((record) => [`${getRecordStart(record)} ${record.title}`, record]),
   );
-  const claimants = new Map<Record, string>();
+  const occurrenceKeyByRecord = new Map<Record, string>();
   return ({ occurrence, title }) => {
     const keyedRecord = recordsByKey.get(occurrence.key);
     if (keyedRecord || recordsByContent.size === 0) return keyedRecord;
     const record = recordsByContent.get(`${getItemStart(occurrence.timing)} ${toRecordTitle(title)}`);
-    if (!record || (claimants.get(record) ?? occurrence.key) !== occurrence.key) return undefined;
-    claimants.set(record, occurrence.key);
+    if (!record || (occurrenceKeyByRecord.get(record) ?? occurrence.key) !== occurrence.key) return undefined;
+    occurrenceKeyByRecord.set(record, occurrence.key);
     return record;
   };
 }

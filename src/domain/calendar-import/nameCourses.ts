@@ -103,12 +103,12 @@ export function nameCourses(courses: readonly CourseEvidence[]): Map<string, Cou
   });
 
   // Two courses with one name, such as two sections, keep the identifier that tells them apart.
-  const namesakes = groupBy(namings, (naming) => naming.name);
+  const namingsByName = groupBy(namings, (naming) => naming.name);
   return new Map(
     namings.map(({ course, name, getLabel }) => {
       const code = course.titles[0]?.code;
       const distinctName = code ? `${name} (${code})` : findSharedSubject(course) || name;
-      return [course.key, { name: namesakes.get(name)?.length === 1 ? name : distinctName, getLabel }];
+      return [course.key, { name: namingsByName.get(name)?.length === 1 ? name : distinctName, getLabel }];
     }),
   );
 }

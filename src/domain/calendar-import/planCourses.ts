@@ -1,20 +1,19 @@
 /** Plans the changes to one timetable: its term, periods and holidays, and the imported courses. */
 import { forEachInBatches, scaleProgress, type BatchedTask } from '../calendar-file/batchedTask';
-import { groupBy } from '../collections';
+import { groupBy, listUnique, rankByFrequency } from '../collections';
 import { getDefaultCourseReminder } from '../courses/courses';
-import { isDateInRange, type DateRange } from '../dates';
+import { findDateSpan, isDateInRange, type DateRange } from '../dates';
 import { MAX_TERM_WEEK_COUNT } from '../limits';
 import type { Course, CourseColor, CourseSlot, Holiday, Preferences, SessionOverride, Timetable } from '../model';
-import { DEFAULT_PERIODS } from '../periods';
-import { listSessions } from '../sessions';
+import { isDefaultPeriod } from '../periods';
+import { findTimetableSpan, listSessions } from '../sessions';
 import { isSlotRetired, listCurrentSlots } from '../courses/slots';
 import { countTermWeeks, findHoliday } from '../terms';
 import { buildSchedule, toLabel, toRoom, type CourseSchedule } from './buildSlots';
-import { listUnique, rankByFrequency } from './collections';
 import { listMeetings } from './findOverlaps';
 import { inferPatterns, isWeeklyPattern, mergeDuplicates, type MeetingPattern } from './inferPatterns';
 import { inferPeriods } from './inferPeriods';
-import { findDateSpan, findTimetableSpan, inferBreaks, keepCourseDates } from './inferTerm';
+import { inferBreaks, keepCourseDates } from './inferTerm';
 import { createCourseMatcher, isProtected, toCourseName } from './matchRecords';
 import { buildMemo, getDescription, getOverflowText, listTextLines } from './text';
 import type { ChosenGroup, ImportTexts, Meeting } from './types';
@@ -59,7 +58,7 @@ function listKeptMeetings(timetable: Timetable, course: Course, range: DateRange
     }));
 }
 
-function draftCourse(
+function buildCourseDraft(
   group: ChosenGroup,
   stored: Course | undefined,
   timetable: Timetable,
@@ -96,11 +95,7 @@ function buildCourseMemo({ group, otherLocations }: CourseDraft, name: string, t
 
 /** Periods and breaks are inferred only for a timetable in which the student has set neither classes nor periods. */
 function isUnconfigured({ courses, periods }: Timetable): boolean {
-  const hasDefaultPeriods = periods.every(
-    (period, index) =>
-      period.startTime === DEFAULT_PERIODS[index]?.startTime && period.endTime === DEFAULT_PERIODS[index]?.endTime,
-  );
-  return hasDefaultPeriods && courses.every((course) => course.slots.length === 0);
+  return periods.every(isDefaultPeriod) && courses.every((course) => course.slots.length === 0);
 }
 
 /** Extends the term and the visible days to the patterns. Exams do not extend the term, unless there is nothing else. */
@@ -172,14 +167,14 @@ export function* planCourses(
   const findCourse = createCourseMatcher(storedTimetable);
   const overridesBySlotId = groupBy(storedTimetable.overrides, (override) => override.slotId);
   const drafts: CourseDraft[] = [];
-  const claimedCourses = new Set<Course | undefined>();
+  const matchedCourses = new Set<Course | undefined>();
   function addDraft(group: ChosenGroup): void {
     const match = findCourse(group);
     if (match && (isProtected(match) || group.items.length === 0)) return;
-    const stored = claimedCourses.has(match) ? undefined : match;
+    const stored = matchedCourses.has(match) ? undefined : match;
     const overrides = stored?.slots.flatMap((slot) => overridesBySlotId.get(slot.id) ?? []) ?? [];
-    drafts.push(draftCourse(group, stored, { ...storedTimetable, overrides }, context));
-    claimedCourses.add(match);
+    drafts.push(buildCourseDraft(group, stored, { ...storedTimetable, overrides }, context));
+    matchedCourses.add(match);
   }
   yield* scaleProgress(forEachInBatches(groups, addDraft), 0, 0.4);
 

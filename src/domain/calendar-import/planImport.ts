@@ -1,11 +1,11 @@
 /** Computes every record that an import writes. It is pure, so the write itself is one short transaction. */
 import { forEachInBatches, scaleProgress, type BatchedTask } from '../calendar-file/batchedTask';
+import { listGroups } from '../collections';
 import { MAX_TEXT_LENGTH } from '../limits';
 import { ASSIGNMENT_KINDS, PLAN_CATEGORIES, type Assignment, type Holiday, type Plan, type Timetable } from '../model';
-import { DEFAULT_PERIOD_COUNT, DEFAULT_PERIODS } from '../periods';
 import { getPlanDateRange } from '../plans/plans';
 import type { Instant } from '../times';
-import { listGroups } from './collections';
+import { DEFAULT_TIMETABLE_FORM_VALUES } from '../timetables/timetableDefaults';
 import { findReferencedCourse } from './groupDeadlines';
 import { createRecordMatchers, getDeadline, isProtected, toRecordTitle } from './matchRecords';
 import { planCourses, type PlanContext, type TimetableChanges } from './planCourses';
@@ -33,8 +33,8 @@ function createTimetable({ newTimetableTitle, now, texts, createId }: ImportRequ
     isActive: true,
     createdAt: now,
     term: null,
-    days: [1, 2, 3, 4, 5],
-    periods: DEFAULT_PERIODS.slice(0, DEFAULT_PERIOD_COUNT),
+    days: DEFAULT_TIMETABLE_FORM_VALUES.days,
+    periods: DEFAULT_TIMETABLE_FORM_VALUES.periods,
     holidays: [],
     substituteDays: [],
     courses: [],

@@ -1,7 +1,7 @@
 /** Relates an analysis to the stored data and to the student's choices. */
 import { groupBy } from '../collections';
 import { selectCourseColor } from '../courses/courses';
-import type { DateRange } from '../dates';
+import { doDateRangesOverlap, findDateSpan, type DateRange } from '../dates';
 import { COURSE_COLORS, type Course, type CourseColor, type Timetable } from '../model';
 import { getPlanDateRange } from '../plans/plans';
 import { listSessions, type Session } from '../sessions';
@@ -9,7 +9,6 @@ import { doTimeRangesOverlap } from '../times';
 import { listMeetings } from './findOverlaps';
 import { findReferencedCourse } from './groupDeadlines';
 import { mergeDuplicates } from './inferPatterns';
-import { findDateSpan } from './inferTerm';
 import { createCourseMatcher, createRecordMatchers, isProtected, toCourseName } from './matchRecords';
 import { normalizeTitle } from './text';
 import type {
@@ -64,9 +63,7 @@ export function proposeTimetable({ groups }: CalendarAnalysis, timetables: reado
   const courseGroups = groups.filter((group) => group.proposedKind === 'course');
   const span = findGroupSpan(courseGroups);
   if (!span) return timetables.find((timetable) => timetable.isActive) ?? null;
-  const concurrentTimetables = timetables.filter(
-    ({ term }) => term === null || (term.from <= span.to && term.to >= span.from),
-  );
+  const concurrentTimetables = timetables.filter(({ term }) => term === null || doDateRangesOverlap(term, span));
   return (
     concurrentTimetables.find((timetable) => courseGroups.some(createCourseMatcher(timetable))) ??
     concurrentTimetables.find((timetable) => timetable.isActive && timetable.courses.length === 0) ??

@@ -1,7 +1,7 @@
 import type { CalendarEvent } from '../calendar-file/types';
+import { listUnique } from '../collections';
 import { MAX_TEXT_LENGTH } from '../limits';
 import { countCodePoints, truncateCodePoints } from '../text';
-import { listUnique } from './collections';
 
 const PUNCTUATION = /[\s!"$%&'()*,\-./:;<=>?@[\\\]^_`{|}~\u2010-\u2027\u3001\u3002\u3010\u3011]+/g;
 const OUTER_SEPARATORS = /^[\s,;:./|\-–—]+|[\s,;:/|\-–—]+$/g;

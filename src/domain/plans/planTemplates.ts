@@ -1,4 +1,4 @@
-import { groupBy } from '../collections';
+import { listGroups } from '../collections';
 import type { Plan } from '../model';
 import { toPlanFormValues, type PlanFormValues } from './planForm';
 import { moveStartDate, toSchedule } from './planSchedule';
@@ -12,8 +12,8 @@ function getTemplateKey({ title, timing }: Plan): string {
 
 /** Keeps the first plan of each combination of title and times. */
 export function selectTemplates(recentPlans: readonly Plan[]): Plan[] {
-  return [...groupBy(recentPlans, getTemplateKey).values()]
-    .flatMap(([plan]) => plan ?? [])
+  return listGroups(recentPlans, getTemplateKey)
+    .map(([plan]) => plan)
     .slice(0, MAX_TEMPLATE_COUNT);
 }
 

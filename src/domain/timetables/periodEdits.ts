@@ -1,4 +1,4 @@
-import { DEFAULT_PERIODS } from '../periods';
+import { DEFAULT_PERIODS, isDefaultPeriod } from '../periods';
 import {
   fromMinuteOfDay,
   getDurationMinutes,
@@ -32,10 +32,6 @@ export function setPeriodCount(periods: readonly TimeRange[], periodCount: numbe
   const resizedPeriods = periods.slice(0, periodCount);
   while (resizedPeriods.length < periodCount) resizedPeriods.push(buildNextPeriod(resizedPeriods));
   return resizedPeriods;
-}
-
-function isDefaultPeriod({ startTime, endTime }: TimeRange, index: number): boolean {
-  return startTime === DEFAULT_PERIODS[index]?.startTime && endTime === DEFAULT_PERIODS[index].endTime;
 }
 
 function buildNextPeriod(periods: readonly TimeRange[]): TimeRange {

@@ -13,7 +13,7 @@ import type { Database } from '../../database/database';
 import { upsertPlans } from '../../database/plans';
 import { getPreferences } from '../../database/preferences';
 import { insertTimetable } from '../../database/timetables';
-import { MAX_FILE_BYTES } from '../../domain/calendar-file/types';
+import { MAX_FILE_BYTES } from '../../domain/limits';
 import { toInstant } from '../../domain/times';
 
 function insertPlan(database: Database) {

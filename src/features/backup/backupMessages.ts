@@ -1,5 +1,5 @@
 import type { BackupProblem, BackupRefusal } from '../../domain/backup/backup';
-import { MAX_FILE_MEGABYTES } from '../../domain/calendar-file/types';
+import { MAX_FILE_MEGABYTES } from '../../domain/limits';
 import type { Translate } from '../../i18n/catalog';
 
 export type RestoreFailure = BackupRefusal | { cause: 'unreadableFile' };

@@ -5,7 +5,7 @@ import { useCommand } from '../../commands/useCommand';
 import { loadBackup } from '../../database/backup';
 import { updatePreferences } from '../../database/preferences';
 import { writeBackup } from '../../domain/backup/writeBackup';
-import { MAX_FILE_MEGABYTES } from '../../domain/calendar-file/types';
+import { MAX_FILE_MEGABYTES } from '../../domain/limits';
 import { toLocalDate } from '../../domain/times';
 import { useTranslation } from '../../i18n/I18nProvider';
 import { useServices } from '../../services/ServicesProvider';

@@ -4,7 +4,7 @@ import { useCommand } from '../../commands/useCommand';
 import { restoreBackup } from '../../database/backup';
 import { hasEnabledReminder, type Backup } from '../../domain/backup/backup';
 import { readBackup } from '../../domain/backup/readBackup';
-import { MAX_FILE_BYTES } from '../../domain/calendar-file/types';
+import { MAX_FILE_BYTES } from '../../domain/limits';
 import { useTranslation } from '../../i18n/I18nProvider';
 import { useServices } from '../../services/ServicesProvider';
 import { useRequestReminderPermission } from '../reminders/useRequestReminderPermission';

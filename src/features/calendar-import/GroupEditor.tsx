@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 
-import { listUnique } from '../../domain/calendar-import/collections';
 import { listMeetings } from '../../domain/calendar-import/findOverlaps';
 import { listAllowedKinds } from '../../domain/calendar-import/preview';
 import type { GroupChoice, ImportGroup } from '../../domain/calendar-import/types';
+import { listUnique } from '../../domain/collections';
 import { useTranslation } from '../../i18n/I18nProvider';
 import { CardContent } from '../../ui/Card';
 import { ChipGroup, MultiChipGroup } from '../../ui/Chip';

@@ -3,8 +3,8 @@ import type { ReactElement } from 'react';
 import { getGroupChoice, type GroupPreview } from '../../domain/calendar-import/preview';
 import type { GroupKind } from '../../domain/calendar-import/types';
 import { useTranslation } from '../../i18n/I18nProvider';
-import { useServices } from '../../services/ServicesProvider';
 import { SectionHeader } from '../../ui/Section';
+import { useActionMenu } from '../../ui/useActionMenu';
 import type { ImportDraft } from './useImportDraft';
 
 type GroupHeadingProps = Pick<ImportDraft, 'choices' | 'changeChoices'> & {
@@ -15,7 +15,7 @@ type GroupHeadingProps = Pick<ImportDraft, 'choices' | 'changeChoices'> & {
 /** The heading of a section of groups, with the action that changes all of them. */
 export function GroupHeading({ groupKind, previews, choices, changeChoices }: GroupHeadingProps): ReactElement {
   const { t } = useTranslation();
-  const { dialogs } = useServices();
+  const showActionMenu = useActionMenu();
   const groupIds = previews.map(({ group }) => group.id);
   const allDayGroupIds = previews
     .filter(({ group }) => group.items.every(({ occurrence }) => occurrence.timing.kind === 'allDay'))
@@ -26,28 +26,22 @@ export function GroupHeading({ groupKind, previews, choices, changeChoices }: Gr
     onPress: () => changeChoices(groupIds, { isSelected: !areAllSelected }),
   };
 
-  async function openMenu(): Promise<void> {
-    const applyChange = await dialogs.showMenu({
-      items: [
-        {
-          label: t('calendarImport.allAsHolidays'),
-          value: () => changeChoices(allDayGroupIds, { kind: 'holiday', isSelected: true }),
-        },
-        {
-          label: t('calendarImport.allAsPlans'),
-          value: () => changeChoices(groupIds, { kind: 'plan', isSelected: true }),
-        },
-        { label: selectionAction.label, value: selectionAction.onPress },
-      ],
-      cancelLabel: t('common.cancel'),
-    });
-    applyChange?.();
+  function showMenu(): void {
+    showActionMenu(undefined, [
+      {
+        label: t('calendarImport.allAsHolidays'),
+        onSelect: () => changeChoices(allDayGroupIds, { kind: 'holiday', isSelected: true }),
+      },
+      {
+        label: t('calendarImport.allAsPlans'),
+        onSelect: () => changeChoices(groupIds, { kind: 'plan', isSelected: true }),
+      },
+      { label: selectionAction.label, onSelect: selectionAction.onPress },
+    ]);
   }
 
   const offersHolidays = groupKind === 'plan' && allDayGroupIds.length > 0;
-  const action = offersHolidays
-    ? { label: t('calendarImport.changeAll'), onPress: () => void openMenu() }
-    : selectionAction;
+  const action = offersHolidays ? { label: t('calendarImport.changeAll'), onPress: showMenu } : selectionAction;
   return (
     <SectionHeader
       title={t(`calendarImport.sections.${groupKind}`)}

@@ -1,5 +1,4 @@
 import { toRoom } from '../../domain/calendar-import/buildSlots';
-import { listUnique, rankByFrequency } from '../../domain/calendar-import/collections';
 import { listMeetings } from '../../domain/calendar-import/findOverlaps';
 import {
   inferPatterns,
@@ -8,6 +7,7 @@ import {
   mergeDuplicates,
 } from '../../domain/calendar-import/inferPatterns';
 import type { GroupKind, ImportGroup } from '../../domain/calendar-import/types';
+import { listUnique, rankByFrequency } from '../../domain/collections';
 import type { LocalDate } from '../../domain/dates';
 import { getPlanDateRange } from '../../domain/plans/plans';
 import type { Localization } from '../../i18n/createLocalization';

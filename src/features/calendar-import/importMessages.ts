@@ -1,5 +1,6 @@
-import { MAX_FILE_MEGABYTES, MAX_OCCURRENCE_COUNT, type RefusalCause } from '../../domain/calendar-file/types';
+import { MAX_OCCURRENCE_COUNT, type RefusalCause } from '../../domain/calendar-file/types';
 import type { ImportTexts } from '../../domain/calendar-import/types';
+import { MAX_FILE_MEGABYTES } from '../../domain/limits';
 import type { Translate } from '../../i18n/catalog';
 
 export type FailureCause = RefusalCause | 'unreadableFile';

@@ -1,9 +1,9 @@
 import { useEffect, useState } from 'react';
 
 import { decodeCalendar } from '../../domain/calendar-file/decodeCalendar';
-import { MAX_FILE_BYTES } from '../../domain/calendar-file/types';
 import { readCalendar } from '../../domain/calendar-import/analyzeCalendar';
 import type { CalendarAnalysis } from '../../domain/calendar-import/types';
+import { MAX_FILE_BYTES } from '../../domain/limits';
 import { toLocalDate } from '../../domain/times';
 import type { IncomingFile } from '../../services/files';
 import { useServices } from '../../services/ServicesProvider';

@@ -1,4 +1,5 @@
 /** Positions the periods and entries of a week on one linear time axis. All lengths are in points. */
+import type { NonEmptyList } from '../../domain/collections';
 import type { GridDay, GridEntry } from '../../domain/timetables/gridWeek';
 import {
   doTimeRangesOverlap,
@@ -30,7 +31,7 @@ export type Frame = Extent & { left: number; width: number };
 export type TimeAxis = { startMinute: number; pointsPerMinute: number; height: number };
 
 /** `frame.left` is relative to the column. A block with several entries stands for those that have no lane. */
-export type GridBlock = { frame: Frame; entries: [GridEntry, ...GridEntry[]] };
+export type GridBlock = { frame: Frame; entries: NonEmptyList<GridEntry> };
 
 export type GridCell = Extent & { period: number; isFree: boolean };
 

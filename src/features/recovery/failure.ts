@@ -14,7 +14,7 @@ function getInnermostMessage(error: unknown): string {
   return 'message' in error ? String(error.message) : String(error);
 }
 
-export function describeFailure(error: unknown, defaultCause: 'openFailed' | 'renderFailed'): Failure {
+export function classifyFailure(error: unknown, defaultCause: 'openFailed' | 'renderFailed'): Failure {
   const message = getInnermostMessage(error);
   if (error instanceof NewerSchemaError) return { cause: 'newerSchema', message };
   if (DAMAGED_FILE_PATTERN.test(message)) return { cause: 'damagedFile', message };

@@ -5,7 +5,7 @@ import type { SqliteConnection } from '../../database/connection';
 import { initializeDatabase } from '../../database/initializeDatabase';
 import type { Services } from '../../services/services';
 import { useServices } from '../../services/ServicesProvider';
-import { describeFailure, type Failure } from './failure';
+import { classifyFailure, type Failure } from './failure';
 
 type StartupState =
   | { kind: 'opening' }
@@ -36,7 +36,7 @@ async function openStore({ openDatabase, clock }: Pick<Services, 'openDatabase' 
     return { kind: 'open', store: createStore(await initializeDatabase(connection), clock), connection };
   } catch (error) {
     closeConnection(connection);
-    return { kind: 'failed', failure: describeFailure(error, 'openFailed') };
+    return { kind: 'failed', failure: classifyFailure(error, 'openFailed') };
   }
 }
 
@@ -57,7 +57,7 @@ export function useStartup(): Startup {
 
   function reportRenderError(error: unknown): void {
     if (state.kind === 'open') closeConnection(state.connection);
-    setState({ kind: 'failed', failure: describeFailure(error, 'renderFailed') });
+    setState({ kind: 'failed', failure: classifyFailure(error, 'renderFailed') });
   }
 
   return { state, retryCount, retryStartup, reportRenderError };

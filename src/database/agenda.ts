@@ -1,6 +1,8 @@
 import { listCalendarSessions, selectCalendarTimetables, type Agenda } from '../domain/agenda/agenda';
 import { doDateRangesOverlap, isDateInRange, type DateRange } from '../domain/dates';
-import type { Timetable } from '../domain/model';
+import type { Plan, Timetable } from '../domain/model';
+import { getOverlapSearchRange, listPlanOverlaps, type PlanOverlap } from '../domain/plans/planOverlaps';
+import { isScheduleOrdered, toTiming, type PlanSchedule } from '../domain/plans/planSchedule';
 import { listAssignmentsInRange } from './assignments';
 import type { Database } from './database';
 import { listPlansInRange } from './plans';
@@ -26,4 +28,19 @@ export function loadAgenda(database: Database, range: DateRange): Agenda {
     assignments: listAssignmentsInRange(database, range),
     plans: listPlansInRange(database, range),
   };
+}
+
+/** Returns what takes place during `occurrences`, except `editedPlan` itself. */
+export function loadPlanOverlaps(
+  database: Database,
+  occurrences: PlanSchedule[],
+  editedPlan: Plan | null,
+): PlanOverlap[] {
+  const range = getOverlapSearchRange(occurrences);
+  if (range === null) return [];
+  const { sessions, plans } = loadAgenda(database, range);
+  return listPlanOverlaps(occurrences.filter(isScheduleOrdered).map(toTiming), {
+    sessions,
+    plans: plans.filter(({ id }) => id !== editedPlan?.id),
+  });
 }

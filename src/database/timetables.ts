@@ -1,7 +1,9 @@
 import { desc, eq, sql } from 'drizzle-orm';
 
+import type { LocalDate } from '../domain/dates';
 import type { SessionKey, Timetable, TimetableSummary } from '../domain/model';
 import { findSession, type Session } from '../domain/sessions';
+import { findCoveringTimetable } from '../domain/terms';
 import { listAttendanceRecords, upsertAttendanceRecords } from './attendanceRecords';
 import { listCourses, upsertCourse } from './courses';
 import { definePreparedQuery, type Database } from './database';
@@ -77,6 +79,12 @@ export function findTimetableBySlotId(database: Database, slotId: string): Timet
     .where(eq(courseSlots.id, slotId))
     .get();
   return row === undefined ? null : findTimetableByCourseId(database, row.courseId);
+}
+
+/** Returns the timetable that the calendar shows on `date`. */
+export function findTimetableByDate(database: Database, date: LocalDate): Timetable | null {
+  const summary = findCoveringTimetable(listTimetableSummaries(database), date);
+  return summary === undefined ? findActiveTimetable(database) : findTimetable(database, summary.id);
 }
 
 export function findStoredSession(database: Database, key: SessionKey): StoredSession | null {

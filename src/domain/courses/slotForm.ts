@@ -1,6 +1,15 @@
 import * as v from 'valibot';
 
-import { getWeekday, MONDAY, WEEKDAYS, type DateRange, type LocalDate, type Weekday } from '../dates';
+import {
+  addDays,
+  getLaterDate,
+  getWeekday,
+  MONDAY,
+  WEEKDAYS,
+  type DateRange,
+  type LocalDate,
+  type Weekday,
+} from '../dates';
 import { MAX_TEXT_LENGTH } from '../limits';
 import type { Course, CourseSlot, SlotRecurrence, SlotTime, Timetable } from '../model';
 import { resolveSlotTime } from '../periods';
@@ -105,6 +114,28 @@ export function toSlotFormValues(slot: CourseSlot, timetable: Timetable, default
     label: slot.label ?? '',
     isExam: slot.isExam,
     notify: slot.notify,
+  };
+}
+
+/** The date is the day after `today`. */
+export function buildMakeUpFormValues(
+  slot: CourseSlot,
+  timetable: Timetable,
+  today: LocalDate,
+  label: string,
+): SlotFormValues {
+  return { ...toSlotFormValues(slot, timetable, addDays(today, 1)), recurrenceKind: 'oneDate', label };
+}
+
+/** The date is the last day of the term, or the day after `today` if that is later. */
+export function buildExamFormValues(slot: CourseSlot, timetable: Timetable, today: LocalDate): SlotFormValues {
+  const tomorrow = addDays(today, 1);
+  const date = getLaterDate(timetable.term?.to ?? tomorrow, tomorrow);
+  return {
+    ...toSlotFormValues(slot, timetable, date),
+    recurrenceKind: 'oneDate',
+    isExam: true,
+    timeKind: 'customTime',
   };
 }
 

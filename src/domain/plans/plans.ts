@@ -1,4 +1,4 @@
-import type { DateRange, LocalDate } from '../dates';
+import { MILLISECONDS_PER_DAY, type DateRange, type LocalDate } from '../dates';
 import type { PlanTiming } from '../model';
 import { toLocalDate, toTimeOfDay, type TimeOfDay } from '../times';
 
@@ -19,4 +19,9 @@ export function getPlanTimesOnDate(
     startTime: date === from ? toTimeOfDay(timing.start) : null,
     endTime: date === to ? toTimeOfDay(timing.end) : null,
   };
+}
+
+/** A night shift covers two dates, but reads as one range of times. */
+export function isShorterThanDay(timing: PlanTiming): boolean {
+  return timing.kind === 'timed' && timing.end - timing.start < MILLISECONDS_PER_DAY;
 }

@@ -3,7 +3,7 @@ import { compareStrings } from '../text';
 import type { Instant } from '../times';
 import { listCourseReminders } from './courseReminders';
 import { MAX_PENDING_REQUEST_COUNT, type Reminder, type ReminderSelection } from './reminder';
-import { getPlanReminderTime, listAssignmentReminderTimes } from './triggers';
+import { getNextWeeklyFireTime, getPlanReminderTime, listAssignmentReminderTimes } from './triggers';
 
 export type ReminderSources = {
   /** The active timetable. */
@@ -50,4 +50,19 @@ function listPlanReminders(plan: Plan): Reminder[] {
   if (fireAt === null) return [];
   const id = `plan:${plan.id}:${fireAt}`;
   return [{ id, ownerType: 'plan', ownerId: plan.id, plan, trigger: { kind: 'date', fireAt }, fireAt }];
+}
+
+function advanceWeeklyReminder(reminder: Reminder, now: Instant): Reminder {
+  const { trigger, fireAt } = reminder;
+  return trigger.kind === 'weekly' && fireAt <= now
+    ? { ...reminder, fireAt: getNextWeeklyFireTime(trigger, now) }
+    : reminder;
+}
+
+/** Returns the members of an earlier selection that are still ahead at `now`, nearest first. */
+export function listUpcomingReminders(reminders: readonly Reminder[], now: Instant): Reminder[] {
+  return reminders
+    .map((reminder) => advanceWeeklyReminder(reminder, now))
+    .filter(({ fireAt }) => fireAt > now)
+    .sort((first, second) => first.fireAt - second.fireAt);
 }

@@ -8,7 +8,7 @@ import { getSessionId, type Session } from '../../domain/sessions';
 import { useTranslation } from '../../i18n/I18nProvider';
 import { useToday } from '../../services/NowProvider';
 import { useServices } from '../../services/ServicesProvider';
-import { useCourseTimetable } from './useCourseTimetable';
+import { useCourseTimetable } from '../timetables/useTimetables';
 
 type AttendanceBackfill = { sessions: Session[]; unrecordedCount: number; markAllAttended: () => void };
 

@@ -16,7 +16,7 @@ import { Section, SectionHeader } from '../../ui/Section';
 import { spacing } from '../../ui/theme/metrics';
 import { useContentStyle } from '../../ui/useContentStyle';
 import { AttendanceSummaryCard } from '../attendance/AttendanceSummaryCard';
-import { useCourseTimetable } from '../attendance/useCourseTimetable';
+import { useCourseTimetable } from '../timetables/useTimetables';
 import { CourseAssignmentsSection } from './CourseAssignmentsSection';
 import { CourseInfoCard } from './CourseInfoCard';
 import { CourseSessionRow } from './CourseSessionRow';

@@ -3,19 +3,14 @@ import type { ReactElement } from 'react';
 
 import { countDaysBetween, type LocalDate } from '../../domain/dates';
 import type { Plan, PlanTiming } from '../../domain/model';
-import { getPlanDateRange, getPlanTimesOnDate } from '../../domain/plans/plans';
-import { MILLISECONDS_PER_MINUTE, MINUTES_PER_DAY, toTimeOfDay } from '../../domain/times';
+import { getPlanDateRange, getPlanTimesOnDate, isShorterThanDay } from '../../domain/plans/plans';
+import { toTimeOfDay } from '../../domain/times';
 import type { Localization } from '../../i18n/createLocalization';
 import { useLocalization } from '../../i18n/I18nProvider';
 import { useTheme } from '../../ui/theme/ThemeProvider';
 import { TimelineRow } from '../../ui/TimelineRow';
 
 type TimeLabels = { startLabel: string; endLabel?: string };
-
-/** A night shift covers two dates, but reads as one range of times. */
-function isShorterThanDay(timing: PlanTiming): boolean {
-  return timing.kind === 'timed' && timing.end - timing.start < MINUTES_PER_DAY * MILLISECONDS_PER_MINUTE;
-}
 
 function getTimeLabels(timing: PlanTiming, date: LocalDate, { t, format }: Localization): TimeLabels {
   const { startTime, endTime } = getPlanTimesOnDate(timing, date);

@@ -1,9 +1,13 @@
 import { useState, type ReactElement } from 'react';
 
 import { createId } from '../../database/createId';
-import { buildAdditionalSlot, toSlotFormValues, type SlotInput } from '../../domain/courses/slotForm';
+import {
+  buildAdditionalSlot,
+  buildExamFormValues,
+  buildMakeUpFormValues,
+  type SlotInput,
+} from '../../domain/courses/slotForm';
 import { listCurrentSlots } from '../../domain/courses/slots';
-import { addDays, getLaterDate } from '../../domain/dates';
 import { useTranslation } from '../../i18n/I18nProvider';
 import type { ScreenProps } from '../../routes';
 import { useToday } from '../../services/NowProvider';
@@ -40,16 +44,14 @@ function OneDateSlotForm({ timetable, course, isExam, deletionNotice }: OneDateS
   const today = useToday();
   const saveCourse = useSaveCourse();
   const [baseSlot] = useState(() => buildAdditionalSlot(createId(), course));
-  const tomorrow = addDays(today, 1);
-  const slotValues = toSlotFormValues(baseSlot, timetable, tomorrow);
-  const examDate = getLaterDate(timetable.term?.to ?? tomorrow, tomorrow);
+
   const { form, conflict, otherSlots, buildSlots } = useSlotForm({
     timetable,
     course: { ...course, slots: listCurrentSlots(course) },
     baseSlot,
     defaultValues: isExam
-      ? { ...slotValues, recurrenceKind: 'oneDate', isExam, timeKind: 'customTime', date: examDate }
-      : { ...slotValues, recurrenceKind: 'oneDate', label: t('sessions.makeUpLabel') },
+      ? buildExamFormValues(baseSlot, timetable, today)
+      : buildMakeUpFormValues(baseSlot, timetable, today, t('sessions.makeUpLabel')),
   });
   const { control } = form;
 

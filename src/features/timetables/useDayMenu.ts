@@ -4,24 +4,18 @@ import type { Command } from '../../commands/store';
 import { useStore } from '../../commands/StoreProvider';
 import { useCommand } from '../../commands/useCommand';
 import { useUndoOffer } from '../../commands/useUndoOffer';
-import type { Database } from '../../database/database';
 import {
   deleteHoliday,
   deleteSubstituteDay,
   upsertHoliday,
   upsertSubstituteDay,
 } from '../../database/timetableCommands';
-import { findActiveTimetable, findTimetable, listTimetableSummaries } from '../../database/timetables';
+import { findTimetableByDate } from '../../database/timetables';
 import type { LocalDate } from '../../domain/dates';
 import type { Timetable } from '../../domain/model';
-import { findCoveringTimetable, findHoliday, findSubstituteDay, isDateInTerm } from '../../domain/terms';
+import { findHoliday, findSubstituteDay, isDateInTerm } from '../../domain/terms';
 import { useLocalization } from '../../i18n/I18nProvider';
 import { useActionMenu, type MenuAction } from '../../ui/useActionMenu';
-
-function findTimetableForDate(database: Database, date: LocalDate): Timetable | null {
-  const summary = findCoveringTimetable(listTimetableSummaries(database), date);
-  return summary === undefined ? findActiveTimetable(database) : findTimetable(database, summary.id);
-}
 
 /**
  * The returned function offers to add, edit or remove the holiday and the substitute day on `date`.
@@ -83,7 +77,7 @@ export function useDayMenu(): (date: LocalDate, timetable?: Timetable) => void {
   }
 
   return function showDayMenu(date, givenTimetable) {
-    const timetable = givenTimetable ?? findTimetableForDate(store.database, date);
+    const timetable = givenTimetable ?? findTimetableByDate(store.database, date);
     const actions =
       timetable === null
         ? [

@@ -1,4 +1,4 @@
-import { count, sql } from 'drizzle-orm';
+import { sql } from 'drizzle-orm';
 import type { SQLiteTable } from 'drizzle-orm/sqlite-core';
 
 import {
@@ -12,7 +12,7 @@ import { groupBy } from '../domain/collections';
 import type { Instant } from '../domain/times';
 import { upsertAssignments } from './assignments';
 import { toSlot, upsertCourse } from './courses';
-import type { Database } from './database';
+import { countRows, type Database } from './database';
 import { deleteAllData } from './deleteAllData';
 import { toPlan, upsertPlans } from './plans';
 import { getPreferences, updatePreferences } from './preferences';
@@ -35,10 +35,7 @@ export function loadBackup(database: Database, now: Instant): Backup {
 }
 
 export function countRecords(database: Database): RecordCounts {
-  const countEntries = COUNTED_TABLE_NAMES.map((tableName) => [
-    tableName,
-    database.select({ rowCount: count() }).from(schema[tableName]).get()?.rowCount ?? 0,
-  ]);
+  const countEntries = COUNTED_TABLE_NAMES.map((tableName) => [tableName, countRows(database, schema[tableName])]);
   return Object.fromEntries(countEntries) as RecordCounts;
 }
 

@@ -7,10 +7,10 @@ import type { StoredRecords } from '../domain/calendar-import/types';
 import { doDateRangesOverlap, type DateRange } from '../domain/dates';
 import type { ImportState, Timetable } from '../domain/model';
 import { listAssignmentsInRange, selectAssignments, upsertAssignments } from './assignments';
-import { upsertCourse } from './courses';
+import { deleteSlot, upsertCourse } from './courses';
 import type { Database } from './database';
 import { listPlansInRange, selectPlans, upsertPlans } from './plans';
-import { assignments, courseSlots, plans, sessionOverrides } from './schema';
+import { assignments, plans, sessionOverrides } from './schema';
 import { upsertSessionOverrides } from './sessionOverrides';
 import { findActiveTimetable, findTimetable, listTimetableSummaries, upsertTimetableSettings } from './timetables';
 
@@ -42,7 +42,7 @@ function applyTimetableChanges(
   { timetable, replacedSlotIds, deletedSlotIds }: TimetableChanges,
 ): void {
   upsertTimetableSettings(database, { ...timetable, isActive: true });
-  for (const slotId of deletedSlotIds) database.delete(courseSlots).where(eq(courseSlots.id, slotId)).run();
+  for (const slotId of deletedSlotIds) deleteSlot(database, slotId);
   for (const slotId of replacedSlotIds)
     database.delete(sessionOverrides).where(eq(sessionOverrides.slotId, slotId)).run();
   for (const course of timetable.courses) upsertCourse(database, course);

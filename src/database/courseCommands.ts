@@ -7,10 +7,10 @@ import type { Course, SessionKey, Timetable } from '../domain/model';
 import { getSessionId } from '../domain/sessions';
 import { toLocalDate, type Instant } from '../domain/times';
 import { deleteAttendanceRecord, upsertAttendanceRecords } from './attendanceRecords';
-import { upsertCourse } from './courses';
+import { deleteSlot, upsertCourse } from './courses';
 import { createId } from './createId';
 import type { Database } from './database';
-import { assignments, courses, courseSlots } from './schema';
+import { assignments, courses } from './schema';
 import { deleteSessionOverride, upsertSessionOverrides } from './sessionOverrides';
 import { findTimetable } from './timetables';
 
@@ -64,7 +64,7 @@ function writeRevision(
   upsertAttendanceRecords(database, subtractByKey(revision.attendanceRecords, storedRecords), now);
   for (const slot of storedCourse.slots) {
     if (!revision.slots.some(({ id }) => id === slot.id)) {
-      database.delete(courseSlots).where(eq(courseSlots.id, slot.id)).run();
+      deleteSlot(database, slot.id);
     }
   }
 }

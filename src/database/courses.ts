@@ -58,6 +58,11 @@ export function upsertCourse(database: Database, { slots, ...course }: Course): 
   );
 }
 
+/** Foreign keys delete the slot's overrides and attendance records. */
+export function deleteSlot(database: Database, slotId: string): void {
+  database.delete(courseSlots).where(eq(courseSlots.id, slotId)).run();
+}
+
 function toSlotRow(courseId: string, { time, recurrence, ...slot }: CourseSlot): SlotRow {
   return {
     ...slot,

@@ -1,4 +1,5 @@
-import type { BaseSQLiteDatabase } from 'drizzle-orm/sqlite-core';
+import { count, type SQL } from 'drizzle-orm';
+import type { BaseSQLiteDatabase, SQLiteTable } from 'drizzle-orm/sqlite-core';
 
 export type Database = BaseSQLiteDatabase<'sync', unknown>;
 
@@ -6,6 +7,10 @@ export type Database = BaseSQLiteDatabase<'sync', unknown>;
 export function runTransaction<Result>(database: Database, write: (database: Database) => Result): Result {
   // The driver has a single connection, so `database` is inside the transaction and keeps its prepared queries.
   return database.transaction(() => write(database));
+}
+
+export function countRows(database: Database, table: SQLiteTable, condition?: SQL): number {
+  return database.select({ rowCount: count() }).from(table).where(condition).get()?.rowCount ?? 0;
 }
 
 /** Returns a getter that calls `prepare` once per database. Building SQL costs more than running a small query. */

@@ -1,4 +1,4 @@
-import { and, count, eq, inArray, type SQL } from 'drizzle-orm';
+import { and, eq, inArray, type SQL } from 'drizzle-orm';
 
 import type { LocalDate } from '../domain/dates';
 import { MAX_TEXT_LENGTH } from '../domain/limits';
@@ -17,7 +17,7 @@ import type { TimetableInput } from '../domain/timetables/timetableSchemas';
 import type { AssignmentDeletionChoice } from './courseCommands';
 import { upsertCourse } from './courses';
 import { createId } from './createId';
-import type { Database } from './database';
+import { countRows, type Database } from './database';
 import { assignments, courses, holidays, substituteDays, timetables } from './schema';
 import {
   activateTimetable,
@@ -95,8 +95,7 @@ function matchTimetableAssignments(database: Database, timetableId: string): SQL
 }
 
 export function countTimetableAssignments(database: Database, timetableId: string): number {
-  const condition = matchTimetableAssignments(database, timetableId);
-  return database.select({ rowCount: count() }).from(assignments).where(condition).get()?.rowCount ?? 0;
+  return countRows(database, assignments, matchTimetableAssignments(database, timetableId));
 }
 
 /** Kept assignments become unlinked. Deleting the active timetable activates the newest remaining one. */

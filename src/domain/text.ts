@@ -22,3 +22,8 @@ export function normalizeSearchText(text: string): string {
 export function buildSearchText(fields: readonly (string | null)[]): string {
   return normalizeSearchText(fields.filter((field) => field !== null).join('\n'));
 }
+
+/** A form trims text and stores a blank one as null, and neither counts as an edit of `storedText`. */
+export function isSameText(storedText: string | null, inputText: string | null): boolean {
+  return (storedText ?? '').trim() === (inputText ?? '');
+}

@@ -12,8 +12,6 @@ import type { NotificationChannel, NotificationContent, NotificationLabels } fro
 
 export type NotificationRequest = { trigger: ReminderTrigger; content: NotificationContent };
 
-const DETAIL_SEPARATOR = ' · ';
-
 export function buildNotificationRequests(
   { reminders, coverageNotice }: ReminderSelection,
   localization: Localization,

@@ -1,5 +1,6 @@
 import { addDays, countDaysBetween } from '../dates';
 import type { Assignment } from '../model';
+import { isSameText } from '../text';
 import { addCalendarDays, toInstant, toLocalDate, toTimeOfDay, type Instant } from '../times';
 
 type EditableFields = Pick<
@@ -16,15 +17,14 @@ function haveSameMembers(first: readonly number[], second: readonly number[]): b
   return first.length === second.length && first.every((member) => second.includes(member));
 }
 
-/** Validation trims the text of `edited`, so surrounding whitespace in `original` is not a change. */
 export function diffAssignment(original: EditableFields, edited: EditableFields): AssignmentChanges {
   const { title, kind, courseId, deadline, memo, reminderOffsetsMinutes, customReminderAt } = edited;
   return {
-    ...(title !== original.title.trim() && { title }),
+    ...(!isSameText(original.title, title) && { title }),
     ...(kind !== original.kind && { kind }),
     ...(courseId !== original.courseId && { courseId }),
     ...(deadline !== original.deadline && { deadline }),
-    ...((memo ?? '') !== (original.memo ?? '').trim() && { memo }),
+    ...(!isSameText(original.memo, memo) && { memo }),
     ...(!haveSameMembers(reminderOffsetsMinutes, original.reminderOffsetsMinutes) && { reminderOffsetsMinutes }),
     ...(customReminderAt !== original.customReminderAt && { customReminderAt }),
   };

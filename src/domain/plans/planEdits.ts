@@ -1,5 +1,6 @@
 import { addDays, countDaysBetween } from '../dates';
 import type { Plan } from '../model';
+import { isSameText } from '../text';
 import type { PlanInput } from './planForm';
 import { getPlanDateRange } from './plans';
 import { areSchedulesEqual, moveStartDate, toSchedule, toTiming, type PlanSchedule } from './planSchedule';
@@ -13,11 +14,6 @@ export type PlanEdit = {
    */
   move: { schedule: PlanSchedule | null; dayOffset: number } | null;
 };
-
-/** The form trims text, which must not count as an edit of an imported plan. */
-function isSameText(storedText: string | null, inputText: string | null): boolean {
-  return (storedText ?? '').trim() === (inputText ?? '');
-}
 
 export function diffPlan(plan: Plan, input: PlanInput): PlanEdit {
   const { title, category, location, memo, reminderOffsetMinutes, schedule } = input;

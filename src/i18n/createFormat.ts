@@ -60,7 +60,7 @@ const REFERENCE_SUNDAY: LocalDate = '2023-01-01';
 const LAST_NUMBER_PATTERN = /\d+(?=\D*$)/;
 const RELATIVE_DAY_KEYS = ['common.yesterday', 'common.today', 'common.tomorrow'] as const;
 
-function memoize<Key>(formatKey: (key: Key) => string): (key: Key) => string {
+function memoizeFormatter<Key>(formatKey: (key: Key) => string): (key: Key) => string {
   const textByKey = new Map<Key, string>();
   return (key) => {
     const text = textByKey.get(key) ?? formatKey(key);
@@ -72,7 +72,7 @@ function memoize<Key>(formatKey: (key: Key) => string): (key: Key) => string {
 /** Constructs the `Intl.DateTimeFormat` on first use, because construction is slow on Hermes. */
 function createDateFormatter(dateLocale: string, options: Intl.DateTimeFormatOptions): (date: LocalDate) => string {
   let formatter: Intl.DateTimeFormat | undefined;
-  return memoize((date) => {
+  return memoizeFormatter((date) => {
     formatter ??= new Intl.DateTimeFormat(dateLocale, { ...options, timeZone: 'UTC' });
     const { year, month, day } = getDateParts(date);
     return formatter.format(Date.UTC(year, month - 1, day));
@@ -91,7 +91,7 @@ function createYearAwareFormatter(dateLocale: string, options: Intl.DateTimeForm
 
 export function createFormat(t: Translate, { language, dateLocale, uses24HourClock }: FormatSettings): Format {
   const timePattern = t(uses24HourClock ? 'format.time24Hour' : 'format.time12Hour');
-  const formatTime = memoize((time: TimeOfDay) =>
+  const formatTime = memoizeFormatter((time: TimeOfDay) =>
     dayjs(`${REFERENCE_SUNDAY}T${time}`).locale(language).format(timePattern),
   );
   const formatShortDate = createYearAwareFormatter(dateLocale, { day: 'numeric', month: 'short' });

@@ -4,7 +4,7 @@ import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated'
 import { PressableOpacity } from './PressableOpacity';
 import { useSnackbarHeight } from './SnackbarProvider';
 import { createThemedStyles } from './theme/createThemedStyles';
-import { ANIMATION_DURATION_MS, FAB_SIZE, radius, spacing } from './theme/metrics';
+import { ANIMATION_MILLISECONDS, FAB_SIZE, radius, spacing } from './theme/metrics';
 import { useTheme } from './theme/ThemeProvider';
 
 /** Moves up while a snackbar is visible. */
@@ -13,7 +13,7 @@ export function FloatingActionButton({ label, onPress }: { label: string; onPres
   const { colors } = useTheme();
   const snackbarHeight = useSnackbarHeight();
   const offsetStyle = useAnimatedStyle(() => ({
-    transform: [{ translateY: withTiming(-snackbarHeight, { duration: ANIMATION_DURATION_MS }) }],
+    transform: [{ translateY: withTiming(-snackbarHeight, { duration: ANIMATION_MILLISECONDS }) }],
   }));
   return (
     <Animated.View style={[styles.container, offsetStyle]}>

@@ -5,7 +5,7 @@ import type { SingleSelectProps } from './options';
 import { PressableOpacity } from './PressableOpacity';
 import { Text } from './Text';
 import { createThemedStyles } from './theme/createThemedStyles';
-import { ANIMATION_DURATION_MS, MAX_COMPACT_FONT_SCALE, MIN_TOUCH_SIZE, radius, spacing } from './theme/metrics';
+import { ANIMATION_MILLISECONDS, MAX_COMPACT_FONT_SCALE, MIN_TOUCH_SIZE, radius, spacing } from './theme/metrics';
 
 const TRACK_PADDING = 3;
 
@@ -13,7 +13,7 @@ const TRACK_PADDING = 3;
 function Thumb({ index, segmentCount }: { index: number; segmentCount: number }): ReactElement {
   const styles = useStyles();
   const offsetStyle = useAnimatedStyle(() => ({
-    transform: [{ translateX: withTiming(`${index * 100}%` as const, { duration: ANIMATION_DURATION_MS }) }],
+    transform: [{ translateX: withTiming(`${index * 100}%` as const, { duration: ANIMATION_MILLISECONDS }) }],
   }));
   return (
     <Animated.View style={[styles.thumbFrame, { width: `${100 / segmentCount}%` }, offsetStyle]}>

@@ -5,7 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { PressableOpacity } from './PressableOpacity';
 import { Text } from './Text';
 import { createThemedStyles } from './theme/createThemedStyles';
-import { ANIMATION_DURATION_MS, MIN_ROW_HEIGHT, radius, spacing, TAB_BAR_HEIGHT } from './theme/metrics';
+import { ANIMATION_MILLISECONDS, MIN_ROW_HEIGHT, radius, spacing, TAB_BAR_HEIGHT } from './theme/metrics';
 import { useTheme } from './theme/ThemeProvider';
 
 type SnackbarProps = {
@@ -21,8 +21,8 @@ export function Snackbar({ message, actionLabel, onAction, onLayout }: SnackbarP
   const insets = useSafeAreaInsets();
   return (
     <Animated.View
-      entering={FadeInDown.duration(ANIMATION_DURATION_MS)}
-      exiting={FadeOut.duration(ANIMATION_DURATION_MS)}
+      entering={FadeInDown.duration(ANIMATION_MILLISECONDS)}
+      exiting={FadeOut.duration(ANIMATION_MILLISECONDS)}
       onLayout={onLayout}
       style={[styles.snackbar, { bottom: insets.bottom + TAB_BAR_HEIGHT + spacing.sm }]}
     >

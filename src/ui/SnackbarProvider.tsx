@@ -7,7 +7,7 @@ type SnackbarContent = { message: string; actionLabel?: string; onAction?: () =>
 /** `show` replaces the visible snackbar. */
 type SnackbarControls = { show: (content: SnackbarContent) => void };
 
-const SNACKBAR_TIMEOUT_MS = 7000;
+const SNACKBAR_TIMEOUT_MILLISECONDS = 7000;
 
 const SnackbarContext = createContext<SnackbarControls | null>(null);
 const SnackbarHeightContext = createContext(0);
@@ -25,7 +25,7 @@ export function SnackbarProvider({ children }: { children: ReactNode }): ReactEl
     // The keyboard would cover the snackbar.
     Keyboard.dismiss();
     AccessibilityInfo.announceForAccessibility(content.message);
-    const timer = setTimeout(() => setContent(null), SNACKBAR_TIMEOUT_MS);
+    const timer = setTimeout(() => setContent(null), SNACKBAR_TIMEOUT_MILLISECONDS);
     return () => clearTimeout(timer);
   }, [content]);
 

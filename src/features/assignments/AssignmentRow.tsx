@@ -40,7 +40,7 @@ export function AssignmentRow({ assignment, subtitle = 'course', showsTimeOnly }
   const KindIcon = KIND_ICONS[kind];
   const kindLabel = t(`assignments.kinds.${kind}`);
   const subtitleColor = tints[course?.color ?? 'neutral'].text;
-  const deadlineText = describeDeadline(assignment, now, localization);
+  const deadlineText = describeDeadline(localization, assignment, now);
   const labelParts = [
     title,
     kindLabel,

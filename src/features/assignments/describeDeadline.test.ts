@@ -21,11 +21,11 @@ test.each([
   ['2025-05-19', '13:00', '19 May'],
   ['2026-01-10', '13:00', '10 Jan 2026'],
 ] as const)('on Monday at 10:32, the deadline %s %s reads "%s"', (date, time, expectedText) => {
-  expect(describeDeadline({ deadline: toInstant(date, time), doneAt: null }, now, localization)).toBe(expectedText);
+  expect(describeDeadline(localization, { deadline: toInstant(date, time), doneAt: null }, now)).toBe(expectedText);
 });
 
 test('a completed assignment shows its past deadline as a date', () => {
-  expect(describeDeadline({ deadline: toInstant('2025-05-09', '23:59'), doneAt: now }, now, localization)).toBe(
+  expect(describeDeadline(localization, { deadline: toInstant('2025-05-09', '23:59'), doneAt: now }, now)).toBe(
     '9 May',
   );
 });

@@ -19,9 +19,9 @@ function getElapsedMinutes(deadline: Instant, now: Instant): number {
 
 /** An overdue deadline reads as elapsed time, so the state does not rely on colour. */
 export function describeDeadline(
+  { t, format }: Localization,
   assignment: Pick<Assignment, 'deadline' | 'doneAt'>,
   now: Instant,
-  { t, format }: Localization,
 ): string {
   const { deadline } = assignment;
   const date = toLocalDate(deadline);

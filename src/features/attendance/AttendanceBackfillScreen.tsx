@@ -5,6 +5,7 @@ import { StyleSheet } from 'react-native';
 
 import { getSessionId, type Session } from '../../domain/sessions';
 import { useFormat, useTranslation } from '../../i18n/I18nProvider';
+import { joinDetails } from '../../i18n/joinDetails';
 import type { ScreenProps } from '../../routes';
 import { useToday } from '../../services/NowProvider';
 import { Button } from '../../ui/Button';
@@ -72,7 +73,7 @@ function BackfillSessionRow({ session }: { session: Session }): ReactElement {
     <ListRow
       leading={<ColorBar color={palette[session.course.color].marker} />}
       title={session.course.name}
-      subtitle={`${format.weekdayDate(session.date, today)} · ${format.time(session.startTime)}`}
+      subtitle={joinDetails([format.weekdayDate(session.date, today), format.time(session.startTime)])}
       trailingControl={<AttendanceButton session={session} />}
     />
   );

@@ -7,7 +7,7 @@ import { useCommand } from '../../commands/useCommand';
 import { recordAttendance } from '../../database/attendanceCommands';
 import { getEffectiveStatus, getNextStatus } from '../../domain/attendance/attendance';
 import type { Session } from '../../domain/sessions';
-import { useFormat, useTranslation } from '../../i18n/I18nProvider';
+import { useLocalization } from '../../i18n/I18nProvider';
 import { useServices } from '../../services/ServicesProvider';
 import { Badge } from '../../ui/Badge';
 
@@ -26,8 +26,7 @@ type AttendanceButtonProps = {
 
 /** Cycles attended, absent, cancelled and unrecorded. */
 export function AttendanceButton({ session, isPrompting = false }: AttendanceButtonProps): ReactElement {
-  const { t } = useTranslation();
-  const format = useFormat();
+  const { t, format } = useLocalization();
   const { haptics } = useServices();
   const runCommand = useCommand();
   const status = getEffectiveStatus(session) ?? 'unrecorded';

@@ -5,6 +5,7 @@ import type { ReactElement } from 'react';
 import { isAtRisk, listCourseAttendance, type CourseAttendance } from '../../domain/attendance/attendance';
 import { listUnrecordedSessions } from '../../domain/attendance/sessionHistory';
 import { useTranslation } from '../../i18n/I18nProvider';
+import { joinDetails } from '../../i18n/joinDetails';
 import { useToday } from '../../services/NowProvider';
 import { Button } from '../../ui/Button';
 import { Card } from '../../ui/Card';
@@ -89,16 +90,15 @@ function CourseAttendanceRow({ attendance }: { attendance: CourseAttendance }): 
   const { palette } = useTheme();
   const navigation = useNavigation();
   const { course, attendedCount, remainingAbsenceCount } = attendance;
-  const attendedText = t('attendance.attendedCount', { count: attendedCount });
+
   return (
     <ListRow
       leading={<ColorBar color={palette[course.color].marker} />}
       title={course.name}
-      subtitle={
-        remainingAbsenceCount === null
-          ? attendedText
-          : `${attendedText} · ${describeRemainingAbsences(t, remainingAbsenceCount)}`
-      }
+      subtitle={joinDetails([
+        t('attendance.attendedCount', { count: attendedCount }),
+        remainingAbsenceCount !== null && describeRemainingAbsences(t, remainingAbsenceCount),
+      ])}
       subtitleTone={isAtRisk(remainingAbsenceCount) ? 'warning' : 'secondary'}
       trailing={<AttendanceRing attendance={attendance} size={RING_SIZE} />}
       onPress={() => navigation.navigate('CourseDetail', { courseId: course.id })}

@@ -7,7 +7,7 @@ import type { ReactElement } from 'react';
 
 import { useDatabaseQuery } from '../../commands/useDatabaseQuery';
 import { countRecords } from '../../database/backup';
-import { useFormat, useTranslation } from '../../i18n/I18nProvider';
+import { useLocalization, useTranslation } from '../../i18n/I18nProvider';
 import { useToday } from '../../services/NowProvider';
 import { Banner } from '../../ui/Banner';
 import { Button } from '../../ui/Button';
@@ -66,8 +66,7 @@ export function BackupScreen(): ReactElement {
 }
 
 function CreateBackupSection(): ReactElement {
-  const { t } = useTranslation();
-  const format = useFormat();
+  const { t, format } = useLocalization();
   const today = useToday();
   const { lastBackupAt } = usePreferences();
   const { createBackup, isPending, errorMessage } = useCreateBackup();

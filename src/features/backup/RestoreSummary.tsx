@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 
 import { countBackupRecords, type Backup, type RecordCounts } from '../../domain/backup/backup';
-import { useFormat, useTranslation } from '../../i18n/I18nProvider';
+import { useLocalization } from '../../i18n/I18nProvider';
 import { useToday } from '../../services/NowProvider';
 import { Button } from '../../ui/Button';
 import { FormSection } from '../../ui/FormSection';
@@ -12,8 +12,7 @@ import { RecordCountRows } from './RecordCountRows';
 type RestoreSummaryProps = { backup: Backup; storedCounts: RecordCounts; onRestore(): void; onCancel(): void };
 
 export function RestoreSummary({ backup, storedCounts, onRestore, onCancel }: RestoreSummaryProps): ReactElement {
-  const { t } = useTranslation();
-  const format = useFormat();
+  const { t, format } = useLocalization();
   const today = useToday();
   return (
     <Screen>

@@ -6,7 +6,7 @@ import { StyleSheet } from 'react-native';
 import { isProtected } from '../../domain/calendar-import/matchRecords';
 import type { GroupPreview } from '../../domain/calendar-import/preview';
 import type { GroupChoice } from '../../domain/calendar-import/types';
-import { useFormat, useTranslation } from '../../i18n/I18nProvider';
+import { useLocalization } from '../../i18n/I18nProvider';
 import { useToday } from '../../services/NowProvider';
 import { CheckCircle } from '../../ui/CheckCircle';
 import { ColorBar } from '../../ui/ColorBar';
@@ -34,8 +34,7 @@ export function GroupRow({
   onToggleExpanded,
   onChange,
 }: GroupRowProps): ReactElement {
-  const { t } = useTranslation();
-  const format = useFormat();
+  const { t, format } = useLocalization();
   const today = useToday();
   const { colors, palette } = useTheme();
   const { group, storedCourse } = preview;

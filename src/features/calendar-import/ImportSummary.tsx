@@ -11,7 +11,7 @@ import {
 } from '../../domain/calendar-import/preview';
 import { getEarlierDate, getLaterDate } from '../../domain/dates';
 import { MAX_TEXT_LENGTH } from '../../domain/limits';
-import { useFormat, useTranslation } from '../../i18n/I18nProvider';
+import { useLocalization, useTranslation } from '../../i18n/I18nProvider';
 import { useToday } from '../../services/NowProvider';
 import { Banner } from '../../ui/Banner';
 import { Card, CardContent } from '../../ui/Card';
@@ -29,8 +29,7 @@ const MAX_LISTED_ZONE_COUNT = 3;
 
 /** The file, its totals and warnings, and the options that apply to the whole import. */
 export function ImportSummary({ fileName, draft }: { fileName: string; draft: ImportDraft }): ReactElement {
-  const { t } = useTranslation();
-  const format = useFormat();
+  const { t, format } = useLocalization();
   const today = useToday();
   const { analysis, range, changeRange } = draft;
   const { calendar, groups, outsideRangeCount } = analysis;

@@ -21,7 +21,7 @@ import type {
 import type { DateRange } from '../../domain/dates';
 import { MAX_TERM_WEEK_COUNT } from '../../domain/limits';
 import { countTermWeeks } from '../../domain/terms';
-import { useFormat, useTranslation } from '../../i18n/I18nProvider';
+import { useLocalization, useTranslation } from '../../i18n/I18nProvider';
 import { describeFailure } from './importMessages';
 import type { TaskRunner } from './useBatchedTask';
 
@@ -45,8 +45,7 @@ export type ImportDraft = {
 
 /** An export keeps its timetable's title. Other calendars are rarely named for a student, so they get their first month. */
 function useDefaultTitle({ calendar, groups, range }: CalendarAnalysis): string {
-  const { t } = useTranslation();
-  const format = useFormat();
+  const { t, format } = useLocalization();
   if (calendar.name !== '' && calendar.events[0]?.metadata) return calendar.name;
   const span = findGroupSpan(groups.filter((group) => group.proposedKind === 'course')) ?? range;
   return t('calendarImport.defaultTitle', { month: format.monthYear(span.from) });

@@ -5,10 +5,8 @@ import { getWeekPattern, groupConsecutiveNumbers } from '../../domain/courses/sl
 import type { Localization } from '../../i18n/createLocalization';
 import { joinDetails } from '../../i18n/joinDetails';
 
-type TextTools = Pick<Localization, 't' | 'format'>;
-
 /** "Period 2" or "Periods 3–4"; null for a custom time. */
-export function describePeriods({ t }: TextTools, time: SlotTime): string | null {
+export function describePeriods({ t }: Localization, time: SlotTime): string | null {
   if (time.kind === 'customTime') return null;
   return time.periodFrom === time.periodTo
     ? t('courses.slot.period', { period: time.periodFrom })
@@ -16,7 +14,11 @@ export function describePeriods({ t }: TextTools, time: SlotTime): string | null
 }
 
 /** "every week", "odd weeks" or "weeks 1–5, 7". */
-export function describeWeeks({ t, format }: TextTools, weekNumbers: number[] | null, term: DateRange | null): string {
+export function describeWeeks(
+  { t, format }: Localization,
+  weekNumbers: number[] | null,
+  term: DateRange | null,
+): string {
   const pattern = getWeekPattern(weekNumbers, term);
   if (pattern !== 'chosen') return t(`courses.slot.weekDescriptions.${pattern}`);
   const runs = groupConsecutiveNumbers(weekNumbers ?? []).map((run) =>
@@ -26,7 +28,7 @@ export function describeWeeks({ t, format }: TextTools, weekNumbers: number[] | 
 }
 
 /** The slot's label, preceded by "Exam" for an exam whose label lacks that word. */
-export function describeSlotKind({ t }: TextTools, { label, isExam }: CourseSlot): string | null {
+export function describeSlotKind({ t }: Localization, { label, isExam }: CourseSlot): string | null {
   const examLabel = t('courses.slot.exam');
   if (!isExam || label?.toLowerCase().includes(examLabel.toLowerCase())) return label;
   return joinDetails([examLabel, label]);
@@ -34,20 +36,20 @@ export function describeSlotKind({ t }: TextTools, { label, isExam }: CourseSlot
 
 /** One line, such as "Mon · Period 2 · 10:40", "Lab · Tue · 13:15–15:00 · odd weeks" or "Exam · Fri 25 Jul · 9:00–11:00". */
 export function describeSlot(
-  tools: TextTools,
+  localization: Localization,
   slot: CourseSlot,
   timetable: Pick<Timetable, 'periods' | 'term'>,
   today?: LocalDate,
 ): string {
-  const { format } = tools;
+  const { format } = localization;
   const { recurrence, time } = slot;
   const range = resolveSlotTime(time, timetable.periods);
   const isWeekly = recurrence.kind === 'weekly';
   return joinDetails([
-    describeSlotKind(tools, slot),
+    describeSlotKind(localization, slot),
     isWeekly ? format.weekday(recurrence.weekday, 'short') : format.weekdayDate(recurrence.date, today),
-    describePeriods(tools, time),
+    describePeriods(localization, time),
     time.kind === 'periods' ? format.time(range.startTime) : format.timeRange(range),
-    isWeekly && recurrence.weekNumbers !== null && describeWeeks(tools, recurrence.weekNumbers, timetable.term),
+    isWeekly && recurrence.weekNumbers !== null && describeWeeks(localization, recurrence.weekNumbers, timetable.term),
   ]);
 }

@@ -25,7 +25,7 @@ export function DayHeader({ column: { day, width }, isToday, onPress }: DayHeade
   const localization = useLocalization();
   const { t, format } = localization;
   const fontScale = useGridFontScale();
-  const note = describeDay(day, localization);
+  const note = describeDay(localization, day);
   const noteTint = day.substituteDay ? tints.warning : tints.neutral;
   const noteWidth = width - CELL_GAP - 2 * spacing.xxs;
   const fittedNote = note === null ? null : fitText(note, noteWidth, MIN_FONT_SIZE, SMALL_FONT_SIZE * fontScale);

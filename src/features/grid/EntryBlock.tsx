@@ -41,13 +41,13 @@ export function EntryBlock({ block: { frame, entries }, date, isHighlighted, act
   function listDetails(): string[] {
     if (session?.isCancelled) return [t('grid.cancelled')];
     const startTime = findEntryPeriods(entry) === null ? format.time(entry.startTime) : null;
-    const status = session === null ? null : describeEntryStatus(entry, t);
+    const status = session === null ? null : describeEntryStatus(t, entry);
     return [startTime, status ?? slot.label, room].filter((detail) => detail !== null);
   }
 
   return (
     <PressableOpacity
-      aria-label={entries.map((member) => describeEntry(member, date, localization)).join('; ')}
+      aria-label={entries.map((member) => describeEntry(localization, member, date)).join('; ')}
       accessibilityActions={showSessionMenu && [{ name: 'longpress', label: t('grid.changeSession') }]}
       onAccessibilityAction={showSessionMenu}
       onPress={() => (isGroup ? actions.chooseEntry(entries, date) : actions.openEntry(entry, date))}

@@ -4,7 +4,7 @@ import { GestureDetector, usePanGesture } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 
-import { ANIMATION_DURATION_MS } from '../../ui/theme/metrics';
+import { ANIMATION_MILLISECONDS } from '../../ui/theme/metrics';
 
 const ACTIVATION_DISTANCE = 16;
 const COMMIT_DISTANCE = 64;
@@ -33,7 +33,7 @@ export function WeekSwipeArea({ onWeekChange, children }: WeekSwipeAreaProps): R
         scheduleOnRN(onWeekChange, weekCount);
         offset.set(weekCount * ENTRY_DISTANCE);
       }
-      offset.set(withTiming(0, { duration: ANIMATION_DURATION_MS }));
+      offset.set(withTiming(0, { duration: ANIMATION_MILLISECONDS }));
     },
   });
   const dragStyle = useAnimatedStyle(() => ({

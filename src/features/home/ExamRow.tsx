@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 
 import { countDaysBetween } from '../../domain/dates';
 import type { Session } from '../../domain/sessions';
-import { useFormat, useTranslation } from '../../i18n/I18nProvider';
+import { useLocalization } from '../../i18n/I18nProvider';
 import { joinDetails } from '../../i18n/joinDetails';
 import { useToday } from '../../services/NowProvider';
 import { Badge } from '../../ui/Badge';
@@ -13,8 +13,7 @@ import { useTheme } from '../../ui/theme/ThemeProvider';
 import { useSessionMenu } from '../sessions/useSessionMenu';
 
 export function ExamRow({ exam }: { exam: Session }): ReactElement {
-  const { t } = useTranslation();
-  const format = useFormat();
+  const { t, format } = useLocalization();
   const { palette } = useTheme();
   const navigation = useNavigation();
   const showSessionMenu = useSessionMenu();

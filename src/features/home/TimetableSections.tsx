@@ -6,7 +6,7 @@ import type { Assignment, Timetable } from '../../domain/model';
 import { getSessionId, listSessions } from '../../domain/sessions';
 import { findSubstituteDay } from '../../domain/terms';
 import { listNextDaySessions, listUpcomingExams } from '../../domain/upcomingSessions';
-import { useFormat, useTranslation } from '../../i18n/I18nProvider';
+import { useLocalization } from '../../i18n/I18nProvider';
 import { useToday } from '../../services/NowProvider';
 import { Card } from '../../ui/Card';
 import { Section } from '../../ui/Section';
@@ -25,8 +25,7 @@ export function TimetableSections({
   timetable: Timetable;
   assignments: Assignment[];
 }): ReactElement {
-  const { t } = useTranslation();
-  const format = useFormat();
+  const { t, format } = useLocalization();
   const navigation = useNavigation();
   const today = useToday();
   const todaySessions = listSessions(timetable, toSingleDateRange(today));

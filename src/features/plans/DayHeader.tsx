@@ -6,6 +6,7 @@ import type { Agenda } from '../../domain/agenda/agenda';
 import type { LocalDate } from '../../domain/dates';
 import type { Translate } from '../../i18n/catalog';
 import { useLocalization } from '../../i18n/I18nProvider';
+import { joinDetails } from '../../i18n/joinDetails';
 import { useToday } from '../../services/NowProvider';
 import { IconButton } from '../../ui/IconButton';
 import { Text } from '../../ui/Text';
@@ -14,24 +15,22 @@ import { describeDay } from '../timetables/describeDay';
 import { useDayMenu } from '../timetables/useDayMenu';
 import { useTimetableSummaries } from '../timetables/useTimetables';
 
-function describeCounts({ sessions, assignments, plans }: Agenda, t: Translate): string {
+function describeCounts(t: Translate, { sessions, assignments, plans }: Agenda): string {
   const counts = [
     ['sessionCount', sessions.filter((session) => !session.isCancelled).length],
     ['deadlineCount', assignments.length],
     ['planCount', plans.length],
   ] as const;
-  return counts
-    .filter(([, count]) => count > 0)
-    .map(([key, count]) => t(`plans.day.${key}`, { count }))
-    .join(' · ');
+  return joinDetails(counts.map(([key, count]) => count > 0 && t(`plans.day.${key}`, { count })));
 }
 
 export function DayHeader({ date, agenda }: { date: LocalDate; agenda: Agenda }): ReactElement {
-  const { t, format } = useLocalization();
+  const localization = useLocalization();
+  const { t, format } = localization;
   const today = useToday();
   const showDayMenu = useDayMenu();
   const hasTimetable = useTimetableSummaries().length > 0;
-  const dayLabel = describeDay({ holiday: agenda.holidays[0], substituteDay: agenda.substituteDays[0] }, { t, format });
+  const dayLabel = describeDay(localization, { holiday: agenda.holidays[0], substituteDay: agenda.substituteDays[0] });
 
   return (
     <View style={styles.header}>
@@ -40,7 +39,7 @@ export function DayHeader({ date, agenda }: { date: LocalDate; agenda: Agenda })
           {format.longDate(date, today)}
         </Text>
         <Text variant="footnote" tone="secondary" maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE} style={styles.text}>
-          {describeCounts(agenda, t)}
+          {describeCounts(t, agenda)}
         </Text>
         {dayLabel !== null && (
           <Text variant="label" tone="warning" maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE} style={styles.dayLabel}>

@@ -7,12 +7,13 @@ import { getPlanDateRange, getPlanTimesOnDate, isShorterThanDay } from '../../do
 import { toTimeOfDay } from '../../domain/times';
 import type { Localization } from '../../i18n/createLocalization';
 import { useLocalization } from '../../i18n/I18nProvider';
+import { joinDetails } from '../../i18n/joinDetails';
 import { useTheme } from '../../ui/theme/ThemeProvider';
 import { TimelineRow } from '../../ui/TimelineRow';
 
 type TimeLabels = { startLabel: string; endLabel?: string };
 
-function getTimeLabels(timing: PlanTiming, date: LocalDate, { t, format }: Localization): TimeLabels {
+function getTimeLabels({ t, format }: Localization, timing: PlanTiming, date: LocalDate): TimeLabels {
   const { startTime, endTime } = getPlanTimesOnDate(timing, date);
   if (startTime === null) {
     return endTime === null
@@ -26,16 +27,14 @@ function getTimeLabels(timing: PlanTiming, date: LocalDate, { t, format }: Local
   };
 }
 
-function describePlan({ category, location, timing }: Plan, date: LocalDate, { t }: Localization): string {
+function describePlan({ t }: Localization, { category, location, timing }: Plan, date: LocalDate): string {
   const { from, to } = getPlanDateRange(timing);
   const position = { dayNumber: countDaysBetween(from, date) + 1, dayCount: countDaysBetween(from, to) + 1 };
-  return [
+  return joinDetails([
     from === to || isShorterThanDay(timing) ? null : t('plans.day.position', position),
     category === 'other' ? null : t(`plans.categories.${category}`),
     location,
-  ]
-    .filter((part) => part !== null)
-    .join(' · ');
+  ]);
 }
 
 /** `date` is the day being listed, which decides the times shown for a plan that covers several days. */
@@ -45,10 +44,10 @@ export function PlanRow({ plan, date }: { plan: Plan; date: LocalDate }): ReactE
   const navigation = useNavigation();
   return (
     <TimelineRow
-      {...getTimeLabels(plan.timing, date, localization)}
+      {...getTimeLabels(localization, plan.timing, date)}
       barColor={colors.planMarker}
       title={plan.title}
-      subtitle={describePlan(plan, date, localization) || undefined}
+      subtitle={describePlan(localization, plan, date) || undefined}
       onPress={() => navigation.navigate('PlanEdit', { kind: 'edit', planId: plan.id })}
     />
   );

@@ -3,7 +3,7 @@ import CalendarCheck from 'lucide-react-native/icons/calendar-check';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactElement } from 'react';
 
-import { useLocalization } from '../../i18n/I18nProvider';
+import { useLocalization, useTranslation } from '../../i18n/I18nProvider';
 import { useToday } from '../../services/NowProvider';
 import { useServices } from '../../services/ServicesProvider';
 import { Banner } from '../../ui/Banner';
@@ -13,7 +13,7 @@ import { useReminderReconciler, useReminderStatus } from './RemindersProvider';
 
 /** Says until when reminders arrive without the app being opened. It renders nothing while the permission is off. */
 export function CoverageCard({ hasReminders }: { hasReminders: boolean }): ReactElement | null {
-  const { t } = useLocalization();
+  const { t } = useTranslation();
   const { toast } = useServices();
   const reconciler = useReminderReconciler();
   const permission = useReminderStatus('permission');

@@ -4,10 +4,10 @@ import { joinDetails } from '../../i18n/joinDetails';
 import { describeSlotKind } from '../courses/describeSlot';
 
 /** The label, the room and every change of `session`, such as "Lab · Room changed to C3 · Moved from Mon 12 May". */
-export function describeSession(tools: Pick<Localization, 't' | 'format'>, session: Session): string {
-  const { t, format } = tools;
+export function describeSession(localization: Localization, session: Session): string {
+  const { t, format } = localization;
   const { override, room } = session;
-  const kind = describeSlotKind(tools, session.slot);
+  const kind = describeSlotKind(localization, session.slot);
   if (session.isCancelled) return joinDetails([kind, t('sessions.cancelled')]);
   return joinDetails([
     kind,

@@ -12,7 +12,7 @@ import { updatePreferences } from '../../database/preferences';
 import { listWeekdays, MONDAY } from '../../domain/dates';
 import { APPEARANCES, type Preferences } from '../../domain/model';
 import { toLocalDate } from '../../domain/times';
-import { useFormat, useTranslation } from '../../i18n/I18nProvider';
+import { useLocalization } from '../../i18n/I18nProvider';
 import { useToday } from '../../services/NowProvider';
 import { FormSection } from '../../ui/FormSection';
 import { ListRow } from '../../ui/ListRow';
@@ -26,8 +26,7 @@ import { NotificationSettingsSection } from '../reminders/NotificationSettingsSe
 import { useDeleteAllData } from './useDeleteAllData';
 
 export function SettingsScreen(): ReactElement {
-  const { t } = useTranslation();
-  const format = useFormat();
+  const { t, format } = useLocalization();
   const navigation = useNavigation();
   const today = useToday();
   const runCommand = useCommand();

@@ -1,14 +1,10 @@
 import type { Holiday, SubstituteDay } from '../../domain/model';
-import type { Translate } from '../../i18n/catalog';
-import type { Format } from '../../i18n/createFormat';
+import type { Localization } from '../../i18n/createLocalization';
 
 type DayExceptions = { holiday?: Holiday | null; substituteDay?: SubstituteDay | null };
 
 /** Returns "Follows Mon 13 Oct", a holiday's name, or null on an ordinary day. A substitute day takes precedence. */
-export function describeDay(
-  { holiday, substituteDay }: DayExceptions,
-  { t, format }: { t: Translate; format: Format },
-): string | null {
+export function describeDay({ t, format }: Localization, { holiday, substituteDay }: DayExceptions): string | null {
   if (substituteDay)
     return t('timetables.substituteDay.follows', { date: format.weekdayDate(substituteDay.sourceDate) });
   if (holiday) return holiday.name ?? t('timetables.holiday.unnamed');

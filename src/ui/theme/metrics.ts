@@ -28,4 +28,4 @@ export const MAX_FONT_SCALE = 2;
 export const MAX_COMPACT_FONT_SCALE = 1.35;
 
 /** Reanimated skips timing and layout animations while Reduce Motion is on. */
-export const ANIMATION_DURATION_MS = 180;
+export const ANIMATION_MILLISECONDS = 180;

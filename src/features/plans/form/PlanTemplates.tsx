@@ -8,6 +8,7 @@ import type { Plan } from '../../../domain/model';
 import { toSchedule } from '../../../domain/plans/planSchedule';
 import { selectTemplates } from '../../../domain/plans/planTemplates';
 import { useLocalization } from '../../../i18n/I18nProvider';
+import { joinDetails } from '../../../i18n/joinDetails';
 import { Separator } from '../../../ui/Card';
 import { Chip } from '../../../ui/Chip';
 import { CARD_PADDING, spacing } from '../../../ui/theme/metrics';
@@ -24,7 +25,7 @@ export function PlanTemplates({ onSelect }: { onSelect: (template: Plan) => void
 
   function describeTemplate({ title, timing }: Plan): string {
     const schedule = toSchedule(timing);
-    return `${title} · ${schedule.isAllDay ? t('common.allDay') : format.timeRange(schedule)}`;
+    return joinDetails([title, schedule.isAllDay ? t('common.allDay') : format.timeRange(schedule)]);
   }
 
   if (templates.length === 0) return null;

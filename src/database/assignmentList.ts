@@ -1,8 +1,8 @@
-/** The queries of the Tasks tab. They read past assignments by pages, so their cost does not grow with the history. */
+/** The queries of Tasks and Home. They read past assignments by pages, so their cost does not grow with the history. */
 import { and, count, desc, eq, gte, isNotNull, isNull, lt, type SQL } from 'drizzle-orm';
 
 import type { AssignmentStatusFilter } from '../domain/assignments/assignmentGroups';
-import { toSingleDateRange, type LocalDate } from '../domain/dates';
+import { toSingleDateRange, type DateRange, type LocalDate } from '../domain/dates';
 import type { AssignmentWithCourse } from '../domain/model';
 import { toInstantRange } from '../domain/times';
 import { buildAssignmentQuery, selectAssignments } from './assignments';
@@ -27,6 +27,10 @@ export type AssignmentList = {
   hasMoreEarlier: boolean;
 };
 
+export type BoundedAssignments = Pick<AssignmentList, 'assignments' | 'omittedOverdueCount'>;
+
+const NO_ASSIGNMENTS: BoundedAssignments = { assignments: [], omittedOverdueCount: 0 };
+
 const isIncomplete = isNull(assignments.doneAt);
 const isDone = isNotNull(assignments.doneAt);
 const CONDITION_BY_STATUS = { incomplete: isIncomplete, done: isDone, all: undefined };
@@ -39,14 +43,23 @@ function selectLatest(database: Database, condition: SQL | undefined, limit: num
   return buildAssignmentQuery(database).where(condition).orderBy(desc(assignments.deadline)).limit(limit).all();
 }
 
+/** Returns the latest `limit` incomplete assignments that match `isPast`, by ascending deadline, and counts the rest. */
+function loadOverdueAssignments(database: Database, isPast: SQL | undefined, limit: number): BoundedAssignments {
+  const isOverdue = and(isPast, isIncomplete);
+  const overdue = selectLatest(database, isOverdue, limit).reverse();
+  return {
+    assignments: overdue,
+    omittedOverdueCount: overdue.length < limit ? 0 : countAssignments(database, isOverdue) - limit,
+  };
+}
+
 export function loadAssignmentList(database: Database, query: AssignmentListQuery): AssignmentList {
   const { status, courseId, today, overdueLimit, earlierLimit } = query;
   const { start } = toInstantRange(toSingleDateRange(today));
   const isInCourse = courseId === null ? undefined : eq(assignments.courseId, courseId);
   const isPast = and(isInCourse, lt(assignments.deadline, start));
-  const isOverdue = and(isPast, isIncomplete);
 
-  const overdue = status === 'done' ? [] : selectLatest(database, isOverdue, overdueLimit).reverse();
+  const overdue = status === 'done' ? NO_ASSIGNMENTS : loadOverdueAssignments(database, isPast, overdueLimit);
   const upcoming = selectAssignments(
     database,
     and(isInCourse, gte(assignments.deadline, start), CONDITION_BY_STATUS[status]),
@@ -54,10 +67,21 @@ export function loadAssignmentList(database: Database, query: AssignmentListQuer
   const earlier = status === 'incomplete' ? [] : selectLatest(database, and(isPast, isDone), earlierLimit + 1);
 
   return {
-    assignments: [...overdue, ...upcoming, ...earlier.slice(0, earlierLimit)],
-    omittedOverdueCount: overdue.length < overdueLimit ? 0 : countAssignments(database, isOverdue) - overdueLimit,
+    assignments: [...overdue.assignments, ...upcoming, ...earlier.slice(0, earlierLimit)],
+    omittedOverdueCount: overdue.omittedOverdueCount,
     hasMoreEarlier: earlier.length > earlierLimit,
   };
+}
+
+/** Returns the incomplete assignments due in `range`, after the latest `overdueLimit` ones that were due before it. */
+export function loadDueAssignments(database: Database, range: DateRange, overdueLimit: number): BoundedAssignments {
+  const { start, end } = toInstantRange(range);
+  const overdue = loadOverdueAssignments(database, lt(assignments.deadline, start), overdueLimit);
+  const upcoming = selectAssignments(
+    database,
+    and(isIncomplete, gte(assignments.deadline, start), lt(assignments.deadline, end)),
+  );
+  return { ...overdue, assignments: [...overdue.assignments, ...upcoming] };
 }
 
 /** Counts the incomplete assignments that are overdue or due on `today`. */

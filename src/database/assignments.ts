@@ -33,10 +33,6 @@ export function listAssignmentsInRange(database: Database, range: DateRange): As
   return selectAssignments(database, and(gte(assignments.deadline, start), lt(assignments.deadline, end)));
 }
 
-export function listIncompleteAssignmentsDueBefore(database: Database, end: Instant): AssignmentWithCourse[] {
-  return selectAssignments(database, and(isNull(assignments.doneAt), lt(assignments.deadline, end)));
-}
-
 export function listCourseAssignments(database: Database, courseId: string): AssignmentWithCourse[] {
   return selectAssignments(database, eq(assignments.courseId, courseId));
 }

@@ -27,7 +27,7 @@ export function HomeScreen(): ReactElement {
   const format = useFormat();
   const today = useToday();
   const timetable = useActiveTimetable();
-  const { assignments, plans } = useHomeItems(today);
+  const { assignments, omittedOverdueCount, plans } = useHomeItems(today);
 
   return (
     <Screen
@@ -40,7 +40,7 @@ export function HomeScreen(): ReactElement {
       ) : (
         <TimetableSections timetable={timetable} assignments={assignments} />
       )}
-      {assignments.length > 0 && <DueSoonSection assignments={assignments} />}
+      {assignments.length > 0 && <DueSoonSection assignments={assignments} omittedOverdueCount={omittedOverdueCount} />}
       {plans.length > 0 && (
         <Section title={t('home.plans')}>
           <Card>

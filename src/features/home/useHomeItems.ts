@@ -1,13 +1,7 @@
 import { useDatabaseQuery } from '../../commands/useDatabaseQuery';
-import { listIncompleteAssignmentsDueBefore } from '../../database/assignments';
-import { listPlansInRange } from '../../database/plans';
-import { toSingleDateRange, type LocalDate } from '../../domain/dates';
-import { getDueSoonEnd } from '../../domain/assignments/homeAssignments';
-import type { AssignmentWithCourse, Plan } from '../../domain/model';
+import { loadHomeItems, type HomeItems } from '../../database/homeItems';
+import type { LocalDate } from '../../domain/dates';
 
-export function useHomeItems(today: LocalDate): { assignments: AssignmentWithCourse[]; plans: Plan[] } {
-  return useDatabaseQuery(['homeItems', today], (database) => ({
-    assignments: listIncompleteAssignmentsDueBefore(database, getDueSoonEnd(today)),
-    plans: listPlansInRange(database, toSingleDateRange(today)),
-  }));
+export function useHomeItems(today: LocalDate): HomeItems {
+  return useDatabaseQuery(['homeItems', today], (database) => loadHomeItems(database, today));
 }

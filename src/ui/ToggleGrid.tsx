@@ -22,11 +22,11 @@ export function ToggleGrid<Value>({
   options,
   values,
   onToggle,
-  columnCount = options.length,
+  columnCount,
 }: ToggleGridProps<Value>): ReactElement {
   const styles = useStyles();
   // Rounded down, so that a floating-point sum above 100% cannot wrap the last column.
-  const width = `${Math.floor(10_000 / columnCount) / 100}%` as const;
+  const width = `${Math.floor(10_000 / (columnCount ?? options.length)) / 100}%` as const;
   return (
     <View role="group" aria-label={label} style={styles.grid}>
       {options.map((option) => {

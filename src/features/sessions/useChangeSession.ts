@@ -1,5 +1,5 @@
 import { useCommand } from '../../commands/useCommand';
-import { changeSession } from '../../database/sessionCommands';
+import { changeSession, type ChangeSessionRequest, type ChangeSessionResult } from '../../database/sessionCommands';
 import type { SessionChange } from '../../domain/courses/sessionChanges';
 import type { SessionKey } from '../../domain/model';
 import { useTranslation } from '../../i18n/I18nProvider';
@@ -11,23 +11,26 @@ export function useChangeSession(): (key: SessionKey, change: SessionChange) => 
   const { dialogs, toast } = useServices();
   const { t } = useTranslation();
 
-  async function applyChange(key: SessionKey, change: SessionChange, canDeleteRecord: boolean): Promise<boolean> {
-    const result = runCommand((database, now) => changeSession(database, { key, change, canDeleteRecord }, now));
-    if (result.kind === 'failed') return false;
-    if (result.value.kind === 'changed') return true;
-    if (result.value.kind === 'sessionNotFound') {
-      toast.showError(t('sessions.notFound'));
-      return false;
-    }
+  /** Returns null, after showing the reason, when the change failed. */
+  function runChange(request: ChangeSessionRequest): ChangeSessionResult | null {
+    const result = runCommand((database, now) => changeSession(database, request, now));
+    if (result.kind === 'failed') return null;
+    if (result.value.kind !== 'sessionNotFound') return result.value;
+    toast.showError(t('sessions.notFound'));
+    return null;
+  }
+
+  return async function applyChange(key, change) {
+    const result = runChange({ key, change, canDeleteRecord: false });
+    if (result?.kind !== 'attendanceConflict') return result !== null;
+
     const isConfirmed = await dialogs.confirm({
       title: t('sessions.deleteRecord.title'),
-      message: t(`sessions.deleteRecord.${result.value.status}`),
+      message: t(`sessions.deleteRecord.${result.status}`),
       confirmLabel: t('sessions.deleteRecord.confirm'),
       cancelLabel: t('sessions.deleteRecord.cancel'),
       isDestructive: true,
     });
-    return isConfirmed && applyChange(key, change, true);
-  }
-
-  return (key, change) => applyChange(key, change, false);
+    return isConfirmed && runChange({ key, change, canDeleteRecord: true }) !== null;
+  };
 }

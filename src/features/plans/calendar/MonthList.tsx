@@ -48,6 +48,10 @@ export const OVERSCAN_MONTH_COUNT = 2;
 
 const MOUNTED_MONTH_COUNT = OVERSCAN_MONTH_COUNT * 2 + 1;
 
+function getViewKey(month: MonthNumber): number {
+  return month % MOUNTED_MONTH_COUNT;
+}
+
 function findDayInMonth(date: LocalDate, month: MonthNumber): number | null {
   return toMonthNumber(date) === month ? getDateParts(date).day : null;
 }
@@ -96,10 +100,11 @@ export function MonthList({
     scrollViewRef.current?.scrollTo({ ...initialOffset, animated: false });
   }, [initialOffset]);
 
+  // With the keys in a constant order, a scroll moves no view within its parent.
   const mountedMonths = listMonths(
     Math.max(visibleMonth - OVERSCAN_MONTH_COUNT, firstMonth),
     Math.min(visibleMonth + OVERSCAN_MONTH_COUNT, lastMonth),
-  );
+  ).sort((first, second) => getViewKey(first) - getViewKey(second));
 
   return (
     <ScrollView
@@ -120,7 +125,7 @@ export function MonthList({
       {mountedMonths.map((month) => (
         // Hiding the other months lets a screen reader move on from the last day to the day's list.
         <View
-          key={month % MOUNTED_MONTH_COUNT}
+          key={getViewKey(month)}
           aria-hidden={month !== visibleMonth}
           collapsable={false}
           style={[styles.item, { top: getOffset(month) }]}

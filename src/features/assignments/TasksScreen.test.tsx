@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import { buildAssignment, buildCourse, buildTimetable } from '../../../test/builders';
+import { observeReads } from '../../../test/observeReads';
 import { renderApp, type RenderAppOptions, type TestApp } from '../../../test/renderApp';
 import { selectAssignments, upsertAssignments } from '../../database/assignments';
 import { insertTimetable } from '../../database/timetables';
@@ -38,23 +39,6 @@ function buildPastRecords(recordCount: number, doneAt: number | null) {
     deadline: addCalendarDays(tonight, -1 - index),
     doneAt,
   }));
-}
-
-async function observeReads(services: TestApp['services'], onRead: () => void) {
-  const connection = await services.openDatabase();
-  services.openDatabase.mockResolvedValue({
-    ...connection,
-    prepareSync(source) {
-      const statement = connection.prepareSync(source);
-      return {
-        ...statement,
-        executeForRawResultSync(parameters) {
-          onRead();
-          return statement.executeForRawResultSync(parameters);
-        },
-      };
-    },
-  });
 }
 
 describe('the list', () => {

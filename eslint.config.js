@@ -106,7 +106,7 @@ module.exports = defineConfig([
   { files: ['src/domain/**/*.ts'], ignores: TEST_FILES, rules: restrictImports(DEVICE_IMPORTS, IMPURE_IMPORTS) },
   {
     // These files choose at run time which modules to load.
-    files: ['dev/index.tsx', 'e2e/captureScreenshots.ts'],
+    files: ['dev/index.tsx', 'bench/browser-app/index.ts', 'e2e/captureScreenshots.ts'],
     rules: { '@typescript-eslint/no-require-imports': 'off' },
   },
 ]);

@@ -31,6 +31,8 @@ export async function pickValue(page: Page, name: string | RegExp, value: string
   await input.fill(value);
   await input.press('Enter');
   await input.waitFor({ state: 'detached' });
+  // Confirming with the keyboard leaves the browser's focus ring on the field.
+  await page.evaluate(() => (document.activeElement as HTMLElement).blur());
 }
 
 /** Drags one finger from the centre of `target`. The distances are in points. */

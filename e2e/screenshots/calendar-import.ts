@@ -38,9 +38,9 @@ async function importSample(page: Page, t: Translate): Promise<void> {
 }
 
 export const scenarios: Scenario[] = [
-  { name: 'import-preview', steps: (page) => openPreview(page) },
+  { name: 'preview', steps: (page) => openPreview(page) },
   {
-    name: 'import-editing',
+    name: 'editing',
     options: { height: 1300 },
     steps: async (page) => {
       await openPreview(page);
@@ -48,15 +48,15 @@ export const scenarios: Scenario[] = [
       await press(page, /^Statistics(?!を)/);
     },
   },
-  { name: 'import-warnings', options: { height: 1200 }, steps: (page) => openPreview(page, DAMAGED_CALENDAR) },
+  { name: 'warnings', options: { height: 1200 }, steps: (page) => openPreview(page, DAMAGED_CALENDAR) },
   {
-    name: 'import-existing-timetable',
+    name: 'existing-timetable',
     options: { sample: 'semester', height: 1400 },
     steps: (page) => openPreview(page),
   },
-  { name: 'import-result', steps: importSample },
+  { name: 'result', steps: importSample },
   {
-    name: 'import-progress',
+    name: 'progress',
     steps: async (page) => {
       const session = await page.context().newCDPSession(page);
       await session.send('Emulation.setCPUThrottlingRate', { rate: 6 });
@@ -67,7 +67,7 @@ export const scenarios: Scenario[] = [
     },
   },
   {
-    name: 'import-refused',
+    name: 'refused',
     steps: async (page, t) => {
       await openFile(page, FILE_NAME, '<html><body>Sign in</body></html>');
       await page.getByText(t('calendarImport.refusedTitle')).waitFor();

@@ -14,8 +14,6 @@ function openDate(date: string): Scenario['steps'] {
   return async (page, t) => {
     await openPlans(page, t);
     await pickValue(page, MONTH_TITLE, date);
-    // Confirming with the keyboard leaves the browser's focus ring on the title.
-    await page.locator(':focus').blur();
   };
 }
 

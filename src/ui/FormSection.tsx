@@ -24,7 +24,7 @@ export function FormSection({ label, banner, footnote, children }: FormSectionPr
       {banner}
       <Card>{children}</Card>
       {footnote !== undefined && (
-        <Text variant="footnote" tone="secondary" style={styles.text}>
+        <Text variant="footnote" tone="secondary" style={[styles.text, styles.footnote]}>
           {footnote}
         </Text>
       )}
@@ -35,4 +35,6 @@ export function FormSection({ label, banner, footnote, children }: FormSectionPr
 const styles = StyleSheet.create({
   section: { gap: spacing.sm },
   text: { paddingHorizontal: CARD_PADDING },
+  // Separates the footnote from the label of the next section, which has the same size and colour.
+  footnote: { marginBottom: spacing.sm },
 });

@@ -56,13 +56,15 @@ export function Section({ children, ...headerProps }: SectionHeaderProps & { chi
   );
 }
 
+const HEADER_HEIGHT = 36;
+
 const styles = StyleSheet.create({
   header: {
-    minHeight: MIN_TOUCH_SIZE,
+    minHeight: HEADER_HEIGHT,
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.md,
-    marginTop: spacing.sm,
+    marginTop: spacing.md,
     paddingHorizontal: spacing.xs,
   },
   title: { flexGrow: 1, flexShrink: 1 },
@@ -71,11 +73,13 @@ const styles = StyleSheet.create({
     flexShrink: 1,
     minWidth: MIN_TOUCH_SIZE,
     minHeight: MIN_TOUCH_SIZE,
+    // The touch target overhangs the header, so headers with and without an action have one height.
+    marginVertical: (HEADER_HEIGHT - MIN_TOUCH_SIZE) / 2,
     alignItems: 'flex-end',
     justifyContent: 'center',
   },
-  // The header's touch height already provides half of the screen's gap.
-  section: { marginTop: -spacing.sm },
+  // With the screen's gap, this equals the top margin of a header in a list.
+  section: { marginTop: -spacing.xs },
   nestedHeader: { marginTop: 0 },
   content: { gap: spacing.sm },
 });

@@ -1,4 +1,5 @@
 import Check from 'lucide-react-native/icons/check';
+import Circle from 'lucide-react-native/icons/circle';
 import Minus from 'lucide-react-native/icons/minus';
 import X from 'lucide-react-native/icons/x';
 import type { ReactElement } from 'react';
@@ -43,7 +44,7 @@ export function AttendanceButton({ session, isPrompting = false }: AttendanceBut
     <Badge
       label={label}
       tint={showsPrompt ? 'accent' : STATUS_APPEARANCE[status].tint}
-      icon={STATUS_APPEARANCE[status].icon}
+      icon={showsPrompt ? Circle : STATUS_APPEARANCE[status].icon}
       accessibilityLabel={t('attendance.statusButton', {
         session: format.compactList([
           session.course.name,

@@ -30,7 +30,11 @@ export function AttendanceSummaryCard({ timetable, course }: { timetable: Timeta
           <AttendanceRing attendance={attendance} />
           <View style={styles.counts}>
             <Statistic label={t('attendance.status.attended')} value={attendance.attendedCount} tone="success" />
-            <Statistic label={t('attendance.status.absent')} value={attendance.absentCount} tone="danger" />
+            <Statistic
+              label={t('attendance.status.absent')}
+              value={attendance.absentCount}
+              tone={attendance.absentCount > 0 ? 'danger' : 'secondary'}
+            />
             <Statistic label={t('attendance.status.cancelled')} value={attendance.cancelledCount} tone="secondary" />
           </View>
         </View>

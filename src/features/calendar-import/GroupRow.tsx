@@ -1,7 +1,7 @@
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import ChevronUp from 'lucide-react-native/icons/chevron-up';
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { isProtected } from '../../domain/calendar-import/matchRecords';
 import type { GroupPreview } from '../../domain/calendar-import/preview';
@@ -77,13 +77,16 @@ export function GroupRow({
         }
         leading={<ColorBar color={barColor} />}
         trailing={<Chevron size={18} color={colors.textSecondary} style={styles.chevron} />}
+        isExpanded={isExpanded}
         onPress={onToggleExpanded}
         trailingControl={
-          <CheckCircle
-            label={t('calendarImport.include', { name })}
-            isChecked={choice.isSelected}
-            onToggle={() => onChange({ isSelected: !choice.isSelected })}
-          />
+          <View style={styles.checkCircle}>
+            <CheckCircle
+              label={t('calendarImport.include', { name })}
+              isChecked={choice.isSelected}
+              onToggle={() => onChange({ isSelected: !choice.isSelected })}
+            />
+          </View>
         }
       />
       {isExpanded && <GroupEditor group={group} choice={choice} onChange={onChange} />}
@@ -91,4 +94,8 @@ export function GroupRow({
   );
 }
 
-const styles = StyleSheet.create({ chevron: { marginLeft: -spacing.sm, marginRight: -spacing.md } });
+const styles = StyleSheet.create({
+  chevron: { marginLeft: -spacing.sm, marginRight: -spacing.sm },
+  // The touch target of the circle already includes most of the card's padding.
+  checkCircle: { marginRight: -spacing.sm },
+});

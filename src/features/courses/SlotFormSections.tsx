@@ -106,6 +106,7 @@ function PeriodField({ control, periodCount }: FieldProps & { periodCount: numbe
 /** A slot without a room uses `courseRoom`. */
 export function SlotTextFields({ control, courseRoom }: FieldProps & { courseRoom: string | null }): ReactElement {
   const { t } = useTranslation();
+  const isExam = useWatch({ control, name: 'isExam' });
   return (
     <>
       <FormTextField
@@ -120,7 +121,7 @@ export function SlotTextFields({ control, courseRoom }: FieldProps & { courseRoo
         control={control}
         name="label"
         label={t('courses.slot.label')}
-        placeholder={t('courses.slot.labelPlaceholder')}
+        placeholder={t(isExam ? 'courses.slot.examLabelPlaceholder' : 'courses.slot.labelPlaceholder')}
       />
     </>
   );

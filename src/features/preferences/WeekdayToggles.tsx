@@ -1,7 +1,6 @@
 import type { ReactElement } from 'react';
 
 import { listWeekdays, type Weekday } from '../../domain/dates';
-import type { WeekdayWidth } from '../../i18n/createFormat';
 import { useFormat } from '../../i18n/I18nProvider';
 import { CardContent } from '../../ui/Card';
 import { toggleOption } from '../../ui/options';
@@ -12,15 +11,14 @@ type WeekdayTogglesProps = {
   label: string;
   value: readonly Weekday[];
   onChange: (weekdays: Weekday[]) => void;
-  nameWidth?: WeekdayWidth;
 };
 
 /** A row of a card with the seven weekdays, beginning with the preferred week start. */
-export function WeekdayToggles({ label, value, onChange, nameWidth = 'short' }: WeekdayTogglesProps): ReactElement {
+export function WeekdayToggles({ label, value, onChange }: WeekdayTogglesProps): ReactElement {
   const format = useFormat();
   const options = listWeekdays(useWeekStart()).map((weekday) => ({
     value: weekday,
-    label: format.weekday(weekday, nameWidth),
+    label: format.weekday(weekday, 'short'),
     accessibilityLabel: format.weekday(weekday, 'long'),
   }));
 

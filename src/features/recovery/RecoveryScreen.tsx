@@ -86,7 +86,7 @@ export function RecoveryScreen({
             />
           </>
         )}
-        <Text variant="caption" tone="secondary" isCentered selectable numberOfLines={MAX_DETAIL_LINE_COUNT}>
+        <Text variant="footnote" tone="secondary" isCentered selectable numberOfLines={MAX_DETAIL_LINE_COUNT}>
           {t('recovery.details', { message })}
         </Text>
       </EmptyState>

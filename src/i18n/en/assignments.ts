@@ -44,6 +44,7 @@ export const assignments = {
     createTitle: 'New assignment',
     editTitle: 'Edit assignment',
     title: 'Title',
+    titlePlaceholder: 'Assignment title',
     kind: 'Kind',
     course: 'Class',
     noCourse: 'No class',

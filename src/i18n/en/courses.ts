@@ -56,6 +56,7 @@ export const courses = {
     noSessions: 'no classes',
     label: 'Label',
     labelPlaceholder: 'Lecture, Lab…',
+    examLabelPlaceholder: 'Midterm, Final…',
     exam: 'Exam',
     reminderOff: 'no reminder',
     remind: 'Remind me for this time',

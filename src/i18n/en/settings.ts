@@ -5,7 +5,7 @@ export const settings = {
   appearance: 'Appearance',
   appearances: { system: 'System', light: 'Light', dark: 'Dark' },
   data: 'Your data',
-  dataFootnote: 'No account, no server: the app sends your data nowhere.',
+  dataFootnote: 'No account. The app sends your data nowhere.',
   importCalendar: 'Import a calendar file',
   exportCalendar: 'Export a calendar file',
   backup: 'Back up and restore',

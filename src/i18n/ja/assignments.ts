@@ -45,6 +45,7 @@ export const assignments: JapaneseCatalog<typeof english> = {
     createTitle: '新しい課題',
     editTitle: '課題を編集',
     title: 'タイトル',
+    titlePlaceholder: '課題のタイトル',
     kind: '種類',
     course: '授業',
     noCourse: '授業なし',

@@ -56,6 +56,7 @@ export const courses: JapaneseCatalog<typeof english> = {
     noSessions: '授業なし',
     label: '種別',
     labelPlaceholder: '講義、演習など',
+    examLabelPlaceholder: '中間、期末など',
     exam: '試験',
     reminderOff: '通知なし',
     remind: 'このコマを通知',

@@ -70,6 +70,7 @@ export function AssignmentForm({ original, isNew, isDeleted, hasDefaultDeadline 
           control={control}
           name="title"
           label={t('assignments.form.title')}
+          placeholder={t('assignments.form.titlePlaceholder')}
           variant="title"
           autoFocus={isNew}
         />
@@ -83,9 +84,9 @@ export function AssignmentForm({ original, isNew, isDeleted, hasDefaultDeadline 
         {courses.length > 0 && <CourseField courses={courses} course={course} onChange={changeCourse} />}
       </FormSection>
       <DeadlineSection control={control} timetable={timetable} onChange={changeDeadline} />
+      {original.seriesId === null && <RepeatSection control={control} timetable={timetable} />}
       <ReminderSection control={control} />
       <MemoSection placeholder={t('assignments.form.memoPlaceholder')} />
-      {original.seriesId === null && <RepeatSection control={control} timetable={timetable} />}
       <FormSection footnote={original.seriesId === null ? undefined : t('assignments.form.inSeries')}>
         <FormSwitchRow control={control} name="isDone" label={t('common.done')} />
       </FormSection>

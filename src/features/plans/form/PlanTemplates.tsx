@@ -11,6 +11,7 @@ import { useLocalization } from '../../../i18n/I18nProvider';
 import { joinDetails } from '../../../i18n/joinDetails';
 import { Separator } from '../../../ui/Card';
 import { Chip } from '../../../ui/Chip';
+import { Text } from '../../../ui/Text';
 import { CARD_PADDING, spacing } from '../../../ui/theme/metrics';
 
 const RECENT_PLAN_COUNT = 40;
@@ -30,8 +31,11 @@ export function PlanTemplates({ onSelect }: { onSelect: (template: Plan) => void
 
   if (templates.length === 0) return null;
   return (
-    <View role="group" aria-label={t('plans.form.templates')}>
+    <View>
       <Separator />
+      <Text role="heading" variant="footnote" tone="secondary" style={styles.heading}>
+        {t('plans.form.templates')}
+      </Text>
       <ScrollView
         horizontal
         keyboardShouldPersistTaps="handled"
@@ -49,5 +53,6 @@ export function PlanTemplates({ onSelect }: { onSelect: (template: Plan) => void
 }
 
 const styles = StyleSheet.create({
-  chips: { gap: 6, paddingHorizontal: CARD_PADDING, paddingVertical: spacing.sm },
+  heading: { paddingHorizontal: CARD_PADDING, paddingTop: spacing.sm },
+  chips: { gap: 6, paddingHorizontal: CARD_PADDING, paddingBottom: spacing.sm },
 });

@@ -57,7 +57,6 @@ export function RepeatSection({ form: { control } }: { form: PlanFormHandle }): 
         <>
           <WeekdayToggles
             label={t('plans.form.weekdays')}
-            nameWidth="narrow"
             value={repeat.weekdays}
             onChange={(weekdays) => onChange({ ...repeat, weekdays })}
           />

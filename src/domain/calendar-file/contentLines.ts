@@ -3,7 +3,12 @@ import ICAL from 'ical.js';
 import type { SkipReason } from './types';
 
 /** A property in jCal form (RFC 7265). */
-export type Property = [name: string, parameters: { tzid?: string }, valueType: string, ...values: unknown[]];
+export type Property = [
+  name: string,
+  parameters: { tzid?: string; range?: string },
+  valueType: string,
+  ...values: unknown[],
+];
 
 export class UnreadableEventError extends Error {
   readonly reason: SkipReason;
@@ -21,7 +26,7 @@ export function unfoldLines(text: string): string {
 
 function parseProperty(line: string): Property {
   // RFC 5545 makes rule parts case-insensitive, but ical.js accepts only upper case.
-  const isRule = /^rrule/i.test(line);
+  const isRule = /^(?:rrule|exrule)/i.test(line);
   try {
     return ICAL.parse.property(isRule ? line.toUpperCase() : line) as Property;
   } catch {

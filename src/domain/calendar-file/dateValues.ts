@@ -15,7 +15,7 @@ const MIN_MONTH_LENGTH = 28;
 const JCAL_DATE_PATTERN =
   /^([1-9]\d{3})-(0[1-9]|1[0-2])-(0[1-9]|[1-3]\d)(?:T::|T([01]\d|2[0-4]):([0-5]\d):(?:[0-5]\d|60)?(Z)?)?$/;
 
-function convertFromUtc(wallClock: WallClock): Instant {
+export function convertFromUtc(wallClock: WallClock): Instant {
   return wallClock;
 }
 
@@ -31,6 +31,12 @@ export function getStartOfDay(wallClock: WallClock): WallClock {
 
 export function getZone(value: DateValue): TimeZone {
   return value.zone ?? convertFromDeviceZone;
+}
+
+/** Inverts `zone`. The second step corrects the estimate near a transition. */
+export function toWallClock(instant: Instant, zone: TimeZone): WallClock {
+  const estimate = instant + (instant - zone(instant));
+  return instant + (estimate - zone(estimate));
 }
 
 /** A floating `value` is read in the zone of `reference`, as UNTIL, EXDATE and DTEND require. */

@@ -10,7 +10,7 @@ import {
 } from '../dates';
 import { MILLISECONDS_PER_MINUTE } from '../times';
 import { forEachInBatches, type BatchedTask } from './batchedTask';
-import { listRuleStarts, resolveStarts } from './expandEvents';
+import { listRuleStarts, resolveStarts } from './eventStarts';
 import type { CalendarEvent } from './types';
 
 const RANGE_WEEK_COUNT = 52;

@@ -10,6 +10,8 @@ export type ParseResult = { kind: 'parsed'; calendar: CalendarFile } | Refusal;
 
 type Component = { name: string; text: string; isClosed: boolean };
 
+/** RFC 5545 forbids every control character but tab and the line breaks, and SQLite ends a text at U+0000. */
+const CONTROL_CHARACTERS = /[\x00-\x08\x0b\x0c\x0e-\x1f\x7f]/g;
 const HEAD_LENGTH = 4096;
 const COMPONENTS_PER_BATCH = 100;
 const SPLIT_PROGRESS_SHARE = 0.15;
@@ -50,9 +52,10 @@ function findCalendarName(text: string): string {
   return name.replace(/\\([,;\\])/g, '$1').trim();
 }
 
-export function* parseCalendar(text: string): BatchedTask<ParseResult> {
-  const cause = findRefusalCause(text);
+export function* parseCalendar(fileText: string): BatchedTask<ParseResult> {
+  const cause = findRefusalCause(fileText);
   if (cause) return { kind: 'refused', cause };
+  const text = fileText.replace(CONTROL_CHARACTERS, '');
   const components = yield* scaleProgress(splitComponents(text), 0, SPLIT_PROGRESS_SHARE);
   const eventComponents = components.filter((component) => component.name !== 'VTIMEZONE');
   if (eventComponents.length === 0) return { kind: 'refused', cause: 'noEvents' };

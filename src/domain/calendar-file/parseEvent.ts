@@ -14,7 +14,7 @@ import {
 
 const EVENT_PROPERTIES = [
   ...['uid', 'summary', 'location', 'description', 'categories', 'url', 'status'],
-  ...['dtstart', 'dtend', 'due', 'duration', 'rrule', 'rdate', 'exdate', 'recurrence-id'],
+  ...['dtstart', 'dtend', 'due', 'duration', 'rrule', 'exrule', 'rdate', 'exdate', 'recurrence-id'],
   ...Object.values(RECORD_PROPERTY),
 ];
 const TITLE_LINE = /[\r\n]SUMMARY[^:\r\n]*:([^\r\n]*)/i;
@@ -68,9 +68,11 @@ function buildEvent(properties: PropertiesByName, isTodo: boolean, resolveZone: 
     start,
     durationMilliseconds,
     rule: readRule(properties),
+    exclusionRule: readRule(properties, 'exrule'),
     additionalStarts: readDateValues(properties, 'rdate', resolveZone),
     excludedStarts: readDateValues(properties, 'exdate', resolveZone),
     recurrenceId: readDateValues(properties, 'recurrence-id', resolveZone)[0] ?? null,
+    overridesFuture: properties.get('recurrence-id')?.[0]?.[1].range?.toUpperCase() === 'THISANDFUTURE',
   };
 }
 

@@ -1,4 +1,4 @@
-import { UnreadableEventError, type PropertiesByName } from './contentLines';
+import { UnreadableEventError, type PropertiesByName, type Property } from './contentLines';
 import { parseDateValue } from './dateValues';
 import type { Frequency, RecurrenceRule } from './types';
 
@@ -35,11 +35,9 @@ function isSupportedRule(jcalRule: JcalRule): boolean {
   return !isSubDaily || !Object.keys(jcalRule).some((partName) => partName.startsWith('by'));
 }
 
-export function readRule(properties: PropertiesByName): RecurrenceRule | null {
-  const rules = properties.get('rrule');
-  if (!rules) return null;
-  const jcalRule = rules[0]?.[3] as JcalRule;
-  if (rules.length > 1 || !isSupportedRule(jcalRule)) throw new UnreadableEventError('invalidRule', jcalRule);
+function parseRule(property: Property): RecurrenceRule {
+  const jcalRule = property[3] as JcalRule;
+  if (!isSupportedRule(jcalRule)) throw new UnreadableEventError('invalidRule', jcalRule);
   return {
     frequency: jcalRule.freq as Frequency,
     interval: Number(jcalRule.interval ?? 1),
@@ -53,4 +51,12 @@ export function readRule(properties: PropertiesByName): RecurrenceRule | null {
     byHour: listNumbers(jcalRule.byhour),
     byMinute: listNumbers(jcalRule.byminute),
   };
+}
+
+/** Throws when the property occurs more than once. */
+export function readRule(properties: PropertiesByName, name: 'rrule' | 'exrule' = 'rrule'): RecurrenceRule | null {
+  const rules = properties.get(name);
+  if (!rules?.[0]) return null;
+  if (rules.length > 1) throw new UnreadableEventError('invalidRule', rules);
+  return parseRule(rules[0]);
 }

@@ -112,7 +112,7 @@ describe('unreadable events', () => {
 describe('time zones', () => {
   const windowsZone = buildComponent(
     'VTIMEZONE',
-    { TZID: 'Eastern Standard Time' },
+    { TZID: 'Campus Time' },
     buildComponent('STANDARD', {
       DTSTART: '16010101T020000',
       TZOFFSETFROM: '-0400',
@@ -127,7 +127,7 @@ describe('time zones', () => {
     }),
   );
 
-  describe.each(['Eastern Standard Time', 'America/New_York'])('%s', (zoneId) => {
+  describe.each(['Campus Time', 'America/New_York'])('%s', (zoneId) => {
     const listStarts = (start, properties = {}) =>
       listUtcStarts(buildEvent({ [`DTSTART;TZID=${zoneId}`]: start, ...properties }), windowsZone);
 
@@ -231,4 +231,17 @@ describe('default range', () => {
       '2025-05-12',
     );
   });
+});
+
+test.each(['"Eastern Standard Time"', '/mozilla.org/20050126_1/America/New_York'])(
+  'the TZID %s needs no VTIMEZONE',
+  (timeZoneId) => {
+    expect(listUtcStarts(buildEvent({ [`DTSTART;TZID=${timeZoneId}`]: '20250707T090000' }))).toEqual([
+      '2025-07-07T13:00',
+    ]);
+  },
+);
+
+test('control characters are removed from text', () => {
+  expect(parseEvents(buildMeeting('\u0000Gene\u001btics', '2025-04-07')).events[0].title).toBe('Genetics');
 });

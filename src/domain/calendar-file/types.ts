@@ -63,9 +63,12 @@ export type CalendarEvent = {
   start: DateValue;
   durationMilliseconds: number;
   rule: RecurrenceRule | null;
+  exclusionRule: RecurrenceRule | null;
   additionalStarts: DateValue[];
   excludedStarts: DateValue[];
   recurrenceId: DateValue | null;
+  /** RANGE=THISANDFUTURE: the event also changes the later occurrences of its series. */
+  overridesFuture: boolean;
 };
 
 export type CalendarFile = {

@@ -41,25 +41,13 @@ async function enterTimetable(app: TestApp, semester: Semester) {
   await app.press('Save');
 }
 
-/** Selects the range first, then deselects what remains of the preselected periods, from the outside in. */
-async function selectPeriods(app: TestApp, periodFrom: number, periodTo: number) {
-  const isSelected = (period: number) =>
-    screen.queryByRole('checkbox', { name: `Period ${period}`, checked: true }) !== null;
-  for (let period = periodFrom; period <= periodTo; period += 1) {
-    if (!isSelected(period)) await app.press(`Period ${period}`);
-  }
-  for (const period of [periodFrom - 2, periodFrom - 1, periodTo + 2, periodTo + 1]) {
-    if (isSelected(period)) await app.press(`Period ${period}`);
-  }
-}
-
 /** `slots` differ only in their weekday. */
 async function enterSlots(app: TestApp, slots: SemesterSlot[]) {
   const slot = slots[0] as SemesterSlot;
   await app.press(/^Add (a day and|another) time$/);
   for (const { weekday } of slots) await app.press(WEEKDAY_NAMES[weekday]);
   if ('periodFrom' in slot) {
-    await selectPeriods(app, slot.periodFrom, slot.periodTo);
+    for (let period = slot.periodFrom; period <= slot.periodTo; period += 1) await app.press(`Period ${period}`);
   } else {
     await app.press('Own times');
     await app.pickValue('Time start', slot.startTime);

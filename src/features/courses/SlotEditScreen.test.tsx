@@ -42,6 +42,33 @@ test('an adjacent period extends the slot', async () => {
   expect(await saveSlots(app)).toMatchObject([{ time: { periodFrom: 2, periodTo: 3 } }]);
 });
 
+describe('an added slot, which defaults to period 2', () => {
+  async function addFridaySlot() {
+    const app = await openSlotEditor();
+    await app.press('Done');
+    await app.press('Add another time');
+    await app.press('Friday');
+    return app;
+  }
+
+  test('takes the first pressed period instead', async () => {
+    const app = await addFridaySlot();
+
+    await app.press('Period 3');
+
+    expect(await saveSlots(app)).toMatchObject([SLOT, { time: { periodFrom: 3, periodTo: 3 } }]);
+  });
+
+  test('is extended by the second pressed period', async () => {
+    const app = await addFridaySlot();
+
+    await app.press('Period 3');
+    await app.press('Period 4');
+
+    expect(await saveSlots(app)).toMatchObject([SLOT, { time: { periodFrom: 3, periodTo: 4 } }]);
+  });
+});
+
 test('a custom time keeps its duration when the start moves', async () => {
   const app = await openSlotEditor();
 

@@ -83,7 +83,7 @@ function SlotForm({ route, navigation, timetable, deletionNotice }: SlotFormProp
           />
         </FormSection>
       )}
-      <SlotTimeSection control={control} periods={timetable.periods}>
+      <SlotTimeSection control={control} periods={timetable.periods} isNewSlot={slotId === null}>
         <SlotConflictMessage conflict={conflict} courseId={course.id} />
       </SlotTimeSection>
       {isWeekly && <SlotWeekSection form={form} term={timetable.term} dates={dates} />}

@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode } from 'react';
+import { useState, type ReactElement, type ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 
 import { resolveSlotTime } from '../../domain/periods';
@@ -44,10 +44,15 @@ export function SlotDateField({ control }: FieldProps): ReactElement {
   );
 }
 
-/** `children` are drawn below the controls. */
-type SlotTimeSectionProps = FieldProps & { periods: readonly TimeRange[]; children: ReactNode };
+type SlotTimeSectionProps = FieldProps & {
+  periods: readonly TimeRange[];
+  /** The periods of a new slot are only a default, so the first press replaces them instead of extending them. */
+  isNewSlot: boolean;
+  /** They are drawn below the controls. */
+  children: ReactNode;
+};
 
-export function SlotTimeSection({ control, periods, children }: SlotTimeSectionProps): ReactElement {
+export function SlotTimeSection({ control, periods, isNewSlot, children }: SlotTimeSectionProps): ReactElement {
   const { t, format } = useLocalization();
   const [timeKind, periodRange] = useWatch({ control, name: ['timeKind', 'periodRange'] });
   const usesPeriods = timeKind === 'periods';
@@ -67,7 +72,7 @@ export function SlotTimeSection({ control, periods, children }: SlotTimeSectionP
           </CardContent>
         )}
       />
-      {usesPeriods && <PeriodField control={control} periodCount={periods.length} />}
+      {usesPeriods && <PeriodField control={control} periodCount={periods.length} isNewSlot={isNewSlot} />}
       {!usesPeriods && (
         <FormField control={control} name="customTime" render={(field) => <CustomTimeRow {...field} />} />
       )}
@@ -76,8 +81,11 @@ export function SlotTimeSection({ control, periods, children }: SlotTimeSectionP
   );
 }
 
-function PeriodField({ control, periodCount }: FieldProps & { periodCount: number }): ReactElement {
+type PeriodFieldProps = FieldProps & { periodCount: number; isNewSlot: boolean };
+
+function PeriodField({ control, periodCount, isNewSlot }: PeriodFieldProps): ReactElement {
   const { t } = useTranslation();
+  const [isDefaultRange, setIsDefaultRange] = useState(isNewSlot);
   const periods = Array.from({ length: periodCount }, (_, index) => index + 1);
   const options = periods.map((period) => ({
     value: period,
@@ -95,7 +103,10 @@ function PeriodField({ control, periodCount }: FieldProps & { periodCount: numbe
             options={options}
             values={periods.slice(value.periodFrom - 1, value.periodTo)}
             columnCount={periodCount > MAX_PERIODS_IN_ONE_LINE ? Math.ceil(periodCount / 2) : periodCount}
-            onToggle={(period) => onChange(togglePeriod(value, period))}
+            onToggle={(period) => {
+              onChange(isDefaultRange ? { periodFrom: period, periodTo: period } : togglePeriod(value, period));
+              setIsDefaultRange(false);
+            }}
           />
         </CardContent>
       )}

@@ -70,7 +70,7 @@ function OneDateSlotForm({ timetable, course, isExam, deletionNotice }: OneDateS
         <CourseHeadingRow course={course} />
         <SlotDateField control={control} />
       </FormSection>
-      <SlotTimeSection control={control} periods={timetable.periods}>
+      <SlotTimeSection control={control} periods={timetable.periods} isNewSlot>
         <SlotConflictMessage conflict={conflict} courseId={course.id} />
       </SlotTimeSection>
       <FormSection>

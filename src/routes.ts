@@ -1,7 +1,7 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
-import type { LocalDate, Weekday } from './domain/dates';
+import type { LocalDate } from './domain/dates';
 import type { Course, CourseSlot, SessionKey } from './domain/model';
 
 /** Every tab has its own stack, which registers the tab's first screen and all detail screens. */
@@ -29,9 +29,9 @@ export type TabParamList = {
 };
 
 /** `editedSlots` is the result that SlotEdit returns. */
-export type CourseEditParams = (
-  { kind: 'create'; weekday?: Weekday; period?: number } | { kind: 'edit'; courseId: string }
-) & { editedSlots?: CourseSlot[] };
+export type CourseEditParams = ({ kind: 'create'; slot?: CourseSlot } | { kind: 'edit'; courseId: string }) & {
+  editedSlots?: CourseSlot[];
+};
 
 /** Forms are modals above the tabs, because pressing the focused tab would pop a form in its stack. */
 export type RootStackParamList = {

@@ -88,6 +88,15 @@ export function buildWeeklySlot(id: string, weekday: Weekday, time: SlotTime): C
   };
 }
 
+/** Returns a slot at the time of `slot`, in the weeks that `slot` skips; null when it skips none. */
+export function buildAlternatingSlot(id: string, slot: CourseSlot, term: DateRange | null): CourseSlot | null {
+  const { recurrence, time } = slot;
+  if (term === null || recurrence.kind === 'oneDate' || recurrence.weekNumbers === null) return null;
+  const weekNumbers = listTermWeekNumbers(term, 'every').filter((week) => !recurrence.weekNumbers?.includes(week));
+  if (weekNumbers.length === 0) return null;
+  return { ...buildWeeklySlot(id, recurrence.weekday, time), recurrence: { ...recurrence, weekNumbers } };
+}
+
 /** The starting point for a further slot of `course`. It has the time of the first slot, since most courses keep one. */
 export function buildAdditionalSlot(id: string, course: Course): CourseSlot {
   const time = listCurrentSlots(course)[0]?.time ?? { kind: 'periods', periodFrom: 1, periodTo: 1 };

@@ -5,7 +5,6 @@ import { getPreferences } from '../../database/preferences';
 import { findActiveTimetable, findTimetableByCourseId } from '../../database/timetables';
 import { buildNewCourse } from '../../domain/courses/courseForm';
 import type { Course, Timetable } from '../../domain/model';
-import { buildWeeklySlot } from '../../domain/courses/slotForm';
 import type { CourseEditParams } from '../../routes';
 
 export type CourseEditTarget = { timetable: Timetable; course: Course };
@@ -18,9 +17,7 @@ function loadTarget(database: Database, params: CourseEditParams): CourseEditTar
   }
   const timetable = findActiveTimetable(database);
   if (timetable === null) return null;
-  const { weekday, period = 1 } = params;
-  const time = { kind: 'periods', periodFrom: period, periodTo: period } as const;
-  const slots = weekday === undefined ? [] : [buildWeeklySlot(createId(), weekday, time)];
+  const slots = params.slot === undefined ? [] : [params.slot];
   return { timetable, course: buildNewCourse(createId(), slots, timetable, getPreferences(database)) };
 }
 

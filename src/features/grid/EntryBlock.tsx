@@ -50,7 +50,7 @@ export function EntryBlock({ block: { frame, entries }, date, isHighlighted, act
       aria-label={entries.map((member) => describeEntry(localization, member, date)).join('; ')}
       accessibilityActions={showSessionMenu && [{ name: 'longpress', label: t('grid.changeSession') }]}
       onAccessibilityAction={showSessionMenu}
-      onPress={() => (isGroup ? actions.chooseEntry(entries, date) : actions.openEntry(entry, date))}
+      onPress={() => (isGroup ? actions.chooseEntry(entries, date) : actions.openEntry(entry))}
       onLongPress={showSessionMenu}
       style={[styles.block, frame, size, { backgroundColor: tint.fill }]}
     >

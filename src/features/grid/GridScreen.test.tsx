@@ -126,6 +126,17 @@ test('the cell of a course in its off week takes another course', async () => {
   expect(screen.getByRole('button', { name: /^Mon.*Period 2/ })).toBeOnTheScreen();
 });
 
+test('a course added in an off-week cell takes the free weeks, so it saves without a conflict', async () => {
+  const app = await openTimetableTab({ term, courses: [oddWeekCourse] });
+  await app.press('Monday, period 2, Physics, B201, Not this week');
+  await app.press('Add another class here');
+  await app.typeText('Class name', 'Chemistry');
+
+  await app.press('Save');
+
+  expect(screen.getByRole('button', { name: 'Monday, period 2, Chemistry' })).toBeOnTheScreen();
+});
+
 test('a course whose cell is taken this week opens from below the grid', async () => {
   const app = await openTimetableTab({ term, courses: [...courses, oddWeekCourse] });
 

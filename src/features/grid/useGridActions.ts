@@ -1,9 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 
+import { createId } from '../../database/createId';
+import { buildAlternatingSlot, buildWeeklySlot } from '../../domain/courses/slotForm';
 import { getWeekday, type LocalDate } from '../../domain/dates';
 import type { Timetable } from '../../domain/model';
 import type { Session } from '../../domain/sessions';
-import { doTimeRangesOverlap } from '../../domain/times';
 import type { GridEntry } from '../../domain/timetables/gridWeek';
 import { useLocalization } from '../../i18n/I18nProvider';
 import { joinDetails } from '../../i18n/joinDetails';
@@ -12,9 +13,9 @@ import { useSessionMenu } from '../sessions/useSessionMenu';
 import { useDayMenu } from '../timetables/useDayMenu';
 
 export type GridActions = {
-  addCourse: (date: LocalDate, period: number | undefined) => void;
+  addCourse: (date: LocalDate, period: number) => void;
   openCourse: (courseId: string) => void;
-  openEntry: (entry: GridEntry, date: LocalDate) => void;
+  openEntry: (entry: GridEntry) => void;
   chooseEntry: (entries: readonly GridEntry[], date: LocalDate) => void;
   showSessionMenu: (session: Session) => void;
   showDayMenu: (date: LocalDate) => void;
@@ -27,8 +28,13 @@ export function useGridActions(timetable: Timetable): GridActions {
   const showSessionMenu = useSessionMenu();
   const showDayMenu = useDayMenu();
 
-  function addCourse(date: LocalDate, period: number | undefined): void {
-    navigation.navigate('CourseEdit', { kind: 'create', weekday: getWeekday(date), period });
+  function addCourse(date: LocalDate, period: number): void {
+    const slot = buildWeeklySlot(createId(), getWeekday(date), {
+      kind: 'periods',
+      periodFrom: period,
+      periodTo: period,
+    });
+    navigation.navigate('CourseEdit', { kind: 'create', slot });
   }
 
   function openCourse(courseId: string): void {
@@ -36,18 +42,18 @@ export function useGridActions(timetable: Timetable): GridActions {
   }
 
   /** A slot that skips this week leaves its time free for another course, so the student chooses. */
-  function openEntry(entry: GridEntry, date: LocalDate): void {
-    const { course, slot, session } = entry;
-    const isOffWeek = session === null && slot.recurrence.kind === 'weekly' && slot.recurrence.weekNumbers !== null;
-    if (!isOffWeek) {
+  function openEntry({ course, slot, session }: GridEntry): void {
+    const alternatingSlot = session === null ? buildAlternatingSlot(createId(), slot, timetable.term) : null;
+    if (alternatingSlot === null) {
       openCourse(course.id);
       return;
     }
-    const periodIndex = timetable.periods.findIndex((range) => doTimeRangesOverlap(range, entry));
-    const period = periodIndex === -1 ? undefined : periodIndex + 1;
     showActionMenu(t('grid.notThisWeek'), [
       { label: t('grid.openCourse', { name: course.name }), onSelect: () => openCourse(course.id) },
-      { label: t('grid.addCourseHere'), onSelect: () => addCourse(date, period) },
+      {
+        label: t('grid.addCourseHere'),
+        onSelect: () => navigation.navigate('CourseEdit', { kind: 'create', slot: alternatingSlot }),
+      },
     ]);
   }
 

@@ -2,7 +2,7 @@ import * as v from 'valibot';
 
 import type { LocalDate } from '../dates';
 import { MAX_TEXT_LENGTH } from '../limits';
-import type { SessionOverride, Timetable } from '../model';
+import type { CourseSlot, SessionOverride, SlotTime, Timetable } from '../model';
 import { buildSession, type Session } from '../sessions';
 import { buildOptionalTextSchema, localDateSchema, timeRangeSchema } from '../validation';
 
@@ -25,6 +25,12 @@ export function isOverrideEmpty({ isCancelled, newDate, room, time }: SessionOve
 /** Returns `session` as its slot defines it, without the override and the attendance record. */
 export function getOriginalSession(timetable: Pick<Timetable, 'periods'>, session: Session): Session {
   return buildSession(timetable, session, null, null);
+}
+
+/** Returns the slot of `session` with the date, time and room that the session has after its override. */
+export function toOneDateSlot({ slot, override, date, room }: Session): CourseSlot {
+  const time: SlotTime = override?.time ? { kind: 'customTime', ...override.time } : slot.time;
+  return { ...slot, recurrence: { kind: 'oneDate', date }, time, room };
 }
 
 /** The result holds only what differs from the slot, so that it follows later edits of the slot. */

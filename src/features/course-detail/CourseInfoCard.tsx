@@ -1,8 +1,10 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import type { Course, Timetable } from '../../domain/model';
+import { toOneDateSlot } from '../../domain/courses/sessionChanges';
+import type { Course, CourseSlot, Timetable } from '../../domain/model';
 import { listCurrentSlots } from '../../domain/courses/slots';
+import { findSession } from '../../domain/sessions';
 import { useLocalization } from '../../i18n/I18nProvider';
 import { joinDetails } from '../../i18n/joinDetails';
 import { useToday } from '../../services/NowProvider';
@@ -15,10 +17,8 @@ import { describeSlot } from '../courses/describeSlot';
 const MAX_LARGE_NAME_LENGTH = 24;
 
 export function CourseInfoCard({ timetable, course }: { timetable: Timetable; course: Course }): ReactElement {
-  const localization = useLocalization();
-  const { t, format } = localization;
+  const { t, format } = useLocalization();
   const { fill, text } = useTheme().palette[course.color];
-  const today = useToday();
   const details = joinDetails([
     course.instructor,
     course.credits > 0 && t('courseDetail.credits', { count: course.credits }),
@@ -40,15 +40,34 @@ export function CourseInfoCard({ timetable, course }: { timetable: Timetable; co
         )}
       </View>
       {slots.map((slot) => (
-        <View key={slot.id} accessible style={styles.slot}>
-          <Text weight="medium" color={text} style={styles.slotText}>
-            {describeSlot(localization, slot, timetable, today)}
-          </Text>
-          <Text color={text} style={styles.slotText}>
-            {slot.room ?? course.room}
-          </Text>
-        </View>
+        <SlotLine key={slot.id} timetable={timetable} course={course} slot={slot} />
       ))}
+    </View>
+  );
+}
+
+type SlotLineProps = { timetable: Timetable; course: Course; slot: CourseSlot };
+
+/** A one-date slot is shown with the override of its only session. */
+function SlotLine({ timetable, course, slot }: SlotLineProps): ReactElement {
+  const localization = useLocalization();
+  const { text } = useTheme().palette[course.color];
+  const today = useToday();
+  const { recurrence } = slot;
+  const session =
+    recurrence.kind === 'oneDate'
+      ? findSession(timetable, { slotId: slot.id, scheduledDate: recurrence.date })
+      : undefined;
+  const shownSlot = session === undefined ? slot : toOneDateSlot(session);
+  const isCancelled = session?.isCancelled === true;
+  return (
+    <View accessible style={styles.slot}>
+      <Text weight="medium" color={text} isStruckThrough={isCancelled} style={styles.slotText}>
+        {describeSlot(localization, shownSlot, timetable, today)}
+      </Text>
+      <Text color={text} style={styles.slotText}>
+        {isCancelled ? localization.t('sessions.cancelled') : (shownSlot.room ?? course.room)}
+      </Text>
     </View>
   );
 }

@@ -14,6 +14,9 @@ import { toLocalDate } from '../times';
 /** The length of one page of history for a timetable without a term. */
 export const HISTORY_PAGE_WEEK_COUNT = 15;
 
+/** `isRecordOnly` is true when an edit has removed the session and only its attendance record remains. */
+export type HistoryEntry = Session & { isRecordOnly: boolean };
+
 function getHistoryRange(timetable: Timetable, today: LocalDate, pageCount: number): DateRange {
   const { term } = timetable;
   if (term === null) return { from: addDays(today, -pageCount * HISTORY_PAGE_WEEK_COUNT * DAYS_PER_WEEK), to: today };
@@ -27,13 +30,16 @@ function getHistoryRange(timetable: Timetable, today: LocalDate, pageCount: numb
  * Returns the sessions that take attendance up to `today`, newest first, and an entry for each record whose session
  * an edit has removed. `pageCount` applies only to a timetable without a term.
  */
-export function listSessionHistory(timetable: Timetable, today: LocalDate, pageCount = 1): Session[] {
+export function listSessionHistory(timetable: Timetable, today: LocalDate, pageCount = 1): HistoryEntry[] {
   const range = getHistoryRange(timetable, today, pageCount);
   const sessions = listSessions(timetable, range).filter((session) => !session.slot.isExam);
   const recordOnlySessions = listRecordOnlySessions(timetable, sessions).filter(
     (session) => timetable.term !== null || session.date >= range.from,
   );
-  return [...sessions, ...recordOnlySessions].sort((first, second) => compareSessions(second, first));
+  return [
+    ...sessions.map((session) => ({ ...session, isRecordOnly: false })),
+    ...recordOnlySessions.map((session) => ({ ...session, isRecordOnly: true })),
+  ].sort((first, second) => compareSessions(second, first));
 }
 
 /** Returns the unrecorded sessions before `today`, newest first. Without a term, none predates the timetable. */

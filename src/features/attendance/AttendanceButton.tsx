@@ -23,15 +23,21 @@ type AttendanceButtonProps = {
   session: Session;
   /** Draws the unrecorded state as an invitation to mark the session attended. */
   isPrompting?: boolean;
+  /** Skips the unrecorded state, which would remove the row. */
+  isRecordOnly?: boolean;
 };
 
 /** Cycles attended, absent, cancelled and unrecorded. */
-export function AttendanceButton({ session, isPrompting = false }: AttendanceButtonProps): ReactElement {
+export function AttendanceButton({
+  session,
+  isPrompting = false,
+  isRecordOnly = false,
+}: AttendanceButtonProps): ReactElement {
   const { t, format } = useLocalization();
   const { haptics } = useServices();
   const runCommand = useCommand();
   const status = getEffectiveStatus(session) ?? 'unrecorded';
-  const nextStatus = getNextStatus(session);
+  const nextStatus = getNextStatus(session) ?? (isRecordOnly ? 'attended' : null);
   const showsPrompt = isPrompting && status === 'unrecorded';
   const label = showsPrompt ? t('attendance.markAttended') : t(`attendance.status.${status}`);
 

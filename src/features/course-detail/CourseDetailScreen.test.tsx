@@ -1,8 +1,8 @@
 import { screen } from '@testing-library/react-native';
 
-import { buildCourse, buildOverride, buildSlot, buildTimetable } from '../../../test/builders';
+import { buildCourse, buildHoliday, buildOverride, buildSlot, buildTimetable } from '../../../test/builders';
 import { renderApp } from '../../../test/renderApp';
-import { insertTimetable } from '../../database/timetables';
+import { findActiveTimetable, insertTimetable } from '../../database/timetables';
 import type { Timetable } from '../../domain/model';
 
 const TERM = { from: '2025-05-05', to: '2025-05-30' } as const;
@@ -31,5 +31,27 @@ describe("the heading's exam line", () => {
     await openCourseDetail({ overrides: [buildOverride({ ...key, isCancelled: true })] });
 
     expect(screen.getByText(/^Exam · Wed 4 Jun/).parent).toHaveTextContent(/Cancelled/);
+  });
+});
+
+describe('a record whose date became a holiday', () => {
+  const record = { slotId: WEEKLY_SLOT.id, scheduledDate: '2025-05-05', status: 'cancelled' } as const;
+  const settings = { holidays: [buildHoliday({ startDate: record.scheduledDate })], attendanceRecords: [record] };
+
+  test('cycles from cancelled to attended', async () => {
+    const app = await openCourseDetail(settings);
+
+    await app.press(/5 May.*: Cancelled/);
+
+    expect(findActiveTimetable(app.database)?.attendanceRecords).toEqual([{ ...record, status: 'attended' }]);
+  });
+
+  test('is deleted from the menu of its row', async () => {
+    const app = await openCourseDetail(settings);
+    await app.press(/No longer in the timetable/);
+
+    await app.press('Remove mark');
+
+    expect(findActiveTimetable(app.database)?.attendanceRecords).toEqual([]);
   });
 });

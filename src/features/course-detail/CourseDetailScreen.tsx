@@ -22,6 +22,7 @@ import { CourseInfoCard } from './CourseInfoCard';
 import { CourseSessionRow } from './CourseSessionRow';
 import { MemoCard } from './MemoCard';
 import { NoteRow } from './NoteRow';
+import { RecordOnlyRow } from './RecordOnlyRow';
 import { UpcomingSessionsSection } from './UpcomingSessionsSection';
 
 export function CourseDetailScreen({ route, navigation }: ScreenProps<'CourseDetail'>): ReactElement | null {
@@ -85,7 +86,7 @@ function CourseDetailList({ timetable, course }: { timetable: Timetable; course:
         }
         renderItem={({ item, index }) => (
           <CardSegment isFirst={index === 0} isLast={index === history.length - 1}>
-            <CourseSessionRow session={item} />
+            {item.isRecordOnly ? <RecordOnlyRow session={item} /> : <CourseSessionRow session={item} />}
           </CardSegment>
         )}
       />

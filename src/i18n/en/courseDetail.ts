@@ -12,5 +12,6 @@ export const courseDetail = {
   showFewer: 'Show fewer',
   showWholeMemo: 'Show whole memo',
   sessions: 'Sessions',
+  notScheduled: 'No longer in the timetable',
   noSessions: "This class hasn't met yet",
 } as const;

@@ -14,5 +14,6 @@ export const courseDetail: JapaneseCatalog<typeof english> = {
   showFewer: '表示を減らす',
   showWholeMemo: 'メモをすべて表示',
   sessions: 'これまでの授業',
+  notScheduled: '現在の時間割にはない回です',
   noSessions: 'まだ授業は行われていません',
 };

@@ -4,8 +4,12 @@ import { Snackbar } from './Snackbar';
 
 type SnackbarContent = { message: string; actionLabel?: string; onAction?: () => void };
 
-/** `show` replaces the visible snackbar. */
-type SnackbarControls = { show: (content: SnackbarContent) => void };
+type SnackbarControls = {
+  /** Replaces the visible snackbar. */
+  show: (content: SnackbarContent) => void;
+  /** Call it after a change that invalidates the action of any visible snackbar. */
+  hide: () => void;
+};
 
 const SNACKBAR_TIMEOUT_MILLISECONDS = 7000;
 
@@ -16,7 +20,7 @@ const SnackbarHeightContext = createContext(0);
 export function SnackbarProvider({ children }: { children: ReactNode }): ReactElement {
   const [content, setContent] = useState<SnackbarContent | null>(null);
   const [height, setHeight] = useState(0);
-  const controls = useMemo(() => ({ show: setContent }), []);
+  const controls = useMemo(() => ({ show: setContent, hide: () => setContent(null) }), []);
 
   useEffect(() => {
     if (content === null) {

@@ -104,6 +104,18 @@ describe('restoring', () => {
     expect(countRecords(app.database)).toMatchObject({ courses: 1, assignments: 1, plans: 0 });
   });
 
+  test('confirming withdraws a pending Undo', async () => {
+    const app = await openBackupScreen({ seed: (database) => upsertAssignments(database, [buildAssignment()]) });
+    await app.press('Home');
+    await app.press('Done: Problem set 5');
+    await app.press('Settings');
+    await chooseBackup(app);
+
+    await confirmRestore(app);
+
+    expect(screen.queryByRole('button', { name: 'Undo' })).toBeNull();
+  });
+
   test('a backup with reminders requests permission and schedules them', async () => {
     const app = await openBackupScreen({
       configureServices: (services) =>

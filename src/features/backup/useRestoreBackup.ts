@@ -7,6 +7,7 @@ import { readBackup } from '../../domain/backup/readBackup';
 import { MAX_FILE_BYTES } from '../../domain/limits';
 import { useTranslation } from '../../i18n/I18nProvider';
 import { useServices } from '../../services/ServicesProvider';
+import { useSnackbar } from '../../ui/SnackbarProvider';
 import { useRequestReminderPermission } from '../reminders/useRequestReminderPermission';
 import type { RestoreFailure } from './backupMessages';
 
@@ -27,6 +28,7 @@ export function useRestoreBackup(): Restoration {
   const { t } = useTranslation();
   const { dialogs, files, haptics, toast } = useServices();
   const runCommand = useCommand();
+  const snackbar = useSnackbar();
   const requestReminderPermission = useRequestReminderPermission();
   const [state, setState] = useState<RestoreState>({ kind: 'idle' });
 
@@ -53,6 +55,7 @@ export function useRestoreBackup(): Restoration {
     if (!isConfirmed || runCommand((database) => restoreBackup(database, backup)).kind === 'failed') return;
 
     setState({ kind: 'idle' });
+    snackbar.hide();
     haptics.playSuccess();
     toast.showSuccess(t('backup.restore.done'));
     if (hasEnabledReminder(backup)) await requestReminderPermission();

@@ -73,3 +73,15 @@ test('cancelling "Delete all data" keeps every record', async () => {
 
   expect(countRows(app)).toEqual([1, 1, 1, 1]);
 });
+
+test('"Delete all data" withdraws a pending Undo', async () => {
+  const app = await openSettings();
+  await app.press(/^Tasks/);
+  await app.performAction(/^Problem set 5, /, 'Delete');
+  await app.press('Settings');
+  await app.press('Delete all data');
+
+  await app.press('Delete everything');
+
+  expect(screen.queryByRole('button', { name: 'Undo' })).toBeNull();
+});

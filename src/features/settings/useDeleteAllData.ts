@@ -2,11 +2,13 @@ import { useCommand } from '../../commands/useCommand';
 import { deleteAllData } from '../../database/deleteAllData';
 import { useTranslation } from '../../i18n/I18nProvider';
 import { useServices } from '../../services/ServicesProvider';
+import { useSnackbar } from '../../ui/SnackbarProvider';
 
 export function useDeleteAllData(): () => Promise<void> {
   const { t } = useTranslation();
   const { dialogs, toast } = useServices();
   const runCommand = useCommand();
+  const snackbar = useSnackbar();
 
   return async () => {
     const isConfirmed = await dialogs.confirm({
@@ -16,6 +18,8 @@ export function useDeleteAllData(): () => Promise<void> {
       cancelLabel: t('common.cancel'),
       isDestructive: true,
     });
-    if (isConfirmed && runCommand(deleteAllData).kind === 'committed') toast.showSuccess(t('settings.deleteAll.done'));
+    if (!isConfirmed || runCommand(deleteAllData).kind === 'failed') return;
+    snackbar.hide();
+    toast.showSuccess(t('settings.deleteAll.done'));
   };
 }

@@ -46,7 +46,9 @@ export function TimetableMenuButton({ timetable: { id: timetableId, title } }: {
       message: t('timetables.deletion.message'),
       assignmentCount: countTimetableAssignments(store.database, timetableId),
     });
-    if (assignmentChoice !== null) runCommand((database) => deleteTimetable(database, timetableId, assignmentChoice));
+    if (assignmentChoice === null) return;
+    const result = runCommand((database) => deleteTimetable(database, timetableId, assignmentChoice));
+    if (result.kind === 'committed') snackbar.hide();
   }
 
   function showMenu(): void {

@@ -15,15 +15,34 @@ import { Card } from '../../ui/Card';
 import { EmptyState } from '../../ui/EmptyState';
 import { ListRow, type ListRowProps } from '../../ui/ListRow';
 
+type FreeDayCardProps = { timetable: Timetable; hasUpcomingSession: boolean };
+
 /** Explains why today has no session. */
-export function FreeDayCard({ timetable }: { timetable: Timetable }): ReactElement {
+export function FreeDayCard({ timetable, hasUpcomingSession }: FreeDayCardProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const reason = getFreeDayReason(timetable, useToday());
   const noSessionsText = t('home.freeDay.noSessions');
 
+  function openNextTermForm(): void {
+    navigation.navigate('TimetableEdit', { kind: 'nextTerm', timetableId: timetable.id });
+  }
+
   switch (reason.kind) {
     case 'termEnded':
+      // An exam after the term matters more than the next term, so it keeps the top of the screen.
+      if (hasUpcomingSession) {
+        return (
+          <NoticeCard
+            icon={GraduationCap}
+            iconTint="indigo"
+            title={t('home.freeDay.termEnded')}
+            subtitle={t('home.freeDay.startNextTerm')}
+            hasChevron
+            onPress={openNextTermForm}
+          />
+        );
+      }
       return (
         <Card>
           <EmptyState
@@ -31,10 +50,7 @@ export function FreeDayCard({ timetable }: { timetable: Timetable }): ReactEleme
             title={t('home.freeDay.termEnded')}
             message={t('home.freeDay.termEndedMessage')}
           >
-            <Button
-              label={t('home.freeDay.startNextTerm')}
-              onPress={() => navigation.navigate('TimetableEdit', { kind: 'nextTerm', timetableId: timetable.id })}
-            />
+            <Button label={t('home.freeDay.startNextTerm')} onPress={openNextTermForm} />
             <Button
               label={t('attendance.title')}
               variant="plain"

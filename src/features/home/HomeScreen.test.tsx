@@ -201,3 +201,35 @@ describe('attendance on Home', () => {
     expect(screen.queryByText(/absences? left/)).toBeNull();
   });
 });
+
+describe('an exam after the end of the term', () => {
+  const examSlot = buildSlot({ isExam: true, recurrence: { kind: 'oneDate', date: '2025-08-04' } });
+  const courses = [buildCourse({ slots: [examSlot] })];
+
+  async function startNextTerm(now) {
+    const app = await renderHome(now, { courses });
+    await app.press(/Start next term/);
+    await app.typeText('Timetable title', 'Fall');
+    await app.pickValue('Dates start', '2025-10-01');
+    await app.press('Save');
+    return app;
+  }
+
+  test('is not repeated in a list of the next day', async () => {
+    await renderHome('2025-07-28T08:00', { courses });
+
+    expect(screen.queryByRole('heading', { name: 'Mon 4 Aug' })).toBeNull();
+  });
+
+  test('stays on Home once the next term is active', async () => {
+    await startNextTerm('2025-07-28T08:00');
+
+    expect(screen.getByText('Statistics · Mon 4 Aug')).toBeOnTheScreen();
+  });
+
+  test('offers no switch once it is over', async () => {
+    await startNextTerm('2025-08-05T08:00');
+
+    expect(screen.queryByRole('button', { name: 'Switch' })).toBeNull();
+  });
+});

@@ -31,13 +31,18 @@ export function TimetableSections({
   const todaySessions = listSessions(timetable, toSingleDateRange(today));
   const nextDaySessions = listNextDaySessions(timetable, addDays(today, 1));
   const exams = listUpcomingExams(timetable, today);
+  const examIds = exams.map(getSessionId);
+  const showsNextDay =
+    todaySessions.length === 0 && nextDaySessions.some((session) => !examIds.includes(getSessionId(session)));
   const substituteDay = findSubstituteDay(timetable.substituteDays, today);
   const attendanceAction = { label: t('attendance.title'), onPress: () => navigation.navigate('AttendanceOverview') };
 
   return (
     <>
       <SwitchTimetableBanner />
-      {todaySessions.length === 0 && <FreeDayCard timetable={timetable} />}
+      {todaySessions.length === 0 && (
+        <FreeDayCard timetable={timetable} hasUpcomingSession={nextDaySessions.length > 0} />
+      )}
       <NextSessionCard todaySessions={todaySessions} nextDaySession={nextDaySessions[0]} assignments={assignments} />
       {todaySessions.length > 0 && (
         <Section
@@ -60,7 +65,7 @@ export function TimetableSections({
           </Card>
         </Section>
       )}
-      {todaySessions.length === 0 && nextDaySessions[0] !== undefined && (
+      {showsNextDay && nextDaySessions[0] !== undefined && (
         <Section title={format.relativeDay(nextDaySessions[0].date, today)} action={attendanceAction}>
           <Card>
             {nextDaySessions.map((session) => (

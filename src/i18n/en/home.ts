@@ -35,5 +35,9 @@ export const home = {
     noCoursesMessage: 'Tap a free period in the timetable to add your first class.',
     openTimetable: 'Add classes',
   },
-  switchTimetable: { title: '{{title}} covers today', action: 'Switch' },
+  switchTimetable: {
+    title: '{{title}} covers today',
+    remainingSession: 'This is in {{title}}. Switch back for its countdown and reminders.',
+    action: 'Switch',
+  },
 } as const;

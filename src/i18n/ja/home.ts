@@ -34,5 +34,9 @@ export const home: JapaneseCatalog<typeof english> = {
     noCoursesMessage: '時間割の空きコマをタップして、最初の授業を追加しましょう。',
     openTimetable: '授業を追加',
   },
-  switchTimetable: { title: '今日は「{{title}}」の期間です', action: '切り替える' },
+  switchTimetable: {
+    title: '今日は「{{title}}」の期間です',
+    remainingSession: '「{{title}}」の予定です。切り替えると、ホームと通知に反映されます。',
+    action: '切り替える',
+  },
 };

@@ -1,5 +1,3 @@
-import { screen } from '@testing-library/react-native';
-
 import { findActiveTimetable } from '../src/database/timetables';
 import { groupBy } from '../src/domain/collections';
 import type { Timetable } from '../src/domain/model';

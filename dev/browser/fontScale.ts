@@ -4,7 +4,7 @@ import { Dimensions, type TextProps } from 'react-native';
 type Fiber = { return: Fiber | null; memoizedProps: TextProps | null };
 
 /** React Navigation draws this title in a browser. A phone's native header keeps its title at a fixed size. */
-const HEADER_TITLE_SELECTOR = '[role="heading"][aria-level="1"]';
+const HEADER_TITLE_SELECTOR = 'h1[aria-level]';
 
 /** react-native-web drops the scaling props before they reach the DOM, so they are read from React's fiber tree. */
 function findScaleLimit(element: Element): number {

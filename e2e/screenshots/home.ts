@@ -6,6 +6,7 @@ export const scenarios: Scenario[] = [
   { name: 'in-class', options: { sample: 'semester', now: '2025-05-12T11:15' } },
   { name: 'after-classes', options: { sample: 'semester', now: '2025-05-12T17:00' } },
   { name: 'weekend', options: { sample: 'semester', now: '2025-05-17T10:00' } },
+  { name: 'longest-date', options: { sample: 'semester', now: '2025-09-24T10:32' } },
   { name: 'holiday', options: { sample: 'holiday' } },
   { name: 'before-term', options: { sample: 'beforeTerm', now: '2025-05-14T10:00' } },
   { name: 'after-term', options: { sample: 'afterTerm' } },

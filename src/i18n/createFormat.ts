@@ -14,7 +14,7 @@ import type { Translate } from './catalog';
 
 export type FormatSettings = { language: 'en' | 'ja'; dateLocale: string; uses24HourClock: boolean };
 
-export type WeekdayWidth = 'long' | 'short' | 'narrow';
+type WeekdayWidth = 'long' | 'short' | 'narrow';
 
 /** Where `today` is passed, a date in another year includes its year. The examples are for en-GB. */
 export type Format = {

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import type { IconComponent } from './icon';
 import { PressableOpacity } from './PressableOpacity';
 import { Text } from './Text';
@@ -15,11 +15,15 @@ type BannerProps = {
   action?: { label: string; onPress: () => void };
 };
 
+/** The action wraps to its own line when less than this width, at the default text size, remains for the text. */
+const MIN_CONTENT_WIDTH = 190;
+
 export function Banner({ title, message, icon: Icon, tint = 'warning', action }: BannerProps): ReactElement {
   const { fill, text } = useTheme().tints[tint];
+  const { fontScale } = useWindowDimensions();
   return (
     <View style={[styles.banner, { backgroundColor: fill }]}>
-      <View style={styles.content}>
+      <View style={[styles.content, { flexBasis: MIN_CONTENT_WIDTH * fontScale }]}>
         {Icon && <Icon size={20} color={text} />}
         <View accessible aria-live="polite" style={styles.texts}>
           <Text variant="label" weight="semibold" color={text}>
@@ -53,10 +57,9 @@ const styles = StyleSheet.create({
     paddingHorizontal: CARD_PADDING,
     borderRadius: radius.button,
   },
-  // The action wraps to its own line when less than `flexBasis` remains for the text.
   content: {
     flexGrow: 1,
-    flexBasis: 190,
+    flexShrink: 1,
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.md,

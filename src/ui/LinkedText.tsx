@@ -3,9 +3,10 @@ import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { useTranslation } from '../i18n/I18nProvider';
 import { useServices } from '../services/ServicesProvider';
-import { ListRow } from './ListRow';
+import { Row } from './Row';
 import { listLinks, splitLinks } from './splitLinks';
 import { Text } from './Text';
+import { useTheme } from './theme/ThemeProvider';
 
 function useOpenLink(): (url: string) => void {
   const { t } = useTranslation();
@@ -35,9 +36,15 @@ export function LinkedText({ text, numberOfLines }: { text: string; numberOfLine
 /** One row per link in `text`, for a text input, whose own text cannot be pressed. */
 export function LinkRows({ text }: { text: string }): ReactElement[] {
   const openLink = useOpenLink();
+  const { colors } = useTheme();
   return listLinks(text).map((url) => (
-    <ListRow key={url} title={url} tone="accent" icon={ExternalLink} onPress={() => openLink(url)} />
+    <Row key={url} onPress={() => openLink(url)}>
+      <ExternalLink size={20} color={colors.accent} />
+      <Text tone="accent" weight="medium" numberOfLines={1} style={styles.url}>
+        {url}
+      </Text>
+    </Row>
   ));
 }
 
-const styles = StyleSheet.create({ link: { textDecorationLine: 'underline' } });
+const styles = StyleSheet.create({ link: { textDecorationLine: 'underline' }, url: { flex: 1 } });

@@ -25,6 +25,8 @@ export type RowProps = {
   /** Controls are siblings of the pressable area, because a screen reader cannot focus a control nested in it. */
   leadingControl?: ReactNode;
   trailingControl?: ReactNode;
+  /** Places `trailingControl` below the content, which then has the full width. */
+  isStacked?: boolean;
 };
 
 /** The layout, separator, pressed state and accessibility of every row. `children` are laid out horizontally. */
@@ -38,6 +40,7 @@ export function Row({
   isDisabled,
   leadingControl,
   trailingControl,
+  isStacked = false,
   children,
 }: RowProps & { children: ReactNode }): ReactElement {
   const styles = useStyles();
@@ -50,7 +53,7 @@ export function Row({
   const contentStyle = [
     styles.content,
     Boolean(leadingControl) && styles.afterControl,
-    Boolean(trailingControl) && styles.beforeControl,
+    Boolean(trailingControl) && !isStacked && styles.beforeControl,
   ];
 
   return (
@@ -82,8 +85,9 @@ export function Row({
             {children}
           </View>
         )}
-        {trailingControl ? <View style={styles.trailingControl}>{trailingControl}</View> : null}
+        {trailingControl && !isStacked ? <View style={styles.trailingControl}>{trailingControl}</View> : null}
       </View>
+      {trailingControl && isStacked ? <View style={styles.stackedControl}>{trailingControl}</View> : null}
     </View>
   );
 }
@@ -105,4 +109,5 @@ const useStyles = createThemedStyles(({ colors }) => ({
   beforeControl: { paddingRight: spacing.sm },
   leadingControl: { paddingLeft: spacing.xs },
   trailingControl: { maxWidth: '50%', paddingRight: CARD_PADDING },
+  stackedControl: { alignSelf: 'flex-end', paddingRight: CARD_PADDING },
 }));

@@ -62,17 +62,20 @@ const styles = StyleSheet.create({
   header: {
     minHeight: HEADER_HEIGHT,
     flexDirection: 'row',
+    flexWrap: 'wrap',
     alignItems: 'center',
-    gap: spacing.md,
+    alignContent: 'center',
+    columnGap: spacing.md,
     marginTop: spacing.md,
     paddingHorizontal: spacing.xs,
   },
-  title: { flexGrow: 1, flexShrink: 1 },
+  title: { flexGrow: 1, flexShrink: 1, paddingVertical: spacing.xs },
   detail: { flexShrink: 1, textAlign: 'right' },
   action: {
     flexShrink: 1,
     minWidth: MIN_TOUCH_SIZE,
     minHeight: MIN_TOUCH_SIZE,
+    paddingVertical: spacing.sm,
     // The touch target overhangs the header, so headers with and without an action have one height.
     marginVertical: (HEADER_HEIGHT - MIN_TOUCH_SIZE) / 2,
     alignItems: 'flex-end',

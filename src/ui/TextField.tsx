@@ -14,6 +14,7 @@ import {
   typography,
 } from './theme/metrics';
 import { useTheme } from './theme/ThemeProvider';
+import { useHasLargeText } from './useHasLargeText';
 
 export type TextFieldProps = Omit<ComponentProps<typeof TextInput>, 'style' | 'multiline'> & {
   /** Visible in the `inline` variant, and the default placeholder in the others. */
@@ -36,11 +37,12 @@ export function TextField({
   const styles = useStyles();
   const { colors, scheme } = useTheme();
   const isMultiline = variant === 'multiline';
+  const isBelowLabel = useHasLargeText() && variant === 'inline';
   return (
     <View>
       <Separator />
-      <View style={styles.row}>
-        {variant === 'inline' && <Text style={styles.label}>{label}</Text>}
+      <View style={!isBelowLabel && styles.row}>
+        {variant === 'inline' && <Text style={isBelowLabel ? styles.labelAbove : styles.label}>{label}</Text>}
         <TextInput
           aria-label={label}
           accessibilityHint={error}
@@ -54,7 +56,7 @@ export function TextField({
           onChangeText={(text) => onChangeText?.(isMultiline ? text : text.replace(LINE_BREAK_PATTERN, ' '))}
           enterKeyHint={isMultiline ? undefined : 'done'}
           {...inputProps}
-          style={[styles.input, styles[variant]]}
+          style={[styles.input, styles[variant], isBelowLabel && styles.belowLabel]}
         />
       </View>
       <FieldError message={error} />
@@ -67,8 +69,10 @@ export function TextField({
 const useStyles = createThemedStyles(({ colors }) => ({
   row: { flexDirection: 'row', alignItems: 'center' },
   label: { maxWidth: '55%', paddingLeft: CARD_PADDING, paddingVertical: spacing.sm },
+  labelAbove: { paddingHorizontal: CARD_PADDING, paddingTop: spacing.sm },
   input: {
-    flex: 1,
+    flexGrow: 1,
+    flexBasis: 0,
     minWidth: 0,
     paddingHorizontal: CARD_PADDING,
     paddingVertical: spacing.md,
@@ -85,5 +89,6 @@ const useStyles = createThemedStyles(({ colors }) => ({
     fontWeight: typography.title.fontWeight,
   },
   inline: { minHeight: MIN_ROW_HEIGHT, textAlign: 'right' },
+  belowLabel: { flexGrow: 0, flexBasis: 'auto', paddingVertical: spacing.sm },
   multiline: { minHeight: 96, paddingTop: CARD_PADDING, textAlignVertical: 'top' },
 }));

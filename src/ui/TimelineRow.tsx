@@ -19,6 +19,8 @@ type TimelineRowProps = RowProps &
 
 const TIME_COLUMN_WIDTH_24_HOUR = 44;
 const TIME_COLUMN_WIDTH_12_HOUR = 66;
+/** In a narrower window, relative to the text size, a title between the times and a control breaks mid-word. */
+const MIN_INLINE_CONTROL_WINDOW_WIDTH = 300;
 
 export function TimelineRow({
   startLabel,
@@ -33,10 +35,11 @@ export function TimelineRow({
   ...rowProps
 }: TimelineRowProps): ReactElement {
   const { uses24HourClock } = useLocalization().settings;
-  const fontScale = Math.min(useWindowDimensions().fontScale, MAX_COMPACT_FONT_SCALE);
-  const timeColumnWidth = (uses24HourClock ? TIME_COLUMN_WIDTH_24_HOUR : TIME_COLUMN_WIDTH_12_HOUR) * fontScale;
+  const { width, fontScale } = useWindowDimensions();
+  const timeFontScale = Math.min(fontScale, MAX_COMPACT_FONT_SCALE);
+  const timeColumnWidth = (uses24HourClock ? TIME_COLUMN_WIDTH_24_HOUR : TIME_COLUMN_WIDTH_12_HOUR) * timeFontScale;
   return (
-    <Row {...rowProps}>
+    <Row {...rowProps} isStacked={width / fontScale < MIN_INLINE_CONTROL_WINDOW_WIDTH}>
       <View style={{ minWidth: timeColumnWidth }}>
         <Text
           variant="footnote"

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { isOverdue } from '../../domain/assignments/deadlines';
 import type { AssignmentWithCourse } from '../../domain/model';
@@ -11,8 +11,9 @@ import { CheckCircle } from '../../ui/CheckCircle';
 import { Row } from '../../ui/Row';
 import { RowText } from '../../ui/RowText';
 import { Text } from '../../ui/Text';
-import { MAX_COMPACT_FONT_SCALE, spacing } from '../../ui/theme/metrics';
+import { spacing } from '../../ui/theme/metrics';
 import { useTheme } from '../../ui/theme/ThemeProvider';
+import { useHasLargeText } from '../../ui/useHasLargeText';
 import { describeDeadline } from './describeDeadline';
 import { KIND_ICONS } from './kindIcons';
 import { useAssignmentActions } from './useAssignmentActions';
@@ -30,7 +31,7 @@ export function AssignmentRow({ assignment, subtitle = 'course', showsTimeOnly }
   const { t, format } = localization;
   const { tints } = useTheme();
   const navigation = useNavigation();
-  const { fontScale } = useWindowDimensions();
+  const isDeadlineBelowTitle = useHasLargeText();
   const now = useNow();
   const { toggleDone } = useAssignmentActions();
 
@@ -48,8 +49,6 @@ export function AssignmentRow({ assignment, subtitle = 'course', showsTimeOnly }
     isLate ? t('assignments.groups.overdue') : undefined,
     t('assignments.deadline.due', { deadline: deadlineText }),
   ];
-  // Beside large text, the deadline would leave too little width for the title's words.
-  const isDeadlineBelowTitle = fontScale > MAX_COMPACT_FONT_SCALE;
   const deadlineLabel = (
     <Text
       variant="footnote"

@@ -66,8 +66,8 @@ function AbsenceAllowance({ remainingCount }: { remainingCount: number }): React
 }
 
 const styles = StyleSheet.create({
-  summary: { flexDirection: 'row', alignItems: 'center', gap: spacing.lg },
-  counts: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', gap: spacing.xs },
+  summary: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  counts: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', gap: 6 },
   allowance: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm, marginTop: spacing.xs },
   allowanceText: { flex: 1 },
 });

@@ -4,7 +4,7 @@ import type { LocalDate } from '../../domain/dates';
 import type { Timetable } from '../../domain/model';
 import { getWeekNumber, isDateInTerm } from '../../domain/terms';
 import type { Translate } from '../../i18n/catalog';
-import { useFormat, useTranslation } from '../../i18n/I18nProvider';
+import { useTranslation } from '../../i18n/I18nProvider';
 import { useToday } from '../../services/NowProvider';
 import { Card } from '../../ui/Card';
 import { Screen } from '../../ui/Screen';
@@ -15,6 +15,7 @@ import { useActiveTimetable } from '../timetables/useTimetables';
 import { AddButton } from './AddButton';
 import { DueSoonSection } from './DueSoonSection';
 import { TimetableSections } from './TimetableSections';
+import { useDateTitle } from './useDateTitle';
 import { useHomeItems } from './useHomeItems';
 
 function describeTimetable(t: Translate, { title, term }: Timetable, today: LocalDate): string {
@@ -24,14 +25,14 @@ function describeTimetable(t: Translate, { title, term }: Timetable, today: Loca
 
 export function HomeScreen(): ReactElement {
   const { t } = useTranslation();
-  const format = useFormat();
   const today = useToday();
+  const title = useDateTitle(today);
   const timetable = useActiveTimetable();
   const { assignments, omittedOverdueCount, plans } = useHomeItems(today);
 
   return (
     <Screen
-      title={format.longDate(today)}
+      title={title}
       subtitle={timetable === null ? undefined : describeTimetable(t, timetable, today)}
       actions={<AddButton hasTimetable={timetable !== null} />}
     >

@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import { isAtRisk, summarizeAttendance } from '../../domain/attendance/attendance';
 import type { Timetable } from '../../domain/model';
@@ -7,6 +8,7 @@ import { findCurrentOrNextSession } from '../../domain/upcomingSessions';
 import { useTranslation } from '../../i18n/I18nProvider';
 import { useNow } from '../../services/NowProvider';
 import { Badge } from '../../ui/Badge';
+import { MIN_TOUCH_SIZE } from '../../ui/theme/metrics';
 import { AttendanceButton } from '../attendance/AttendanceButton';
 import { describeRemainingAbsences } from '../attendance/describeAbsences';
 import { SessionRow } from '../sessions/SessionRow';
@@ -39,5 +41,13 @@ function SessionState({ session, todaySessions }: SessionStateProps): ReactEleme
     return <AttendanceButton session={session} isPrompting />;
   }
   const isNext = !hasBegun && findCurrentOrNextSession(todaySessions, now) === session;
-  return isNext ? <Badge label={t('home.next')} tint="accent" /> : null;
+  if (!isNext) return null;
+  return (
+    <View style={styles.nextBadge}>
+      <Badge label={t('home.next')} tint="accent" />
+    </View>
+  );
 }
+
+// It has the height of the attendance button that replaces it when the session begins.
+const styles = StyleSheet.create({ nextBadge: { minHeight: MIN_TOUCH_SIZE, justifyContent: 'center' } });

@@ -39,7 +39,7 @@ describe('dates', () => {
   test.each([
     ['en-GB', /^Monday,? 12 May$/],
     ['en-US', /^Monday, May 12$/],
-    ['ja-JP', /^5月12日月曜日$/],
+    ['ja-JP', /^5月12日 月曜日$/],
   ])('a long date follows the order of %s', (languageTag, expected) => {
     expect(buildFormat(languageTag).longDate(MONDAY)).toMatch(expected);
   });

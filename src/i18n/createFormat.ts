@@ -58,6 +58,8 @@ export type Format = {
 
 const REFERENCE_SUNDAY: LocalDate = '2023-01-01';
 const LAST_NUMBER_PATTERN = /\d+(?=\D*$)/;
+/** ICU writes "5月12日月曜日", in which the day and the weekday run together. */
+const UNSPACED_WEEKDAY_PATTERN = /日(.曜日)$/;
 const RELATIVE_DAY_KEYS = ['common.yesterday', 'common.today', 'common.tomorrow'] as const;
 
 function memoizeFormatter<Key>(formatKey: (key: Key) => string): (key: Key) => string {
@@ -96,6 +98,7 @@ export function createFormat(t: Translate, { language, dateLocale, uses24HourClo
   );
   const formatShortDate = createYearAwareFormatter(dateLocale, { day: 'numeric', month: 'short' });
   const formatWeekdayDate = createYearAwareFormatter(dateLocale, { weekday: 'short', day: 'numeric', month: 'short' });
+  const formatLongDate = createYearAwareFormatter(dateLocale, { weekday: 'long', day: 'numeric', month: 'long' });
   const weekdayFormatters = {
     long: createDateFormatter(dateLocale, { weekday: 'long' }),
     short: createDateFormatter(dateLocale, { weekday: 'short' }),
@@ -150,7 +153,7 @@ export function createFormat(t: Translate, { language, dateLocale, uses24HourClo
     time: formatTime,
     timeRange: ({ startTime, endTime }) =>
       t('format.compactRange', { from: formatTime(startTime), to: formatTime(endTime) }),
-    longDate: createYearAwareFormatter(dateLocale, { weekday: 'long', day: 'numeric', month: 'long' }),
+    longDate: (date, today) => formatLongDate(date, today).replace(UNSPACED_WEEKDAY_PATTERN, '日 $1'),
     shortDate: formatShortDate,
     weekdayDate: formatWeekdayDate,
     dateTime: (instant, today) =>

@@ -1,5 +1,5 @@
 import Check from 'lucide-react-native/icons/check';
-import Circle from 'lucide-react-native/icons/circle';
+import CircleDashed from 'lucide-react-native/icons/circle-dashed';
 import Minus from 'lucide-react-native/icons/minus';
 import X from 'lucide-react-native/icons/x';
 import type { ReactElement } from 'react';
@@ -50,7 +50,7 @@ export function AttendanceButton({
     <Badge
       label={label}
       tint={showsPrompt ? 'accent' : STATUS_APPEARANCE[status].tint}
-      icon={showsPrompt ? Circle : STATUS_APPEARANCE[status].icon}
+      icon={showsPrompt ? CircleDashed : STATUS_APPEARANCE[status].icon}
       accessibilityLabel={t('attendance.statusButton', {
         session: format.compactList([
           session.course.name,

@@ -25,7 +25,7 @@ export const attendance: JapaneseCatalog<typeof english> = {
   },
   backfill: {
     title: 'まとめて記録',
-    hint: '休んだ授業を先に記録してから、残りをすべて出席にできます。',
+    hint: '欠席を記録してから、残りをまとめて出席にできます。',
     markAll: 'すべて出席にする',
     markedAll: '{{count}}件を出席にしました',
     emptyTitle: 'すべて記録済み',

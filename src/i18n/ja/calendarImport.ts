@@ -63,7 +63,7 @@ export const calendarImport: JapaneseCatalog<typeof english> = {
   noClassTimes: '課題のみ（授業時間なし）',
   alternateWeeks: '隔週',
   andMore: '{{text}} ほか{{count}}件',
-  overlaps: '「{{name}}」と重なっています',
+  overlaps: '「{{name}}」と重複',
   overlapsItself: '時間が重なるコマがあります',
   updatesClass: '登録済みの授業を更新',
   keptAsEdited: '編集済みのため変更しません',

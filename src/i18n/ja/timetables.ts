@@ -20,7 +20,7 @@ export const timetables: JapaneseCatalog<typeof english> = {
     dates: '期間',
     remove: '期間を解除',
     footnote: 'この期間の外では、授業も通知もありません。',
-    unsetFootnote: '任意です。期間を決めない場合、授業は毎週繰り返します。',
+    unsetFootnote: '任意です。未設定なら授業は毎週繰り返します。',
   },
   weekListPolicy: {
     title: '第1週が変わります',
@@ -59,7 +59,7 @@ export const timetables: JapaneseCatalog<typeof english> = {
     sourceDateOf: '{{label}}の振替元',
     follows: '{{date}}の授業',
     add: '振替授業日を追加',
-    new: '新しい振替授業日',
+    new: '新しい振替',
     edit: '振替授業日を編集',
     remove: '振替授業日を削除',
     removed: '振替授業日を削除しました',

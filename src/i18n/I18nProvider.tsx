@@ -1,10 +1,7 @@
 import { createContext, useContext, useEffect, useMemo, useState, type ReactElement, type ReactNode } from 'react';
-import { I18nextProvider } from 'react-i18next';
 import { useServices } from '../services/ServicesProvider';
 import type { Format } from './createFormat';
 import { createLocalization, type Localization } from './createLocalization';
-
-export { useTranslation } from 'react-i18next';
 
 const LocalizationContext = createContext<Localization | null>(null);
 
@@ -19,11 +16,7 @@ export function I18nProvider({ children }: { children: ReactNode }): ReactElemen
 
   useEffect(() => system.subscribeToForeground(() => setDeviceLocale(locale.getLocale())), [locale, system]);
 
-  return (
-    <LocalizationContext value={localization}>
-      <I18nextProvider i18n={localization.i18n}>{children}</I18nextProvider>
-    </LocalizationContext>
-  );
+  return <LocalizationContext value={localization}>{children}</LocalizationContext>;
 }
 
 export function useLocalization(): Localization {
@@ -32,6 +25,10 @@ export function useLocalization(): Localization {
     throw new Error('useLocalization must be called inside I18nProvider');
   }
   return localization;
+}
+
+export function useTranslation(): Pick<Localization, 't'> {
+  return useLocalization();
 }
 
 export function useFormat(): Format {

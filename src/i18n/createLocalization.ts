@@ -1,4 +1,4 @@
-import { createInstance, type i18n as I18n } from 'i18next';
+import { createInstance } from 'i18next';
 import type { DeviceLocale } from '../services/locale';
 import type { Translate } from './catalog';
 import { createFormat, type Format, type FormatSettings } from './createFormat';
@@ -7,7 +7,7 @@ import { japaneseCatalog } from './ja';
 
 export type LocaleSettings = Pick<DeviceLocale, 'languageTag' | 'regionCode' | 'uses24HourClock'>;
 
-export type Localization = { t: Translate; format: Format; i18n: I18n; settings: FormatSettings };
+export type Localization = { t: Translate; format: Format; settings: FormatSettings };
 
 /** Dates use the app's language with the phone's region, so a German phone shows English names in day-month order. */
 function resolveFormatSettings({ languageTag, regionCode, uses24HourClock }: LocaleSettings): FormatSettings {
@@ -29,5 +29,5 @@ export function createLocalization(localeSettings: LocaleSettings): Localization
     interpolation: { escapeValue: false, skipOnVariables: true },
   });
   const t = i18n.getFixedT(settings.language);
-  return { t, format: createFormat(t, settings), i18n, settings };
+  return { t, format: createFormat(t, settings), settings };
 }

@@ -32,8 +32,6 @@ export type Format = {
   dateTime: (instant: Instant, today?: LocalDate) => string;
   /** "12–16 May", "7 Apr – 25 Jul" */
   dateRange: (range: DateRange, today?: LocalDate) => string;
-  /** "May" */
-  month: (date: LocalDate) => string;
   /** "2025" */
   year: (date: LocalDate) => string;
   /** "May 2025" */
@@ -162,7 +160,6 @@ export function createFormat(t: Translate, { language, dateLocale, uses24HourClo
         time: formatTime(toTimeOfDay(instant)),
       }),
     dateRange: formatDateRange,
-    month: createDateFormatter(dateLocale, { month: 'long' }),
     year: createDateFormatter(dateLocale, { year: 'numeric' }),
     monthYear: createDateFormatter(dateLocale, { month: 'long', year: 'numeric' }),
     weekday: (weekday, width) => weekdayFormatters[width](addDays(REFERENCE_SUNDAY, weekday)),

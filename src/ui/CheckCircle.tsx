@@ -5,28 +5,19 @@ import { PressableOpacity } from './PressableOpacity';
 import { MIN_TOUCH_SIZE, radius } from './theme/metrics';
 import { useTheme } from './theme/ThemeProvider';
 
-type CheckIndicatorProps = {
+type CheckCircleProps = {
+  label: string;
+  onToggle: () => void;
   isChecked: boolean;
   /** The outline while unchecked. */
   outlineColor?: 'control' | 'danger';
 };
 
-/** The circle alone, for a row that is itself the checkbox. */
-export function CheckIndicator({ isChecked, outlineColor = 'control' }: CheckIndicatorProps): ReactElement {
+export function CheckCircle({ label, onToggle, isChecked, outlineColor = 'control' }: CheckCircleProps): ReactElement {
   const { colors } = useTheme();
   const colorStyle = isChecked
     ? { borderColor: colors.accent, backgroundColor: colors.accent }
     : { borderColor: colors[outlineColor] };
-  return (
-    <View style={[styles.circle, colorStyle]}>
-      {isChecked && <Check size={15} strokeWidth={3} color={colors.onAccent} />}
-    </View>
-  );
-}
-
-type CheckCircleProps = CheckIndicatorProps & { label: string; onToggle: () => void };
-
-export function CheckCircle({ label, onToggle, isChecked, outlineColor }: CheckCircleProps): ReactElement {
   return (
     <PressableOpacity
       role="checkbox"
@@ -35,7 +26,9 @@ export function CheckCircle({ label, onToggle, isChecked, outlineColor }: CheckC
       onPress={onToggle}
       style={styles.target}
     >
-      <CheckIndicator isChecked={isChecked} outlineColor={outlineColor} />
+      <View style={[styles.circle, colorStyle]}>
+        {isChecked && <Check size={15} strokeWidth={3} color={colors.onAccent} />}
+      </View>
     </PressableOpacity>
   );
 }

@@ -17,8 +17,6 @@ export type RowProps = {
   longPressLabel?: string;
   /** Defaults to the row's text. */
   accessibilityLabel?: string;
-  /** When set, the row is a checkbox instead of a button. */
-  isChecked?: boolean;
   /** For a row that shows and hides the rows after it. */
   isExpanded?: boolean;
   isDisabled?: boolean;
@@ -35,7 +33,6 @@ export function Row({
   onLongPress,
   longPressLabel,
   accessibilityLabel,
-  isChecked,
   isExpanded,
   isDisabled,
   leadingControl,
@@ -63,8 +60,7 @@ export function Row({
         {leadingControl ? <View style={styles.leadingControl}>{leadingControl}</View> : null}
         {onPress || actions.length > 0 ? (
           <Pressable
-            role={isChecked === undefined ? 'button' : 'checkbox'}
-            aria-checked={isChecked}
+            role="button"
             aria-expanded={isExpanded}
             aria-label={accessibilityLabel}
             accessibilityActions={actions.map(({ name, label }) => ({ name, label }))}

@@ -12,7 +12,6 @@ export const sessionFormSchema = v.object({
   room: buildOptionalTextSchema(MAX_TEXT_LENGTH.room),
 });
 
-export type SessionFormValues = v.InferInput<typeof sessionFormSchema>;
 export type SessionInput = v.InferOutput<typeof sessionFormSchema>;
 
 /** An edit also revokes a cancellation, so a cancelled session can be moved to a new date. */

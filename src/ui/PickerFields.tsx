@@ -1,5 +1,5 @@
-import { useState, type ReactElement } from 'react';
-import { Keyboard, View } from 'react-native';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
 import type { LocalDate } from '../domain/dates';
 import type { TimeOfDay } from '../domain/times';
 import { useFormat, useTranslation } from '../i18n/I18nProvider';
@@ -9,6 +9,7 @@ import { PressableOpacity } from './PressableOpacity';
 import { Text } from './Text';
 import { createThemedStyles } from './theme/createThemedStyles';
 import { MIN_TOUCH_SIZE, radius, spacing } from './theme/metrics';
+import { usePickerState } from './usePickerState';
 
 type PickerButtonProps = { label: string; valueLabel: string | null; onPress: () => void };
 
@@ -17,13 +18,8 @@ function PickerButton({ label, valueLabel, onPress }: PickerButtonProps): ReactE
   const { t } = useTranslation();
   const text = valueLabel ?? t('common.notSet');
 
-  function handlePress(): void {
-    Keyboard.dismiss();
-    onPress();
-  }
-
   return (
-    <PressableOpacity aria-label={label} aria-valuetext={text} onPress={handlePress} style={styles.target}>
+    <PressableOpacity aria-label={label} aria-valuetext={text} onPress={onPress} style={styles.target}>
       <View style={styles.button}>
         <Text tone={valueLabel === null ? 'secondary' : 'primary'} isTabular>
           {text}
@@ -48,26 +44,13 @@ export function DateField({ label, value, onChange, hasWeekday = true, ...limits
   const { DatePicker } = useServices().pickers;
   const format = useFormat();
   const today = useToday();
-  const [isOpen, setIsOpen] = useState(false);
+  const { isOpen, openPicker, pickerHandlers } = usePickerState(onChange);
   const formatDate = hasWeekday ? format.weekdayDate : format.shortDate;
-
-  function handleConfirm(date: LocalDate): void {
-    setIsOpen(false);
-    onChange(date);
-  }
 
   return (
     <View>
-      <PickerButton label={label} valueLabel={value && formatDate(value, today)} onPress={() => setIsOpen(true)} />
-      {isOpen && (
-        <DatePicker
-          {...limits}
-          title={label}
-          value={value ?? today}
-          onConfirm={handleConfirm}
-          onCancel={() => setIsOpen(false)}
-        />
-      )}
+      <PickerButton label={label} valueLabel={value && formatDate(value, today)} onPress={openPicker} />
+      {isOpen && <DatePicker {...limits} title={label} value={value ?? today} {...pickerHandlers} />}
     </View>
   );
 }
@@ -77,17 +60,12 @@ type TimeFieldProps = { label: string; value: TimeOfDay; onChange: (time: TimeOf
 export function TimeField({ label, value, onChange }: TimeFieldProps): ReactElement {
   const { TimePicker } = useServices().pickers;
   const format = useFormat();
-  const [isOpen, setIsOpen] = useState(false);
-
-  function handleConfirm(time: TimeOfDay): void {
-    setIsOpen(false);
-    onChange(time);
-  }
+  const { isOpen, openPicker, pickerHandlers } = usePickerState(onChange);
 
   return (
     <View>
-      <PickerButton label={label} valueLabel={format.time(value)} onPress={() => setIsOpen(true)} />
-      {isOpen && <TimePicker title={label} value={value} onConfirm={handleConfirm} onCancel={() => setIsOpen(false)} />}
+      <PickerButton label={label} valueLabel={format.time(value)} onPress={openPicker} />
+      {isOpen && <TimePicker title={label} value={value} {...pickerHandlers} />}
     </View>
   );
 }

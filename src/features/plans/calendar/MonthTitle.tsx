@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 
 import type { DateRange, LocalDate } from '../../../domain/dates';
@@ -8,6 +8,7 @@ import { useServices } from '../../../services/ServicesProvider';
 import { PressableOpacity } from '../../../ui/PressableOpacity';
 import { Text } from '../../../ui/Text';
 import { MAX_COMPACT_FONT_SCALE, MIN_TOUCH_SIZE } from '../../../ui/theme/metrics';
+import { usePickerState } from '../../../ui/usePickerState';
 
 type MonthTitleProps = {
   month: MonthNumber;
@@ -24,7 +25,7 @@ const MIN_LARGE_TITLE_WINDOW_WIDTH = 375;
 export function MonthTitle({ month, selectedDate, range, onMonthChange, onDateChange }: MonthTitleProps): ReactElement {
   const { t, format } = useLocalization();
   const { DatePicker } = useServices().pickers;
-  const [isPickerOpen, setIsPickerOpen] = useState(false);
+  const { isOpen, openPicker, pickerHandlers } = usePickerState(onDateChange);
   const { width, fontScale } = useWindowDimensions();
   const textProps = {
     variant: width / fontScale < MIN_LARGE_TITLE_WINDOW_WIDTH ? 'title' : 'largeTitle',
@@ -34,11 +35,6 @@ export function MonthTitle({ month, selectedDate, range, onMonthChange, onDateCh
   const title = format.monthYear(firstDate);
   const year = format.year(firstDate);
   const [textBeforeYear, textAfterYear] = title.split(year);
-
-  function handleConfirm(date: LocalDate): void {
-    setIsPickerOpen(false);
-    onDateChange(date);
-  }
 
   return (
     <>
@@ -52,7 +48,7 @@ export function MonthTitle({ month, selectedDate, range, onMonthChange, onDateCh
         onAccessibilityAction={({ nativeEvent }) =>
           onMonthChange(nativeEvent.actionName === 'nextMonth' ? month + 1 : month - 1)
         }
-        onPress={() => setIsPickerOpen(true)}
+        onPress={openPicker}
         style={styles.target}
       >
         <Text {...textProps} numberOfLines={1} adjustsFontSizeToFit>
@@ -65,14 +61,13 @@ export function MonthTitle({ month, selectedDate, range, onMonthChange, onDateCh
           {textAfterYear}
         </Text>
       </PressableOpacity>
-      {isPickerOpen && (
+      {isOpen && (
         <DatePicker
           title={t('plans.calendar.goToDate')}
           value={toMonthNumber(selectedDate) === month ? selectedDate : firstDate}
           minimumDate={range.from}
           maximumDate={range.to}
-          onConfirm={handleConfirm}
-          onCancel={() => setIsPickerOpen(false)}
+          {...pickerHandlers}
         />
       )}
     </>

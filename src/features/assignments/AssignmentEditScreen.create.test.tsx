@@ -188,13 +188,22 @@ describe('saving', () => {
     expect(screen.getByRole('alert')).toHaveTextContent("This can't be empty");
   });
 
-  test('a failed write shows an error and keeps the text', async () => {
+  async function saveWithFailedWrite() {
     const app = await fillNewAssignment();
     app.failWrites();
-
     await app.press('Save');
+    return app;
+  }
+
+  test('a failed write shows an error', async () => {
+    const app = await saveWithFailedWrite();
 
     expect(app.services.toast.showError).toHaveBeenCalledWith("Couldn't save");
+  });
+
+  test('a failed write keeps the text', async () => {
+    await saveWithFailedWrite();
+
     expect(screen.getByLabelText('Title')).toHaveDisplayValue('Essay');
   });
 

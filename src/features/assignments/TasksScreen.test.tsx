@@ -200,13 +200,22 @@ describe('completing', () => {
     expect(selectAssignments(app.database, undefined)).toMatchObject([{ doneAt: 1000 }]);
   });
 
-  test('a failed write shows an error and offers no Undo', async () => {
+  async function completeWithFailedWrite() {
     const app = await openTasks([essay]);
     app.failWrites();
-
     await app.press('Done: Essay');
+    return app;
+  }
+
+  test('a failed write shows an error', async () => {
+    const app = await completeWithFailedWrite();
 
     expect(app.services.toast.showError).toHaveBeenCalledWith("Couldn't save");
+  });
+
+  test('a failed write offers no Undo', async () => {
+    await completeWithFailedWrite();
+
     expect(screen.queryByRole('button', { name: 'Undo' })).toBeNull();
   });
 });

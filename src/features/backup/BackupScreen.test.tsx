@@ -64,13 +64,22 @@ describe('backing up', () => {
     expect(screen.getByText('Mon 12 May at 8:00')).toBeOnTheScreen();
   });
 
-  test('a failed share is reported and is not recorded as a backup', async () => {
+  async function backUpWithFailedShare() {
     const app = await openBackupScreen();
     app.services.files.shareFile.mockRejectedValueOnce(new Error('no space left on device'));
-
     await app.press('Back up now');
+    return app;
+  }
+
+  test('a failed share is reported', async () => {
+    await backUpWithFailedShare();
 
     expect(screen.getByText(/couldn't be saved or shared/)).toBeOnTheScreen();
+  });
+
+  test('a failed share is not recorded as a backup', async () => {
+    const app = await backUpWithFailedShare();
+
     expect(getPreferences(app.database).lastBackupAt).toBeNull();
   });
 });
@@ -116,16 +125,25 @@ describe('restoring', () => {
     expect(screen.queryByRole('button', { name: 'Undo' })).toBeNull();
   });
 
-  test('a backup with reminders requests permission and schedules them', async () => {
+  async function restoreWithReminders() {
     const app = await openBackupScreen({
       configureServices: (services) =>
         services.notificationPermissions.setState({ isGranted: false, canAskAgain: true }),
     });
     await chooseBackup(app, { notifyEnabled: true });
-
     await confirmRestore(app);
+    return app;
+  }
+
+  test('a backup with reminders requests permission', async () => {
+    const app = await restoreWithReminders();
 
     expect(app.services.notificationPermissions.promptCount).toBe(1);
+  });
+
+  test('a backup with reminders schedules them', async () => {
+    const app = await restoreWithReminders();
+
     expect(app.services.notificationScheduler.pending).toMatchObject([{ title: 'Statistics' }]);
   });
 
@@ -141,14 +159,23 @@ describe('restoring', () => {
     expect(app.services.notificationPermissions.promptCount).toBe(0);
   });
 
-  test('a failed write is reported and keeps the summary open', async () => {
+  async function restoreWithFailedWrite() {
     const app = await openBackupScreen();
     await chooseBackup(app);
     app.failWrites();
-
     await confirmRestore(app);
+    return app;
+  }
+
+  test('a failed write is reported', async () => {
+    const app = await restoreWithFailedWrite();
 
     expect(app.services.toast.showError).toHaveBeenCalledWith("Couldn't save");
+  });
+
+  test('a failed write keeps the summary open', async () => {
+    await restoreWithFailedWrite();
+
     expect(screen.getByRole('button', { name: 'Restore this backup' })).toBeOnTheScreen();
   });
 

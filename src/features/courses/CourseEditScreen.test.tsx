@@ -39,12 +39,19 @@ async function openStatistics(assignments: Assignment[] = []) {
 }
 
 describe('a new course', () => {
+  test('opens with the name field focused', async () => {
+    const app = await openGrid();
+
+    await app.press('Tuesday, period 3, add class');
+
+    expect(screen.getByLabelText('Class name')).toHaveProp('autoFocus', true);
+  });
+
   test('takes 2 taps from the grid', async () => {
     const app = await openGrid();
     const initialPressCount = app.getPressCount();
 
     await app.press('Tuesday, period 3, add class');
-    expect(screen.getByLabelText('Class name')).toHaveProp('autoFocus', true);
     await app.typeText('Class name', 'Physics');
     await app.press('Save');
 
@@ -130,14 +137,28 @@ describe('a new course', () => {
     expect(screen.getByRole('alert')).toHaveTextContent('Add at least one day and time');
   });
 
-  test('keeps its text and stores nothing when the write fails', async () => {
+  async function saveWithFailedWrite() {
     const app = await openNewCourse();
     app.failWrites();
-
     await app.press('Save');
+    return app;
+  }
+
+  test('shows an error when the write fails', async () => {
+    const app = await saveWithFailedWrite();
 
     expect(app.services.toast.showError).toHaveBeenCalledWith("Couldn't save");
+  });
+
+  test('keeps its text when the write fails', async () => {
+    await saveWithFailedWrite();
+
     expect(screen.getByDisplayValue('Physics')).toBeOnTheScreen();
+  });
+
+  test('stores nothing when the write fails', async () => {
+    const app = await saveWithFailedWrite();
+
     expect(listCourses(app)).toHaveLength(1);
   });
 });

@@ -93,13 +93,22 @@ describe('a database that cannot be opened', () => {
     expect(app.services.toast.showError).toHaveBeenCalledWith("That didn't work");
   });
 
-  test('starting again archives the file and opens the app', async () => {
+  async function confirmStartAgain() {
     const { app } = await renderWithDamagedFile();
-
     await app.press('Start again');
     await app.press('Set aside and start again');
+    return app;
+  }
+
+  test('starting again archives the file', async () => {
+    const app = await confirmStartAgain();
 
     expect(app.services.files.archiveDatabaseFile).toHaveBeenCalledTimes(1);
+  });
+
+  test('starting again opens the app', async () => {
+    await confirmStartAgain();
+
     expect(await findHomeTab()).toBeOnTheScreen();
   });
 

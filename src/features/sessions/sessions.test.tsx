@@ -89,15 +89,29 @@ describe('changing a session', () => {
     expect(screen.getByRole('alert')).toHaveTextContent(/end must be later than the start/);
   });
 
-  test('keeps the form and stores nothing when the write fails', async () => {
+  async function saveWithFailedWrite() {
     const app = await selectMenuItem('Change room or time');
     await app.typeText('Room', 'C3');
     app.failWrites();
-
     await app.press('Save');
+    return app;
+  }
+
+  test('shows an error when the write fails', async () => {
+    const app = await saveWithFailedWrite();
 
     expect(app.services.toast.showError).toHaveBeenCalledWith("Couldn't save");
+  });
+
+  test('keeps its text when the write fails', async () => {
+    await saveWithFailedWrite();
+
     expect(screen.getByDisplayValue('C3')).toBeOnTheScreen();
+  });
+
+  test('stores nothing when the write fails', async () => {
+    const app = await saveWithFailedWrite();
+
     expect(loadTimetable(app).overrides).toEqual([]);
   });
 

@@ -3,8 +3,8 @@ import { screen } from '@testing-library/react-native';
 import { deleteAllData } from '../src/database/deleteAllData';
 import { upsertPlans } from '../src/database/plans';
 import { buildCourse, buildPlan } from './builders';
-import { openTimetableTab } from './openTimetableTab';
 import type { TestApp } from './renderApp';
+import { openTimetableTab } from './timetableTab';
 
 const FORMS = [
   {

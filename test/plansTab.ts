@@ -3,7 +3,7 @@ import { MONTH_HEIGHT } from '../src/features/plans/calendar/monthGeometry';
 import { flushUpdates } from './createUser';
 import { renderApp, type RenderAppOptions } from './renderApp';
 
-export async function renderPlansTab(options: RenderAppOptions = {}) {
+export async function openPlansTab(options: RenderAppOptions = {}) {
   const app = await renderApp(options);
   await app.press('Plans');
   return app;

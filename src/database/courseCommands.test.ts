@@ -34,75 +34,78 @@ async function setUp(settings: Partial<Timetable> = {}) {
   const database = await createTestDatabase();
   const term = { from: '2025-04-28', to: '2025-05-23' } as const;
   insertTimetable(database, buildTimetable({ id: COURSE.timetableId, term, courses: [COURSE], ...settings }));
-  const load = () => findTimetable(database, COURSE.timetableId) as Timetable;
+  const loadTimetable = () => findTimetable(database, COURSE.timetableId) as Timetable;
   return {
     database,
-    load,
-    update: (changes: Partial<Course>) => saveCourse(database, { ...COURSE, ...changes }, 'update', NOW),
-    listDates: () => listSessions(load(), term).map(({ date }) => date),
-    listHistory: () => listSessionHistory(load(), TODAY).map(({ date, attendanceStatus }) => [date, attendanceStatus]),
+    loadTimetable,
+    updateCourse: (changes: Partial<Course>) => saveCourse(database, { ...COURSE, ...changes }, 'updateCourse', NOW),
+    listDates: () => listSessions(loadTimetable(), term).map(({ date }) => date),
+    listHistory: () =>
+      listSessionHistory(loadTimetable(), TODAY).map(({ date, attendanceStatus }) => [date, attendanceStatus]),
   };
 }
 
 describe('validation', () => {
   test('a conflict names the other course and stores nothing', async () => {
-    const { database, load } = await setUp();
+    const { database, loadTimetable } = await setUp();
 
     const result = saveCourse(database, buildCourse({ name: 'Physics' }), 'create', NOW);
 
     expect(result).toEqual({ kind: 'slotConflict', courseName: 'Statistics' });
-    expect(load().courses).toEqual([COURSE]);
+    expect(loadTimetable().courses).toEqual([COURSE]);
   });
 
   test('an overlapping one-date slot is saved', async () => {
-    const { update } = await setUp();
+    const { updateCourse } = await setUp();
 
-    expect(update({ slots: [MONDAY_SLOT, { ...buildOneDateSlot(TODAY), id: 'exam' }] })).toEqual({ kind: 'saved' });
+    expect(updateCourse({ slots: [MONDAY_SLOT, { ...buildOneDateSlot(TODAY), id: 'exam' }] })).toEqual({
+      kind: 'saved',
+    });
   });
 
   test('an update does not recreate a deleted course', async () => {
-    const { database, update, load } = await setUp();
+    const { database, updateCourse, loadTimetable } = await setUp();
     deleteCourse(database, COURSE.id, 'keep');
 
-    expect(update({ name: 'Physics' })).toEqual({ kind: 'notFound' });
-    expect(load().courses).toEqual([]);
+    expect(updateCourse({ name: 'Physics' })).toEqual({ kind: 'notFound' });
+    expect(loadTimetable().courses).toEqual([]);
   });
 });
 
 describe('a weekly slot without records', () => {
   test('moves to another weekday for the whole term', async () => {
-    const { update, listDates } = await setUp();
+    const { updateCourse, listDates } = await setUp();
 
-    update({ slots: [TUESDAY_SLOT] });
+    updateCourse({ slots: [TUESDAY_SLOT] });
 
     expect(listDates()).toEqual(['2025-04-29', '2025-05-06', '2025-05-13', '2025-05-20']);
   });
 
   test('is deleted when it is removed', async () => {
-    const { update, load } = await setUp();
+    const { updateCourse, loadTimetable } = await setUp();
     const otherSlot = { ...TUESDAY_SLOT, id: 'other' };
 
-    update({ slots: [otherSlot] });
+    updateCourse({ slots: [otherSlot] });
 
-    expect(load().courses[0]?.slots).toEqual([otherSlot]);
+    expect(loadTimetable().courses[0]?.slots).toEqual([otherSlot]);
   });
 
   test('takes an override to the new weekday of the same week', async () => {
     const override = buildOverride({ slotId: MONDAY_SLOT.id, scheduledDate: '2025-05-19', room: 'C3' });
-    const { update, load } = await setUp({ overrides: [override] });
+    const { updateCourse, loadTimetable } = await setUp({ overrides: [override] });
 
-    update({ slots: [TUESDAY_SLOT] });
+    updateCourse({ slots: [TUESDAY_SLOT] });
 
-    expect(load().overrides).toEqual([{ ...override, scheduledDate: '2025-05-20' }]);
+    expect(loadTimetable().overrides).toEqual([{ ...override, scheduledDate: '2025-05-20' }]);
   });
 
   test('drops a move to what has become the usual date', async () => {
     const override = buildOverride({ slotId: MONDAY_SLOT.id, scheduledDate: '2025-05-19', newDate: '2025-05-20' });
-    const { update, load } = await setUp({ overrides: [override] });
+    const { updateCourse, loadTimetable } = await setUp({ overrides: [override] });
 
-    update({ slots: [TUESDAY_SLOT] });
+    updateCourse({ slots: [TUESDAY_SLOT] });
 
-    expect(load().overrides).toEqual([]);
+    expect(loadTimetable().overrides).toEqual([]);
   });
 });
 
@@ -110,28 +113,31 @@ describe('a weekly slot with records', () => {
   const attendanceRecords = [buildRecord('2025-05-05')];
 
   test('ends yesterday when it moves to another weekday, and a new slot starts today', async () => {
-    const { update, load } = await setUp({ attendanceRecords });
+    const { updateCourse, loadTimetable } = await setUp({ attendanceRecords });
 
-    update({ slots: [TUESDAY_SLOT] });
+    updateCourse({ slots: [TUESDAY_SLOT] });
 
-    expect(load().courses[0]?.slots).toEqual([
+    expect(loadTimetable().courses[0]?.slots).toEqual([
       { ...MONDAY_SLOT, effectiveUntil: '2025-05-11' },
       { ...TUESDAY_SLOT, id: expect.any(String), effectiveFrom: TODAY },
     ]);
   });
 
   test('ends today when today has a record', async () => {
-    const { update, load } = await setUp({ attendanceRecords: [buildRecord(TODAY)] });
+    const { updateCourse, loadTimetable } = await setUp({ attendanceRecords: [buildRecord(TODAY)] });
 
-    update({ slots: [TUESDAY_SLOT] });
+    updateCourse({ slots: [TUESDAY_SLOT] });
 
-    expect(load().courses[0]?.slots).toMatchObject([{ effectiveUntil: TODAY }, { effectiveFrom: '2025-05-13' }]);
+    expect(loadTimetable().courses[0]?.slots).toMatchObject([
+      { effectiveUntil: TODAY },
+      { effectiveFrom: '2025-05-13' },
+    ]);
   });
 
   test('keeps its history when it moves to another weekday', async () => {
-    const { update, listHistory } = await setUp({ attendanceRecords });
+    const { updateCourse, listHistory } = await setUp({ attendanceRecords });
 
-    update({ slots: [TUESDAY_SLOT] });
+    updateCourse({ slots: [TUESDAY_SLOT] });
 
     expect(listHistory()).toEqual([
       ['2025-05-05', 'attended'],
@@ -140,54 +146,54 @@ describe('a weekly slot with records', () => {
   });
 
   test('meets once a week after it is removed and another slot is added', async () => {
-    const { update, listDates } = await setUp({ attendanceRecords });
+    const { updateCourse, listDates } = await setUp({ attendanceRecords });
 
-    update({ slots: [{ ...TUESDAY_SLOT, id: 'added' }] });
+    updateCourse({ slots: [{ ...TUESDAY_SLOT, id: 'added' }] });
 
     expect(listDates()).toEqual(['2025-04-28', '2025-05-05', '2025-05-13', '2025-05-20']);
   });
 
   test('stays retired, with its records, through a later save', async () => {
-    const { update, load } = await setUp({ attendanceRecords });
-    update({ slots: [TUESDAY_SLOT] });
-    const timetable = load();
+    const { updateCourse, loadTimetable } = await setUp({ attendanceRecords });
+    updateCourse({ slots: [TUESDAY_SLOT] });
+    const timetable = loadTimetable();
 
-    update({ slots: timetable.courses[0]?.slots.slice(1) });
+    updateCourse({ slots: timetable.courses[0]?.slots.slice(1) });
 
-    expect(load()).toEqual(timetable);
+    expect(loadTimetable()).toEqual(timetable);
   });
 
   test('changes its time in place', async () => {
-    const { update, load } = await setUp({ attendanceRecords });
+    const { updateCourse, loadTimetable } = await setUp({ attendanceRecords });
     const slots = [{ ...MONDAY_SLOT, time: buildPeriodTime(3) }];
 
-    update({ slots });
+    updateCourse({ slots });
 
-    expect(load()).toMatchObject({ courses: [{ slots }], attendanceRecords });
+    expect(loadTimetable()).toMatchObject({ courses: [{ slots }], attendanceRecords });
   });
 
   test('keeps the record of a week that is removed from its week list', async () => {
-    const { update, listHistory } = await setUp({ attendanceRecords });
+    const { updateCourse, listHistory } = await setUp({ attendanceRecords });
 
-    update({ slots: [{ ...MONDAY_SLOT, recurrence: buildWeeklyRecurrence(1, [4]) }] });
+    updateCourse({ slots: [{ ...MONDAY_SLOT, recurrence: buildWeeklyRecurrence(1, [4]) }] });
 
     expect(listHistory()).toEqual([['2025-05-05', 'attended']]);
   });
 
   test('changes from even to odd weeks from today on', async () => {
     const courses = [{ ...COURSE, slots: [{ ...MONDAY_SLOT, recurrence: buildWeeklyRecurrence(1, [2, 4]) }] }];
-    const { update, listDates } = await setUp({ courses, attendanceRecords });
+    const { updateCourse, listDates } = await setUp({ courses, attendanceRecords });
 
-    update({ slots: [{ ...MONDAY_SLOT, recurrence: buildWeeklyRecurrence(1, [1, 3]) }] });
+    updateCourse({ slots: [{ ...MONDAY_SLOT, recurrence: buildWeeklyRecurrence(1, [1, 3]) }] });
 
     expect(listDates()).toEqual(['2025-05-05', TODAY]);
   });
 
   test('gains a past week in place while every recorded week stays', async () => {
     const courses = [{ ...COURSE, slots: [{ ...MONDAY_SLOT, recurrence: buildWeeklyRecurrence(1, [2, 4]) }] }];
-    const { update, listDates } = await setUp({ courses, attendanceRecords });
+    const { updateCourse, listDates } = await setUp({ courses, attendanceRecords });
 
-    update({ slots: [{ ...MONDAY_SLOT, recurrence: buildWeeklyRecurrence(1, [1, 2, 4]) }] });
+    updateCourse({ slots: [{ ...MONDAY_SLOT, recurrence: buildWeeklyRecurrence(1, [1, 2, 4]) }] });
 
     expect(listDates()).toEqual(['2025-04-28', '2025-05-05', '2025-05-19']);
   });
@@ -196,11 +202,11 @@ describe('a weekly slot with records', () => {
     const overrides = (['2025-04-28', '2025-05-19'] as const).map((scheduledDate) =>
       buildOverride({ slotId: MONDAY_SLOT.id, scheduledDate, isCancelled: true }),
     );
-    const { update, load } = await setUp({ attendanceRecords, overrides });
+    const { updateCourse, loadTimetable } = await setUp({ attendanceRecords, overrides });
 
-    update({ slots: [TUESDAY_SLOT] });
+    updateCourse({ slots: [TUESDAY_SLOT] });
 
-    const sessions = listSessions(load(), { from: '2025-04-28', to: '2025-05-23' });
+    const sessions = listSessions(loadTimetable(), { from: '2025-04-28', to: '2025-05-23' });
     expect(sessions.filter(({ isCancelled }) => isCancelled).map(({ date }) => date)).toEqual([
       '2025-04-28',
       '2025-05-20',
@@ -208,12 +214,12 @@ describe('a weekly slot with records', () => {
   });
 
   test('hands its period to another course from the day after it ends', async () => {
-    const { database, update, load } = await setUp({ attendanceRecords: [buildRecord(TODAY)] });
-    update({ slots: [TUESDAY_SLOT] });
+    const { database, updateCourse, loadTimetable } = await setUp({ attendanceRecords: [buildRecord(TODAY)] });
+    updateCourse({ slots: [TUESDAY_SLOT] });
 
     saveCourse(database, buildCourse({ name: 'Physics' }), 'create', NOW);
 
-    expect(load().courses[1]?.slots).toMatchObject([{ effectiveFrom: '2025-05-13' }]);
+    expect(loadTimetable().courses[1]?.slots).toMatchObject([{ effectiveFrom: '2025-05-13' }]);
   });
 });
 
@@ -224,34 +230,34 @@ describe('a one-date slot with a record', () => {
   };
 
   test('takes the record to another past date', async () => {
-    const { update, listHistory } = await setUp(settings);
+    const { updateCourse, listHistory } = await setUp(settings);
 
-    update({ slots: [buildOneDateSlot('2025-05-08')] });
+    updateCourse({ slots: [buildOneDateSlot('2025-05-08')] });
 
     expect(listHistory()).toEqual([['2025-05-08', 'attended']]);
   });
 
   test('leaves the record on its date when it moves past today', async () => {
-    const { update, load, listDates } = await setUp(settings);
+    const { updateCourse, loadTimetable, listDates } = await setUp(settings);
 
-    update({ slots: [buildOneDateSlot('2025-05-13')] });
+    updateCourse({ slots: [buildOneDateSlot('2025-05-13')] });
 
-    expect(load().attendanceRecords).toEqual(settings.attendanceRecords);
+    expect(loadTimetable().attendanceRecords).toEqual(settings.attendanceRecords);
     expect(listDates()).toEqual(['2025-05-07', '2025-05-13']);
   });
 
   test('keeps the record when it is removed', async () => {
-    const { update, listHistory } = await setUp(settings);
+    const { updateCourse, listHistory } = await setUp(settings);
 
-    update({ slots: [{ ...buildOneDateSlot('2025-05-20'), id: 'other' }] });
+    updateCourse({ slots: [{ ...buildOneDateSlot('2025-05-20'), id: 'other' }] });
 
     expect(listHistory()).toEqual([['2025-05-07', 'attended']]);
   });
 
   test('is not doubled when it becomes weekly', async () => {
-    const { update, listDates } = await setUp(settings);
+    const { updateCourse, listDates } = await setUp(settings);
 
-    update({ slots: [{ ...MONDAY_SLOT, recurrence: buildWeeklyRecurrence(3) }] });
+    updateCourse({ slots: [{ ...MONDAY_SLOT, recurrence: buildWeeklyRecurrence(3) }] });
 
     expect(listDates()).toEqual(['2025-05-07', '2025-05-14', '2025-05-21']);
   });
@@ -270,10 +276,10 @@ describe('an imported course', () => {
     ['the reminder', false, { notifyEnabled: true, notifyMinutesBefore: 5 }],
     ['the reminder of a slot', false, { slots: [{ ...MONDAY_SLOT, notify: false }] }],
   ])('changing %s sets isUserEdited to %s', async (_description, isUserEdited, changes) => {
-    const { update, load } = await setUp({ courses: [{ ...COURSE, importKey: 'statistics' }] });
+    const { updateCourse, loadTimetable } = await setUp({ courses: [{ ...COURSE, importKey: 'statistics' }] });
 
-    update({ importKey: 'statistics', ...changes });
+    updateCourse({ importKey: 'statistics', ...changes });
 
-    expect(load().courses).toMatchObject([{ isUserEdited }]);
+    expect(loadTimetable().courses).toMatchObject([{ isUserEdited }]);
   });
 });

@@ -20,72 +20,76 @@ async function setUp(settings: Partial<Timetable> = {}) {
   const database = await createTestDatabase();
   insertTimetable(database, buildTimetable({ courses: [buildCourse({ slots: [SLOT] })], ...settings }));
   return {
-    load: () => findActiveTimetable(database) as Timetable,
-    apply: (change: SessionChange, canDeleteRecord = false) =>
+    loadTimetable: () => findActiveTimetable(database) as Timetable,
+    applyChange: (change: SessionChange, canDeleteRecord = false) =>
       changeSession(database, { key: KEY, change, canDeleteRecord }, NOW),
   };
 }
 
 test('an edit stores only what differs from the slot', async () => {
-  const { apply, load } = await setUp();
+  const { applyChange, loadTimetable } = await setUp();
 
-  apply({ ...UNCHANGED, room: 'C3' });
+  applyChange({ ...UNCHANGED, room: 'C3' });
 
-  expect(load().overrides).toEqual([buildOverride({ ...KEY, room: 'C3' })]);
+  expect(loadTimetable().overrides).toEqual([buildOverride({ ...KEY, room: 'C3' })]);
 });
 
 test('an edit back to the original values deletes the override', async () => {
-  const { apply, load } = await setUp({ overrides: [buildOverride({ ...KEY, room: 'C3' })] });
+  const { applyChange, loadTimetable } = await setUp({ overrides: [buildOverride({ ...KEY, room: 'C3' })] });
 
-  apply(UNCHANGED);
+  applyChange(UNCHANGED);
 
-  expect(load().overrides).toEqual([]);
+  expect(loadTimetable().overrides).toEqual([]);
 });
 
 test('cancelling a moved session keeps it on its new date', async () => {
-  const { apply, load } = await setUp({ overrides: [buildOverride({ ...KEY, newDate: '2025-05-15' })] });
+  const { applyChange, loadTimetable } = await setUp({ overrides: [buildOverride({ ...KEY, newDate: '2025-05-15' })] });
 
-  apply({ kind: 'cancel' });
+  applyChange({ kind: 'cancel' });
 
-  expect(load().overrides).toMatchObject([{ isCancelled: true, newDate: '2025-05-15' }]);
+  expect(loadTimetable().overrides).toMatchObject([{ isCancelled: true, newDate: '2025-05-15' }]);
 });
 
 test('moving a cancelled session revokes the cancellation', async () => {
-  const { apply, load } = await setUp({ overrides: [buildOverride({ ...KEY, isCancelled: true })] });
+  const { applyChange, loadTimetable } = await setUp({ overrides: [buildOverride({ ...KEY, isCancelled: true })] });
 
-  apply({ ...UNCHANGED, date: '2025-05-15' });
+  applyChange({ ...UNCHANGED, date: '2025-05-15' });
 
-  expect(load().overrides).toMatchObject([{ isCancelled: false, newDate: '2025-05-15' }]);
+  expect(loadTimetable().overrides).toMatchObject([{ isCancelled: false, newDate: '2025-05-15' }]);
 });
 
 test('restoring deletes the override', async () => {
-  const { apply, load } = await setUp({ overrides: [buildOverride({ ...KEY, isCancelled: true, room: 'C3' })] });
+  const { applyChange, loadTimetable } = await setUp({
+    overrides: [buildOverride({ ...KEY, isCancelled: true, room: 'C3' })],
+  });
 
-  apply({ kind: 'restore' });
+  applyChange({ kind: 'restore' });
 
-  expect(load().overrides).toEqual([]);
+  expect(loadTimetable().overrides).toEqual([]);
 });
 
 test('restoring a session that its record cancels deletes the record', async () => {
-  const { apply, load } = await setUp({ attendanceRecords: [{ ...KEY, status: 'cancelled' }] });
+  const { applyChange, loadTimetable } = await setUp({ attendanceRecords: [{ ...KEY, status: 'cancelled' }] });
 
-  apply({ kind: 'restore' });
+  applyChange({ kind: 'restore' });
 
-  expect(load().attendanceRecords).toEqual([]);
+  expect(loadTimetable().attendanceRecords).toEqual([]);
 });
 
 test('a session of a deleted slot is reported', async () => {
-  const { apply } = await setUp({ courses: [] });
+  const { applyChange } = await setUp({ courses: [] });
 
-  expect(apply({ kind: 'cancel' })).toEqual({ kind: 'sessionNotFound' });
+  expect(applyChange({ kind: 'cancel' })).toEqual({ kind: 'sessionNotFound' });
 });
 
 test('a change marks an imported course as edited', async () => {
-  const { apply, load } = await setUp({ courses: [buildCourse({ slots: [SLOT], importKey: 'statistics' })] });
+  const { applyChange, loadTimetable } = await setUp({
+    courses: [buildCourse({ slots: [SLOT], importKey: 'statistics' })],
+  });
 
-  apply({ kind: 'cancel' });
+  applyChange({ kind: 'cancel' });
 
-  expect(load().courses).toMatchObject([{ isUserEdited: true }]);
+  expect(loadTimetable().courses).toMatchObject([{ isUserEdited: true }]);
 });
 
 describe('a session with an attendance record', () => {
@@ -93,32 +97,32 @@ describe('a session with an attendance record', () => {
   const CONFLICT = { kind: 'attendanceConflict', status: 'absent' };
 
   test('keeps the record when it moves to today', async () => {
-    const { apply, load } = await setUp({ attendanceRecords });
+    const { applyChange, loadTimetable } = await setUp({ attendanceRecords });
 
-    apply({ ...UNCHANGED, date: '2025-05-14' });
+    applyChange({ ...UNCHANGED, date: '2025-05-14' });
 
-    expect(load()).toMatchObject({ attendanceRecords, overrides: [{ newDate: '2025-05-14' }] });
+    expect(loadTimetable()).toMatchObject({ attendanceRecords, overrides: [{ newDate: '2025-05-14' }] });
   });
 
   test('does not move to tomorrow without permission to delete the record', async () => {
-    const { apply, load } = await setUp({ attendanceRecords });
+    const { applyChange, loadTimetable } = await setUp({ attendanceRecords });
 
-    expect(apply({ ...UNCHANGED, date: '2025-05-15' })).toEqual(CONFLICT);
-    expect(load()).toMatchObject({ attendanceRecords, overrides: [] });
+    expect(applyChange({ ...UNCHANGED, date: '2025-05-15' })).toEqual(CONFLICT);
+    expect(loadTimetable()).toMatchObject({ attendanceRecords, overrides: [] });
   });
 
   test('loses the record when it moves to tomorrow with permission', async () => {
-    const { apply, load } = await setUp({ attendanceRecords });
+    const { applyChange, loadTimetable } = await setUp({ attendanceRecords });
 
-    apply({ ...UNCHANGED, date: '2025-05-15' }, true);
+    applyChange({ ...UNCHANGED, date: '2025-05-15' }, true);
 
-    expect(load()).toMatchObject({ attendanceRecords: [], overrides: [{ newDate: '2025-05-15' }] });
+    expect(loadTimetable()).toMatchObject({ attendanceRecords: [], overrides: [{ newDate: '2025-05-15' }] });
   });
 
   test('is not cancelled without permission to delete the record', async () => {
-    const { apply } = await setUp({ attendanceRecords });
+    const { applyChange } = await setUp({ attendanceRecords });
 
-    expect(apply({ kind: 'cancel' })).toEqual(CONFLICT);
+    expect(applyChange({ kind: 'cancel' })).toEqual(CONFLICT);
   });
 
   test('is not restored to a date after today without permission to delete the record', async () => {

@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 
 import { findActiveTimetable } from '../../src/database/timetables';
 import { buildCourse, buildPeriodTime, buildSlot } from '../builders';
-import { openTimetableTab } from '../openTimetableTab';
+import { openTimetableTab } from '../timetableTab';
 
 const COURSE_NAMES = ['Statistics', 'Algorithms', 'Economics'];
 

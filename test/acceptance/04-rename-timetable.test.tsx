@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
-import { openTimetableTab } from '../openTimetableTab';
+import { openTimetableTab } from '../timetableTab';
 
 async function renameToFall() {
   const app = await openTimetableTab({ title: 'Spring 2025' });

@@ -3,11 +3,11 @@ import { upsertAssignments } from '../../src/database/assignments';
 import { upsertPlans } from '../../src/database/plans';
 import { insertTimetable } from '../../src/database/timetables';
 import { buildAssignment, buildCourse, buildPlan, buildTimetable } from '../builders';
-import { renderPlansTab } from '../plansTab';
+import { openPlansTab } from '../plansTab';
 
 describe('8. Calendar aggregation', () => {
   beforeEach(async () => {
-    const app = await renderPlansTab({
+    const app = await openPlansTab({
       now: '2025-05-02T08:00',
       seed: (database) => {
         insertTimetable(database, buildTimetable({ courses: [buildCourse({ name: 'Statistics' })] }));

@@ -1,9 +1,9 @@
 import { screen } from '@testing-library/react-native';
-import { renderPlansTab, scrollMonthList } from '../plansTab';
+import { openPlansTab, scrollMonthList } from '../plansTab';
 
 describe('9. Month scroll', () => {
   test('scrolling past the end of March shows April of the same year in the header', async () => {
-    await renderPlansTab({ now: '2025-03-10T08:00' });
+    await openPlansTab({ now: '2025-03-10T08:00' });
 
     await scrollMonthList(1);
 

@@ -2,10 +2,10 @@ import { onlineManager } from '@tanstack/react-query';
 import { screen } from '@testing-library/react-native';
 import { upsertPlans } from '../../src/database/plans';
 import { buildPlan } from '../builders';
-import { renderPlansTab } from '../plansTab';
+import { openPlansTab } from '../plansTab';
 
 function renderStoredPlan() {
-  return renderPlansTab({ seed: (database) => upsertPlans(database, [buildPlan({ title: 'Dentist' })]) });
+  return openPlansTab({ seed: (database) => upsertPlans(database, [buildPlan({ title: 'Dentist' })]) });
 }
 
 describe('12. Offline use', () => {
@@ -15,7 +15,7 @@ describe('12. Offline use', () => {
   });
 
   test('adding a plan succeeds', async () => {
-    const app = await renderPlansTab();
+    const app = await openPlansTab();
 
     await app.press('Add plan');
     await app.typeText('Title', 'Dentist');

@@ -69,23 +69,24 @@ async function simulateCommands() {
   for (let step = 1; step <= COMMAND_COUNT; step += 1) {
     clock.now += STEP_MILLISECONDS;
     const { name, command } = pickCommand(database, clock.now, random);
-    const report = (kind: keyof Violations, messages: string[]) =>
+    const reportViolations = (kind: keyof Violations, messages: string[]) =>
       violations[kind].push(...messages.map((message) => `step ${step} (${name}): ${message}`));
 
     const mustKeepAttendance = name in SCHEDULE_COMMAND_FACTORIES || name === 'applyImport';
     const attendanceBefore = mustKeepAttendance ? readAttendanceCounts(database) : null;
     const result = store.executeCommand(command);
     executedNames.add(name);
-    if (result.kind === 'failed') report('commands', [String(result.error)]);
-    if (mustKeepAttendance && readAttendanceCounts(database) !== attendanceBefore) report('attendance', ['changed']);
-    report('rows', listRowViolations(database));
+    if (result.kind === 'failed') reportViolations('commands', [String(result.error)]);
+    if (mustKeepAttendance && readAttendanceCounts(database) !== attendanceBefore)
+      reportViolations('attendance', ['changed']);
+    reportViolations('rows', listRowViolations(database));
 
     if (step % FULL_CHECK_INTERVAL === 0) {
       await harness.reconciler.reconcileAfterCommit();
-      report('reminders', listStaleReminders(harness));
-      report('sessions', listSessionErrors(harness));
+      reportViolations('reminders', listStaleReminders(harness));
+      reportViolations('sessions', listSessionErrors(harness));
       const problem = findBackupProblem(loadBackup(database, clock.now));
-      if (problem !== undefined) report('backup', [JSON.stringify(problem)]);
+      if (problem !== undefined) reportViolations('backup', [JSON.stringify(problem)]);
     }
   }
   return { violations, statements, executedNames };

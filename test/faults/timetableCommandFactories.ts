@@ -11,8 +11,8 @@ import {
   deleteTimetable,
   duplicateTimetable,
   updateTimetable,
-  upsertHoliday,
-  upsertSubstituteDay,
+  saveHoliday,
+  saveSubstituteDay,
 } from '../../src/database/timetableCommands';
 import { activateTimetable, listTimetableSummaries } from '../../src/database/timetables';
 import { listUnrecordedSessions } from '../../src/domain/attendance/sessionHistory';
@@ -102,25 +102,25 @@ export const SCHEDULE_COMMAND_FACTORIES = {
     const { timetable, random } = context;
     const changes = Object.entries(pickTimetableFields(context)).filter(() => random.getBoolean());
     const holidays = timetable.holidays.map((holiday) => ({ ...holiday, name: holiday.name ?? '' }));
-    const draft = v.safeParse(timetableSchema, { ...timetable, holidays, ...Object.fromEntries(changes) });
+    const input = v.safeParse(timetableSchema, { ...timetable, holidays, ...Object.fromEntries(changes) });
     const policy = pickOption(context, ['moveWithTerm', 'keepDates'] as const);
-    return draft.success ? (database) => updateTimetable(database, timetable.id, draft.output, policy) : undefined;
+    return input.success ? (database) => updateTimetable(database, timetable.id, input.output, policy) : undefined;
   },
-  upsertHoliday(context) {
+  saveHoliday(context) {
     const startDate = pickDate(context);
     const name = pickOptionalText(context, MAX_TEXT_LENGTH.holidayName);
     const holiday = buildHoliday({ name, startDate, endDate: addDays(startDate, context.random.getInteger(0, 3)) });
-    return (database) => upsertHoliday(database, context.timetable.id, holiday);
+    return (database) => saveHoliday(database, context.timetable.id, holiday);
   },
   deleteHoliday({ random, timetable }) {
     const holiday = random.pickItem(timetable.holidays);
     return holiday && ((database) => deleteHoliday(database, holiday.id));
   },
-  upsertSubstituteDay(context) {
+  saveSubstituteDay(context) {
     const { id, term } = context.timetable;
     const substituteDay = { date: pickDate(context), sourceDate: pickDate(context) };
     if (!v.is(buildSubstituteDaySchema(term), substituteDay)) return undefined;
-    return (database) => upsertSubstituteDay(database, id, substituteDay);
+    return (database) => saveSubstituteDay(database, id, substituteDay.date, substituteDay);
   },
   deleteSubstituteDay({ random, timetable }) {
     const substituteDay = random.pickItem(timetable.substituteDays);
@@ -139,8 +139,8 @@ export const SCHEDULE_COMMAND_FACTORIES = {
 
 export const TIMETABLE_COMMAND_FACTORIES = {
   createTimetable(context) {
-    const draft = { ...pickTimetableFields(context), holidays: [], substituteDays: [] };
-    return (database, now) => createTimetable(database, draft, now);
+    const input = { ...pickTimetableFields(context), holidays: [], substituteDays: [] };
+    return (database, now) => createTimetable(database, input, now);
   },
   duplicateTimetable(context) {
     const timetableId = pickTimetableId(context);

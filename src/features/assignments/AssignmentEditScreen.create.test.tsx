@@ -8,13 +8,13 @@ import type { Database } from '../../database/database';
 import { insertTimetable } from '../../database/timetables';
 import { toInstant } from '../../domain/times';
 
-function seed(database: Database) {
+function seedTimetable(database: Database) {
   const term = { from: '2025-04-07', to: '2025-05-30' } as const;
   insertTimetable(database, buildTimetable({ term, courses: [buildCourse({ id: 'statistics' })] }));
 }
 
 async function fillNewAssignment(options: RenderAppOptions = {}) {
-  const app = await renderApp({ seed, ...options });
+  const app = await renderApp({ seed: seedTimetable, ...options });
   await app.press(/^Tasks/);
   await app.press('Add assignment');
   await app.typeText('Title', 'Essay');
@@ -26,19 +26,19 @@ async function chooseStatistics(app: TestApp) {
   await app.press('Statistics');
 }
 
-function listStored(app: TestApp) {
+function listAssignments(app: TestApp) {
   return selectAssignments(app.database, undefined);
 }
 
 test('adding an assignment for the current class from Home takes 3 taps', async () => {
-  const app = await renderApp({ seed, now: '2025-05-12T11:00' });
+  const app = await renderApp({ seed: seedTimetable, now: '2025-05-12T11:00' });
 
   await app.press('Add');
   await app.press('Assignment');
   await app.typeText('Title', 'Essay');
   await app.press('Save');
 
-  expect(listStored(app)).toMatchObject([{ courseId: 'statistics', deadline: toInstant('2025-05-19', '10:40') }]);
+  expect(listAssignments(app)).toMatchObject([{ courseId: 'statistics', deadline: toInstant('2025-05-19', '10:40') }]);
   expect(app.getPressCount()).toBe(3);
 });
 
@@ -73,7 +73,7 @@ describe('the deadline', () => {
 
     await app.press('Save');
 
-    expect(listStored(app)).toMatchObject([{ deadline: toInstant('2025-05-19', '23:59') }]);
+    expect(listAssignments(app)).toMatchObject([{ deadline: toInstant('2025-05-19', '23:59') }]);
   });
 
   test('can be in the past', async () => {
@@ -83,7 +83,7 @@ describe('the deadline', () => {
 
     await app.press('Save');
 
-    expect(listStored(app)).toMatchObject([{ deadline: toInstant('2025-05-09', '12:00') }]);
+    expect(listAssignments(app)).toMatchObject([{ deadline: toInstant('2025-05-09', '12:00') }]);
   });
 });
 
@@ -150,7 +150,7 @@ describe('repeats', () => {
 
     await app.press('Save');
 
-    expect(listStored(app).map(({ deadline }) => deadline)).toEqual([
+    expect(listAssignments(app).map(({ deadline }) => deadline)).toEqual([
       toInstant('2025-05-12', '10:40'),
       toInstant('2025-05-19', '10:40'),
       toInstant('2025-05-26', '10:40'),
@@ -215,7 +215,7 @@ describe('saving', () => {
 
     await app.press('Save');
 
-    expect(listStored(app)).toHaveLength(1);
+    expect(listAssignments(app)).toHaveLength(1);
   });
 
   test('a double tap stores one series', async () => {
@@ -230,7 +230,7 @@ describe('saving', () => {
     });
     await flushUpdates();
 
-    expect(listStored(app)).toHaveLength(3);
+    expect(listAssignments(app)).toHaveLength(3);
   });
 
   test('leaving a changed form asks first', async () => {

@@ -30,7 +30,7 @@ async function openEssay(overrides: Partial<Assignment> = {}, otherRecords: Assi
   return app;
 }
 
-function listStored(app: TestApp) {
+function listAssignments(app: TestApp) {
   return selectAssignments(app.database, undefined);
 }
 
@@ -40,7 +40,7 @@ test('an untouched deadline keeps its seconds', async () => {
 
   await app.press('Save');
 
-  expect(listStored(app)).toMatchObject([{ title: 'Final essay', deadline: deadline + 59_000 }]);
+  expect(listAssignments(app)).toMatchObject([{ title: 'Final essay', deadline: deadline + 59_000 }]);
 });
 
 test('choosing a class keeps the deadline', async () => {
@@ -50,7 +50,7 @@ test('choosing a class keeps the deadline', async () => {
 
   await app.press('Save');
 
-  expect(listStored(app)).toMatchObject([{ courseId: 'statistics', deadline }]);
+  expect(listAssignments(app)).toMatchObject([{ courseId: 'statistics', deadline }]);
 });
 
 test('the class of an inactive timetable is shown', async () => {
@@ -78,7 +78,7 @@ test('the Done switch completes an imported assignment without setting isUserEdi
 
   await app.press('Save');
 
-  expect(listStored(app)).toMatchObject([{ doneAt: app.services.clock.now, isUserEdited: false }]);
+  expect(listAssignments(app)).toMatchObject([{ doneAt: app.services.clock.now, isUserEdited: false }]);
 });
 
 test('a link in the memo opens', async () => {
@@ -100,12 +100,12 @@ describe('deleting', () => {
 
   test('can be undone', async () => {
     const app = await openEssay();
-    const expectedRows = listStored(app);
+    const expectedRows = listAssignments(app);
     await app.press('Delete assignment');
 
     await app.press('Undo');
 
-    expect(listStored(app)).toEqual(expectedRows);
+    expect(listAssignments(app)).toEqual(expectedRows);
   });
 });
 
@@ -123,7 +123,7 @@ describe('in a series', () => {
 
     await app.press(choice);
 
-    expect(listStored(app).map(({ kind }) => kind)).toEqual(expectedKinds);
+    expect(listAssignments(app).map(({ kind }) => kind)).toEqual(expectedKinds);
   });
 
   test('changing only the done state asks nothing', async () => {
@@ -132,7 +132,7 @@ describe('in a series', () => {
 
     await app.press('Save');
 
-    expect(listStored(app).map(({ doneAt }) => doneAt)).toEqual([app.services.clock.now, null]);
+    expect(listAssignments(app).map(({ doneAt }) => doneAt)).toEqual([app.services.clock.now, null]);
   });
 });
 
@@ -165,6 +165,6 @@ describe('a deleted record', () => {
 
     await app.press('Save');
 
-    expect(listStored(app)).toMatchObject([{ title: 'Essay', memo: 'Chapter 7' }]);
+    expect(listAssignments(app)).toMatchObject([{ title: 'Essay', memo: 'Chapter 7' }]);
   });
 });

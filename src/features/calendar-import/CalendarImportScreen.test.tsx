@@ -66,11 +66,11 @@ describe('the preview', () => {
   });
 
   test('lists a class that the student edited', async () => {
-    function seed(database) {
+    function seedEditedSample(database) {
       seedSample(database);
       upsertCourse(database, { ...findActiveTimetable(database).courses[0], isUserEdited: true });
     }
-    await openPreview(buildCalendar(SAMPLE_EVENTS[0]), { seed });
+    await openPreview(buildCalendar(SAMPLE_EVENTS[0]), { seed: seedEditedSample });
     expect(screen.getByRole('heading', { name: 'Kept as you edited them' })).toBeOnTheScreen();
   });
 
@@ -134,9 +134,9 @@ describe('choices', () => {
   });
 
   test('classes can be added to an existing timetable', async () => {
-    const seed = (database) =>
+    const seedTimetable = (database) =>
       insertTimetable(database, buildTimetable({ courses: [buildCourse({ name: 'French' })] }));
-    const app = await openPreview(buildCalendar(SAMPLE_EVENTS[0]), { seed });
+    const app = await openPreview(buildCalendar(SAMPLE_EVENTS[0]), { seed: seedTimetable });
     await app.press(/^Timetable,? New timetable/);
     await app.press('Spring 2025');
     await confirmImport(app, 'Add to Spring 2025');

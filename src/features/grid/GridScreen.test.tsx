@@ -1,8 +1,8 @@
 import { screen } from '@testing-library/react-native';
 
 import { buildCourse, buildHoliday, buildOverride, buildSlot, buildWeeklyRecurrence } from '../../../test/builders';
-import { openTimetableTab } from '../../../test/openTimetableTab';
 import { renderApp, type TestApp } from '../../../test/renderApp';
+import { openTimetableTab } from '../../../test/timetableTab';
 
 const term = { from: '2025-04-07', to: '2025-07-25' } as const;
 const courses = [buildCourse({ slots: [buildSlot({ id: 'slot' })] })];

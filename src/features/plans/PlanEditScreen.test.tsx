@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import { buildCourse, buildPlan, buildPlanInput, buildTimetable } from '../../../test/builders';
-import { renderPlansTab } from '../../../test/plansTab';
+import { openPlansTab } from '../../../test/plansTab';
 import type { RenderAppOptions, TestApp } from '../../../test/renderApp';
 import type { Database } from '../../database/database';
 import { createPlans } from '../../database/planCommands';
@@ -19,14 +19,14 @@ function seedTerm(database: Database) {
 }
 
 async function openNewPlan(options: RenderAppOptions = {}) {
-  const app = await renderPlansTab(options);
+  const app = await openPlansTab(options);
   await app.press('Add plan');
   await app.typeText('Title', 'Dentist');
   return app;
 }
 
 async function openStoredPlan(overrides: Partial<Plan> = {}) {
-  const app = await renderPlansTab({ seed: (database) => upsertPlans(database, [buildPlan(overrides)]) });
+  const app = await openPlansTab({ seed: (database) => upsertPlans(database, [buildPlan(overrides)]) });
   await app.press(/Part-time shift/);
   return app;
 }
@@ -34,7 +34,7 @@ async function openStoredPlan(overrides: Partial<Plan> = {}) {
 /** Opens the second of three weekly plans. */
 async function openSeries() {
   const input = buildPlanInput({ repeat: { intervalWeeks: 1, weekdays: [1], until: '2025-05-26' } });
-  const app = await renderPlansTab({ now: '2025-05-19T08:00', seed: (database) => createPlans(database, input) });
+  const app = await openPlansTab({ now: '2025-05-19T08:00', seed: (database) => createPlans(database, input) });
   await app.press(/Part-time shift/);
   return app;
 }
@@ -55,7 +55,7 @@ describe('a new plan', () => {
   });
 
   test('starts on the selected day', async () => {
-    const app = await renderPlansTab();
+    const app = await openPlansTab();
     await app.press(/^Tuesday 20 May/);
 
     await app.press('Add plan');
@@ -97,7 +97,7 @@ describe('a new plan', () => {
 
   test('is filled by one tap on a recent plan', async () => {
     const recentPlan = buildPlan({ location: 'Station Café', reminderOffsetMinutes: 60 });
-    const app = await renderPlansTab({ seed: (database) => upsertPlans(database, [recentPlan]) });
+    const app = await openPlansTab({ seed: (database) => upsertPlans(database, [recentPlan]) });
     await app.press(/^Tuesday 20 May/);
     await app.press('Add plan');
 
@@ -279,7 +279,7 @@ describe('a stored plan', () => {
   });
 
   test('says so when it was deleted before it opened', async () => {
-    const app = await renderPlansTab({ seed: (database) => upsertPlans(database, [buildPlan()]) });
+    const app = await openPlansTab({ seed: (database) => upsertPlans(database, [buildPlan()]) });
     deletePlans(app.database, listPlans(app));
 
     await app.press(/Part-time shift/);

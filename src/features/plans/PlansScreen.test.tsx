@@ -8,7 +8,7 @@ import {
   buildTimedTiming,
   buildTimetable,
 } from '../../../test/builders';
-import { renderPlansTab, scrollMonthList } from '../../../test/plansTab';
+import { openPlansTab, scrollMonthList } from '../../../test/plansTab';
 import { upsertAssignments } from '../../database/assignments';
 import type { Database } from '../../database/database';
 import { upsertPlans } from '../../database/plans';
@@ -26,11 +26,11 @@ function seedFullMonday(database: Database) {
 }
 
 function renderPlan(overrides: Partial<Plan>) {
-  return renderPlansTab({ seed: (database) => upsertPlans(database, [buildPlan(overrides)]) });
+  return openPlansTab({ seed: (database) => upsertPlans(database, [buildPlan(overrides)]) });
 }
 
 function renderTimetable(overrides: Partial<Timetable>) {
-  return renderPlansTab({ seed: (database) => insertTimetable(database, buildTimetable(overrides)) });
+  return openPlansTab({ seed: (database) => insertTimetable(database, buildTimetable(overrides)) });
 }
 
 function getButton(name: string | RegExp) {
@@ -39,13 +39,13 @@ function getButton(name: string | RegExp) {
 
 describe('the month list', () => {
   test('names the markers of a day', async () => {
-    await renderPlansTab({ seed: seedFullMonday });
+    await openPlansTab({ seed: seedFullMonday });
 
     expect(getButton('Monday 12 May, Today, classes, deadlines, plans')).toBeSelected();
   });
 
   test('keeps the header while most of the month is in view', async () => {
-    await renderPlansTab();
+    await openPlansTab();
 
     await scrollMonthList(0.4);
 
@@ -53,7 +53,7 @@ describe('the month list', () => {
   });
 
   test('shows the previous year above January', async () => {
-    await renderPlansTab();
+    await openPlansTab();
 
     await scrollMonthList(-5);
 
@@ -69,7 +69,7 @@ describe('the month list', () => {
   });
 
   test('marks the day of a plan after it is saved', async () => {
-    const app = await renderPlansTab();
+    const app = await openPlansTab();
 
     await app.press('Add plan');
     await app.typeText('Title', 'Dentist');
@@ -79,7 +79,7 @@ describe('the month list', () => {
   });
 
   test('Today returns to the current date', async () => {
-    const app = await renderPlansTab();
+    const app = await openPlansTab();
     await scrollMonthList(1);
     await app.press(/^Tuesday 3 June/);
 
@@ -89,7 +89,7 @@ describe('the month list', () => {
   });
 
   test('the header goes to a picked date', async () => {
-    const app = await renderPlansTab();
+    const app = await openPlansTab();
 
     await app.pickValue('May 2025', '2025-11-03');
 
@@ -97,7 +97,7 @@ describe('the month list', () => {
   });
 
   test('an accessibility action goes to the next month', async () => {
-    const app = await renderPlansTab();
+    const app = await openPlansTab();
 
     await app.performAction('May 2025', 'Next month');
 
@@ -105,7 +105,7 @@ describe('the month list', () => {
   });
 
   test('the selection follows today across midnight', async () => {
-    const app = await renderPlansTab();
+    const app = await openPlansTab();
 
     await app.setNow('2025-05-13T00:00');
 
@@ -116,7 +116,7 @@ describe('the month list', () => {
     [0, 'SMTWTFS'],
     [1, 'MTWTFSS'],
   ] as const)('with the week start %i has the columns %s', async (firstWeekday, expectedColumns) => {
-    await renderPlansTab({ locale: { firstWeekday } });
+    await openPlansTab({ locale: { firstWeekday } });
 
     const labels = screen.getAllByText(/^[MTWFS]$/, { includeHiddenElements: true });
 
@@ -126,7 +126,7 @@ describe('the month list', () => {
 
 describe("the day's list", () => {
   test('has all-day plans first, then every item by time', async () => {
-    await renderPlansTab({ seed: seedFullMonday });
+    await openPlansTab({ seed: seedFullMonday });
 
     const titles = screen.getAllByText(/^(Festival|Run|Statistics|Part-time shift|Problem set 5)$/);
 
@@ -140,7 +140,7 @@ describe("the day's list", () => {
   });
 
   test('counts its items by type', async () => {
-    await renderPlansTab({ seed: seedFullMonday });
+    await openPlansTab({ seed: seedFullMonday });
 
     expect(screen.getByText('1 class · 1 due · 3 plans')).toBeOnTheScreen();
   });
@@ -195,7 +195,7 @@ describe("the day's list", () => {
   });
 
   test('has no day menu without a timetable', async () => {
-    await renderPlansTab();
+    await openPlansTab();
 
     expect(screen.queryByRole('button', { name: 'Holiday or day change' })).toBeNull();
   });

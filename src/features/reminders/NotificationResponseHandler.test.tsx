@@ -40,7 +40,7 @@ function buildResponse({ services }: TestApp, channel: ReminderOwnerType, action
   };
 }
 
-function respond(app: TestApp, channel: ReminderOwnerType, action: NotificationResponse['action']) {
+function emitResponse(app: TestApp, channel: ReminderOwnerType, action: NotificationResponse['action']) {
   return app.emitEvent(() => app.services.notificationResponses.emit(buildResponse(app, channel, action)));
 }
 
@@ -52,7 +52,7 @@ describe.each([
   test('opens the record', async () => {
     const app = await renderWithDeliveries();
 
-    await respond(app, channel, 'open');
+    await emitResponse(app, channel, 'open');
 
     expect(await findRecord()).toBeOnTheScreen();
   });
@@ -71,7 +71,7 @@ describe.each([
     const app = await renderWithDeliveries();
     deleteAllData(app.database);
 
-    await respond(app, channel, 'open');
+    await emitResponse(app, channel, 'open');
 
     expect(app.services.toast.showError).toHaveBeenCalledWith(deletedMessage);
   });
@@ -80,18 +80,18 @@ describe.each([
 test('two taps open one form', async () => {
   const app = await renderWithDeliveries();
 
-  await respond(app, 'plan', 'open');
-  await respond(app, 'plan', 'open');
+  await emitResponse(app, 'plan', 'open');
+  await emitResponse(app, 'plan', 'open');
 
   expect(screen.getAllByDisplayValue('Part-time shift', { includeHiddenElements: true })).toHaveLength(1);
 });
 
 test('a tap keeps the text of a form that is open', async () => {
   const app = await renderWithDeliveries();
-  await respond(app, 'plan', 'open');
+  await emitResponse(app, 'plan', 'open');
   await app.typeText('Title', 'Late shift');
 
-  await respond(app, 'assignment', 'open');
+  await emitResponse(app, 'assignment', 'open');
 
   expect(screen.getByDisplayValue('Late shift', { includeHiddenElements: true })).toBeOnTheScreen();
 });
@@ -100,7 +100,7 @@ describe('an attendance button', () => {
   test.each(['attended', 'absent'] as const)('records %s', async (status) => {
     const app = await renderWithDeliveries();
 
-    await respond(app, 'course', status);
+    await emitResponse(app, 'course', status);
 
     expect(listAttendanceRecords(app.database, 'timetable')).toMatchObject([{ scheduledDate: '2025-05-12', status }]);
   });
@@ -108,8 +108,8 @@ describe('an attendance button', () => {
   test('handled twice leaves one record', async () => {
     const app = await renderWithDeliveries();
 
-    await respond(app, 'course', 'attended');
-    await respond(app, 'course', 'attended');
+    await emitResponse(app, 'course', 'attended');
+    await emitResponse(app, 'course', 'attended');
 
     expect(listAttendanceRecords(app.database, 'timetable')).toMatchObject([{ status: 'attended' }]);
   });
@@ -121,7 +121,7 @@ describe('an attendance button', () => {
     const app = await renderWithDeliveries(term);
     await app.enterForeground('2025-05-15T12:00');
 
-    await respond(app, 'course', 'attended');
+    await emitResponse(app, 'course', 'attended');
 
     expect(listAttendanceRecords(app.database, 'timetable')).toMatchObject([{ scheduledDate: '2025-05-12' }]);
   });
@@ -129,7 +129,7 @@ describe('an attendance button', () => {
   test('removes its notification from the tray', async () => {
     const app = await renderWithDeliveries();
 
-    await respond(app, 'course', 'attended');
+    await emitResponse(app, 'course', 'attended');
 
     expect(app.services.notificationScheduler.tray.map(({ channel }) => channel)).not.toContain('course');
   });
@@ -142,7 +142,7 @@ describe('an attendance button', () => {
     });
     await app.enterForeground('2025-05-11T23:45');
 
-    await respond(app, 'course', 'attended');
+    await emitResponse(app, 'course', 'attended');
 
     expect(app.services.toast.showError).toHaveBeenCalledWith('Record attendance on the day of class');
   });
@@ -151,7 +151,7 @@ describe('an attendance button', () => {
     const app = await renderWithDeliveries();
     deleteAllData(app.database);
 
-    await respond(app, 'course', 'attended');
+    await emitResponse(app, 'course', 'attended');
 
     expect(app.services.toast.showError).toHaveBeenCalledWith('That class is no longer in your timetable');
   });
@@ -160,7 +160,7 @@ describe('an attendance button', () => {
     const app = await renderWithDeliveries();
     app.failWrites();
 
-    await respond(app, 'course', 'attended');
+    await emitResponse(app, 'course', 'attended');
 
     expect(app.services.toast.showSuccess).not.toHaveBeenCalled();
   });
@@ -170,17 +170,17 @@ describe('the Done button', () => {
   test('completes the assignment', async () => {
     const app = await renderWithDeliveries();
 
-    await respond(app, 'assignment', 'done');
+    await emitResponse(app, 'assignment', 'done');
 
     expect(findAssignment(app.database, 'problems')?.doneAt).toBe(toInstant('2025-05-12', '23:00'));
   });
 
   test('handled twice keeps the first completion time', async () => {
     const app = await renderWithDeliveries();
-    await respond(app, 'assignment', 'done');
+    await emitResponse(app, 'assignment', 'done');
     await app.advanceMinutes(5);
 
-    await respond(app, 'assignment', 'done');
+    await emitResponse(app, 'assignment', 'done');
 
     expect(findAssignment(app.database, 'problems')?.doneAt).toBe(toInstant('2025-05-12', '23:00'));
   });
@@ -189,7 +189,7 @@ describe('the Done button', () => {
     const app = await renderWithDeliveries();
     deleteAllData(app.database);
 
-    await respond(app, 'assignment', 'done');
+    await emitResponse(app, 'assignment', 'done');
 
     expect(app.services.toast.showError).toHaveBeenCalledWith('This assignment has been deleted');
   });

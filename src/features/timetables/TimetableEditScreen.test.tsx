@@ -1,8 +1,8 @@
 import { screen } from '@testing-library/react-native';
 
 import { buildCourse, buildPeriodTime, buildSlot, buildWeeklyRecurrence } from '../../../test/builders';
-import { openTimetableTab } from '../../../test/openTimetableTab';
 import { renderApp } from '../../../test/renderApp';
+import { openTimetableTab } from '../../../test/timetableTab';
 import { findActiveTimetable } from '../../database/timetables';
 import type { Timetable } from '../../domain/model';
 

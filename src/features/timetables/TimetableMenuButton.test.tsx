@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import { buildAssignment, buildCourse, buildTimetable } from '../../../test/builders';
-import { openTimetableTab } from '../../../test/openTimetableTab';
+import { openTimetableTab } from '../../../test/timetableTab';
 import { findAssignment, upsertAssignments } from '../../database/assignments';
 import { findActiveTimetable, insertTimetable } from '../../database/timetables';
 

@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import { buildCourse, buildHoliday } from '../../../test/builders';
-import { openTimetableTab } from '../../../test/openTimetableTab';
+import { openTimetableTab } from '../../../test/timetableTab';
 import { findActiveTimetable } from '../../database/timetables';
 import type { Timetable } from '../../domain/model';
 

@@ -1,7 +1,9 @@
 import { fireEvent, screen } from '@testing-library/react-native';
+import { selectPlans } from '../src/database/plans';
+import { toSchedule } from '../src/domain/plans/planSchedule';
 import { MONTH_HEIGHT } from '../src/features/plans/calendar/monthGeometry';
 import { flushUpdates } from './createUser';
-import { renderApp, type RenderAppOptions } from './renderApp';
+import { renderApp, type RenderAppOptions, type TestApp } from './renderApp';
 
 export async function openPlansTab(options: RenderAppOptions = {}) {
   const app = await renderApp(options);
@@ -15,4 +17,12 @@ export async function scrollMonthList(monthCount: number) {
   const offset = monthList.props.contentOffset.y + monthCount * MONTH_HEIGHT;
   await fireEvent.scroll(monthList, { nativeEvent: { contentOffset: { x: 0, y: offset } } });
   await flushUpdates();
+}
+
+export function listPlans({ database }: TestApp) {
+  return selectPlans(database, undefined);
+}
+
+export function listPlanStartDates(app: TestApp) {
+  return listPlans(app).map(({ timing }) => toSchedule(timing).startDate);
 }

@@ -1,34 +1,23 @@
 import { buildCourse, buildHoliday, buildSlot, buildTimetable, buildWeeklyRecurrence } from '../../test/builders';
-import { buildAllDayEvent, buildCalendar, buildMeeting, buildWeeklyMeeting } from '../../test/calendars';
-import { importCalendar } from '../../test/importCalendar';
-import { createTestDatabase } from '../../test/sqlite/createTestDatabase';
-import { listSessions } from '../domain/sessions';
+import { buildAllDayEvent, buildMeeting, buildWeeklyMeeting } from '../../test/calendars';
+import {
+  chooseKind,
+  database,
+  ESSAY,
+  FAIR,
+  GENETICS,
+  getCourse,
+  getRecords,
+  getTimetable,
+  importEvents,
+  listAllSessions,
+  listSessionDates,
+  MONDAY,
+  MONDAYS,
+} from '../../test/importDatabase';
 import { toInstant } from '../domain/times';
-import { loadExportRecords } from './calendarImport';
 import { updatePreferences } from './preferences';
-import { findActiveTimetable, insertTimetable, listTimetableSummaries } from './timetables';
-
-const MONDAYS = ['2026-09-07', '2026-09-14', '2026-09-21', '2026-09-28'];
-const [MONDAY] = MONDAYS;
-const GENETICS = buildWeeklyMeeting('Genetics', MONDAY, '09:00-10:30', { LOCATION: 'B201' });
-const ESSAY = buildAllDayEvent('Essay [Genetics]', '2026-09-18', { UID: 'essay' });
-const FAIR = buildMeeting('Careers fair', '2026-09-16', '14:00-17:00', { UID: 'fair' });
-
-let database;
-beforeEach(async () => {
-  database = await createTestDatabase();
-});
-
-const importEvents = (components, options?) => importCalendar(database, buildCalendar(...components), options);
-const getTimetable = () => findActiveTimetable(database);
-const getCourse = () => getTimetable().courses[0];
-const getRecords = () => loadExportRecords(database);
-const listAllSessions = () => listSessions(getTimetable(), { from: '2026-01-01', to: '2027-12-31' });
-const listSessionDates = (name = 'Genetics') =>
-  listAllSessions()
-    .filter(({ course }) => course.name === name)
-    .map(({ date }) => date);
-const chooseKind = (groupId, kind) => ({ choices: new Map([[groupId, { kind }]]) });
+import { insertTimetable, listTimetableSummaries } from './timetables';
 
 describe('classes', () => {
   test('the term runs from the first meeting to the last', () => {

@@ -5,7 +5,7 @@ import { longPress, pickValue, press, typeText } from '../harness/actions';
 import type { Scenario } from '../harness/scenario';
 
 const FULL_FORM_HEIGHT = 1400;
-const TIME_RANGE = String.raw`\d+:\d\d.\d+:\d\d`;
+const TIME_RANGE = String.raw`\d+:\d\d( [AP]M)?.\d+:\d\d`;
 /** The accessible name of a session row on Home: the course, then its time. */
 const SESSION_ROW = new RegExp(`^[^,]+, ${TIME_RANGE}`);
 /** The accessible name of a slot row in Class Edit, which starts with a weekday. */
@@ -160,7 +160,7 @@ export const scenarios: Scenario[] = [
     options: { sample: 'semester' },
     steps: async (page, t) => {
       await press(page, SESSION_ROW);
-      await press(page, /^(Mon,? 28 Apr|4月28日).*\d:\d\d/);
+      await press(page, /^(Mon,? 28 Apr|Mon, Apr 28|4月28日).*\d:\d\d/);
       await press(page, t('sessions.menu.cancel'));
     },
   },

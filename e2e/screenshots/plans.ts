@@ -95,11 +95,11 @@ export const scenarios: Scenario[] = [
     },
   },
   { name: 'form-series', options: SEMESTER, steps: openShift },
-  { name: 'form-long-text', options: { sample: 'longText', height: 1400 }, steps: openStoredPlan(/^18:00/) },
+  { name: 'form-long-text', options: { sample: 'longText', height: 1400 }, steps: openStoredPlan(/^(18:00|6:00 PM)/) },
   {
     name: 'form-long-japanese-text',
     options: { sample: 'longJapaneseText', height: 1400 },
-    steps: openStoredPlan(/^18:00/),
+    steps: openStoredPlan(/^(18:00|6:00 PM)/),
   },
   {
     name: 'delete-scope',

@@ -13,6 +13,12 @@ const COLOR_NAME_BY_TONE = {
   danger: 'danger',
 } as const;
 
+/** At these limits a large title is still larger than a title, and a title larger than a headline. */
+const FONT_SCALE_LIMITS: Partial<Record<keyof typeof typography, number>> = {
+  largeTitle: MAX_COMPACT_FONT_SCALE,
+  title: 1.6,
+};
+
 export type TextTone = keyof typeof COLOR_NAME_BY_TONE;
 
 type TextProps = NativeTextProps & {
@@ -41,7 +47,7 @@ export function Text({
   const { colors } = useTheme();
   return (
     <NativeText
-      maxFontSizeMultiplier={variant === 'largeTitle' ? MAX_COMPACT_FONT_SCALE : MAX_FONT_SCALE}
+      maxFontSizeMultiplier={FONT_SCALE_LIMITS[variant] ?? MAX_FONT_SCALE}
       {...textProps}
       style={[
         variantStyles[variant],

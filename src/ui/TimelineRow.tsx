@@ -19,8 +19,8 @@ type TimelineRowProps = RowProps &
 
 const TIME_COLUMN_WIDTH_24_HOUR = 44;
 const TIME_COLUMN_WIDTH_12_HOUR = 66;
-/** In a narrower window, relative to the text size, a title between the times and a control breaks mid-word. */
-const MIN_INLINE_CONTROL_WINDOW_WIDTH = 300;
+/** With less width after the times, at the default text size, a title beside a control breaks mid-word. */
+const MIN_WIDTH_WITH_INLINE_CONTROL = 260;
 
 export function TimelineRow({
   startLabel,
@@ -39,7 +39,7 @@ export function TimelineRow({
   const timeFontScale = Math.min(fontScale, MAX_COMPACT_FONT_SCALE);
   const timeColumnWidth = (uses24HourClock ? TIME_COLUMN_WIDTH_24_HOUR : TIME_COLUMN_WIDTH_12_HOUR) * timeFontScale;
   return (
-    <Row {...rowProps} isStacked={width / fontScale < MIN_INLINE_CONTROL_WINDOW_WIDTH}>
+    <Row {...rowProps} isStacked={(width - timeColumnWidth) / fontScale < MIN_WIDTH_WITH_INLINE_CONTROL}>
       <View style={{ minWidth: timeColumnWidth }}>
         <Text
           variant="footnote"

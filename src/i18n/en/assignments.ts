@@ -65,6 +65,6 @@ export const assignments = {
     memoPlaceholder: 'Pages, links, anything else',
     delete: 'Delete assignment',
     notFoundTitle: 'This assignment was deleted',
-    notFoundMessage: 'It is no longer in your tasks.',
+    notFoundMessage: "It's no longer in your tasks.",
   },
 } as const;

@@ -57,3 +57,11 @@ export function findCoveringTimetable<Summary extends TimetableSummary>(
     timetables.find((timetable) => timetable.term !== null && isDateInRange(date, timetable.term))
   );
 }
+
+/** Returns the newest timetable whose term starts after `term` ends. `timetables` must be ordered newest first. */
+export function findLaterTimetable(
+  timetables: readonly TimetableSummary[],
+  term: DateRange | null,
+): TimetableSummary | undefined {
+  return timetables.find((timetable) => term !== null && timetable.term !== null && timetable.term.from > term.to);
+}

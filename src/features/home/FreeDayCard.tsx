@@ -14,6 +14,7 @@ import { Button } from '../../ui/Button';
 import { Card } from '../../ui/Card';
 import { EmptyState } from '../../ui/EmptyState';
 import { ListRow, type ListRowProps } from '../../ui/ListRow';
+import { useNextTermAction } from './useNextTermAction';
 
 type FreeDayCardProps = { timetable: Timetable; hasUpcomingSession: boolean };
 
@@ -23,10 +24,7 @@ export function FreeDayCard({ timetable, hasUpcomingSession }: FreeDayCardProps)
   const navigation = useNavigation();
   const reason = getFreeDayReason(timetable, useToday());
   const noSessionsText = t('home.freeDay.noSessions');
-
-  function openNextTermForm(): void {
-    navigation.navigate('TimetableEdit', { kind: 'nextTerm', timetableId: timetable.id });
-  }
+  const nextTermAction = useNextTermAction(timetable);
 
   switch (reason.kind) {
     case 'termEnded':
@@ -37,9 +35,9 @@ export function FreeDayCard({ timetable, hasUpcomingSession }: FreeDayCardProps)
             icon={GraduationCap}
             iconTint="indigo"
             title={t('home.freeDay.termEnded')}
-            subtitle={t('home.freeDay.startNextTerm')}
+            subtitle={nextTermAction.label}
             hasChevron
-            onPress={openNextTermForm}
+            onPress={nextTermAction.onPress}
           />
         );
       }
@@ -50,7 +48,7 @@ export function FreeDayCard({ timetable, hasUpcomingSession }: FreeDayCardProps)
             title={t('home.freeDay.termEnded')}
             message={t('home.freeDay.termEndedMessage')}
           >
-            <Button label={t('home.freeDay.startNextTerm')} onPress={openNextTermForm} />
+            <Button label={nextTermAction.label} onPress={nextTermAction.onPress} />
             <Button
               label={t('attendance.title')}
               variant="plain"

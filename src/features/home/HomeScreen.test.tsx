@@ -96,6 +96,20 @@ describe('a day without classes', () => {
     expect(screen.getByRole('button', { name: 'Start next term' })).toBeOnTheScreen();
   });
 
+  test('after the term end, switches to a later term that already exists', async () => {
+    const app = await renderApp({
+      now: '2025-07-26T08:00',
+      seed(database) {
+        insertTimetable(database, buildTimetable({ title: 'Fall', term: { from: '2025-10-01', to: '2026-01-30' } }));
+        insertTimetable(database, buildTimetable({ term }));
+      },
+    });
+
+    await app.press('Switch to Fall');
+
+    expect(findActiveTimetable(app.database)?.title).toBe('Fall');
+  });
+
   test('switches to the timetable that covers today', async () => {
     const app = await renderApp({
       now: `${MONDAY}T08:00`,

@@ -31,6 +31,7 @@ export const home = {
     termEnded: 'Term ended',
     termEndedMessage: 'Your classes and attendance stay saved.',
     startNextTerm: 'Start next term',
+    switchToNextTerm: 'Switch to {{title}}',
     noCourses: 'No classes yet',
     noCoursesMessage: 'Tap a free period in the timetable to add your first class.',
     openTimetable: 'Add classes',

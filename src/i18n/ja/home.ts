@@ -30,6 +30,7 @@ export const home: JapaneseCatalog<typeof english> = {
     termEnded: '学期は終了しました',
     termEndedMessage: '授業と出欠の記録はそのまま残ります。',
     startNextTerm: '次の学期を始める',
+    switchToNextTerm: '「{{title}}」に切り替える',
     noCourses: '授業がありません',
     noCoursesMessage: '時間割の空きコマをタップして、最初の授業を追加しましょう。',
     openTimetable: '授業を追加',

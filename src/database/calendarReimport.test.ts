@@ -1,4 +1,4 @@
-import { buildAllDayEvent, buildEvent, buildWeeklyMeeting } from '../../test/calendars';
+import { buildAllDayEvent, buildEvent, buildMeeting, buildWeeklyMeeting } from '../../test/calendars';
 import {
   chooseKind,
   database,
@@ -102,6 +102,45 @@ describe('importing again', () => {
   test('a feed that omits past weeks keeps their sessions', () => {
     importEvents([buildWeeklyMeeting('Genetics', MONDAYS[2], undefined, { LOCATION: 'B201' })]);
     expect(listSessionDates()).toEqual([...MONDAYS, '2026-10-05', '2026-10-12']);
+  });
+
+  test('a feed that starts in midweek keeps the earlier sessions of that week', () => {
+    const feed = [buildMeeting('Genetics', '2026-09-17'), buildWeeklyMeeting('Genetics', MONDAYS[2])];
+    importEvents(feed, { today: '2026-09-16' });
+    expect(listSessionDates()).toContain(MONDAYS[1]);
+  });
+
+  test('a class that returns to its weekday has one session on the date of its record', () => {
+    recordFirstSession();
+    importEvents([buildWeeklyMeeting('Genetics', '2026-09-08')]);
+    importEvents([GENETICS]);
+    expect(listAllSessions().map(({ attendanceStatus }) => attendanceStatus)).toEqual(['attended', null, null, null]);
+  });
+
+  describe('with a separate file of exams', () => {
+    const EXAMS = [
+      buildMeeting('Genetics (Midterm)', '2026-09-15', undefined, { LOCATION: 'Hall' }),
+      buildMeeting('Genetics (Exam)', '2026-09-22', undefined, { LOCATION: 'Hall' }),
+      buildMeeting('Genetics (Exam)', '2026-09-29', undefined, { LOCATION: 'Hall' }),
+    ];
+    const ALL_DATES = [...MONDAYS, '2026-09-15', '2026-09-22', '2026-09-29'].sort();
+
+    test('the weekly sessions stay', () => {
+      importEvents(EXAMS);
+      expect(listSessionDates()).toEqual(ALL_DATES);
+    });
+
+    test('the exams stay when the timetable file is imported again', () => {
+      importEvents(EXAMS);
+      importEvents([GENETICS]);
+      expect(listSessionDates()).toEqual(ALL_DATES);
+    });
+
+    test('the memo stays', () => {
+      importEvents([buildWeeklyMeeting('Genetics', MONDAY, undefined, { DESCRIPTION: 'Dr Ito' })]);
+      importEvents(EXAMS);
+      expect(getCourse().memo).toBe('Dr Ito');
+    });
   });
 
   test('a meeting added inside an inferred break is held', () => {

@@ -25,7 +25,7 @@ export function toMeeting({ event, timing }: Occurrence): Meeting | null {
   const endTime = toTimeOfDay(timing.end);
   if (endTime <= startTime || toLocalDate(timing.end) !== date) return null;
   const { title, location, isCancelled } = event;
-  return { date, startTime, endTime, title, location, isCancelled, label: '', isExam: false };
+  return { date, startTime, endTime, title, location, isCancelled, label: '', topic: '', isExam: false };
 }
 
 /** A title of many lines is a list of recipients or a notice. */

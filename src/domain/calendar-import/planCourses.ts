@@ -1,24 +1,31 @@
 /** Plans the changes to one timetable: its term, periods and holidays, and the imported courses. */
 import { forEachInBatches, scaleProgress, type BatchedTask } from '../calendar-file/batchedTask';
-import { groupBy, listUnique, rankByFrequency } from '../collections';
+import { groupBy, listUnique } from '../collections';
 import { getDefaultCourseReminder } from '../courses/courses';
 import { findDateSpan, isDateInRange, type DateRange } from '../dates';
 import { MAX_TERM_WEEK_COUNT } from '../limits';
 import type { Course, CourseColor, CourseSlot, Holiday, Preferences, SessionOverride, Timetable } from '../model';
 import { isDefaultPeriod } from '../periods';
-import { findTimetableSpan, listSessions } from '../sessions';
 import { isSlotRetired, listCurrentSlots } from '../courses/slots';
 import { countTermWeeks, findHoliday } from '../terms';
-import { buildSchedule, toLabel, toRoom, type CourseSchedule } from './buildSlots';
+import { toLocalDate, type Instant } from '../times';
+import { buildSchedule, type CourseSchedule } from './buildSlots';
 import { listMeetings } from './findOverlaps';
 import { inferPatterns, isWeeklyPattern, mergeDuplicates, type MeetingPattern } from './inferPatterns';
 import { inferPeriods } from './inferPeriods';
 import { inferBreaks, keepCourseDates } from './inferTerm';
+import { findFileScope, listKeptMeetings, type FileScope } from './keptMeetings';
 import { createCourseMatcher, isProtected, toCourseName } from './matchRecords';
-import { buildMemo, getDescription, getOverflowText, listTextLines } from './text';
+import { buildMemo, listCourseParagraphs } from './memos';
 import type { ChosenGroup, ImportTexts, Meeting } from './types';
 
-export type PlanContext = { range: DateRange; preferences: Preferences; texts: ImportTexts; createId: () => string };
+export type PlanContext = {
+  range: DateRange;
+  preferences: Preferences;
+  texts: ImportTexts;
+  now: Instant;
+  createId: () => string;
+};
 
 /** `timetable.courses` holds every course. The overrides of `replacedSlotIds` are replaced by `timetable.overrides`. */
 export type TimetableChanges = { timetable: Timetable; replacedSlotIds: string[]; deletedSlotIds: string[] };
@@ -27,70 +34,23 @@ type CourseDraft = {
   group: ChosenGroup;
   stored: Course | undefined;
   patterns: MeetingPattern[];
-  otherLocations: string[];
 };
 
-/** With more distinct descriptions than this, the memo keeps only the lines that repeat. */
-const MAX_VERBATIM_DESCRIPTION_COUNT = 3;
 const EMPTY_SCHEDULE: CourseSchedule = { room: null, slots: [], overrides: [] };
-
-/** A feed may omit past weeks, so an update replaces only the sessions inside the imported range. */
-function listKeptMeetings(timetable: Timetable, course: Course, range: DateRange): Meeting[] {
-  const courseTimetable = {
-    ...timetable,
-    courses: [{ ...course, slots: listCurrentSlots(course) }],
-    substituteDays: [],
-    attendanceRecords: [],
-  };
-  const span = findTimetableSpan(courseTimetable, timetable.term);
-  if (!span || (span.from >= range.from && span.to <= range.to)) return [];
-  return listSessions(courseTimetable, span)
-    .filter((session) => !isDateInRange(session.date, range))
-    .map(({ date, startTime, endTime, room, isCancelled, slot }) => ({
-      date,
-      startTime,
-      endTime,
-      isCancelled,
-      title: slot.id,
-      label: slot.label ?? '',
-      location: room ?? '',
-      isExam: slot.isExam,
-    }));
-}
 
 function buildCourseDraft(
   group: ChosenGroup,
   stored: Course | undefined,
   timetable: Timetable,
-  { range, texts }: PlanContext,
+  scope: FileScope,
+  { texts }: PlanContext,
 ): CourseDraft {
-  const { meetings, otherLocations } = mergeDuplicates(listMeetings(group));
-  const fullLabels = new Map(meetings.map(({ label }) => [toLabel(label), label]));
-  const keptMeetings = (stored ? listKeptMeetings(timetable, stored, range) : []).map((meeting) => ({
-    ...meeting,
-    label: fullLabels.get(meeting.label) ?? meeting.label,
-  }));
+  const { meetings } = mergeDuplicates(listMeetings(group));
+  const keptMeetings = stored ? listKeptMeetings(timetable, stored, meetings, scope) : [];
   // A break that an earlier import inferred must not hide a meeting that the file has gained since.
   const breaks = timetable.holidays.filter((holiday) => holiday.name === texts.breakName);
   const patterns = inferPatterns([...keptMeetings, ...meetings], ({ date }) => findHoliday(breaks, date) !== undefined);
-  return { group, stored, patterns, otherLocations };
-}
-
-function buildCourseMemo({ group, otherLocations }: CourseDraft, name: string, texts: ImportTexts): string | null {
-  const meetings = listMeetings(group);
-  const descriptions = listUnique(listUnique(group.items.map((item) => item.occurrence.event)).map(getDescription));
-  return buildMemo([
-    getOverflowText(group.name, name),
-    group.code === name ? '' : (group.code ?? ''),
-    ...listUnique(meetings.map(({ label }) => label)).map((label) => getOverflowText(label, toLabel(label))),
-    ...listUnique(meetings.map(({ location }) => location)).map((location) =>
-      getOverflowText(location, toRoom(location)),
-    ),
-    otherLocations.length > 0 ? `${texts.otherRooms} ${otherLocations.join('; ')}` : '',
-    ...(descriptions.length > MAX_VERBATIM_DESCRIPTION_COUNT
-      ? rankByFrequency(descriptions.flatMap(listTextLines), 2)
-      : descriptions),
-  ]);
+  return { group, stored, patterns };
 }
 
 /** Periods and breaks are inferred only for a timetable in which the student has set neither classes nor periods. */
@@ -127,6 +87,14 @@ function fitTimetable(
     }));
   const periods = inferPeriods(weeklyPatterns.length > 0 ? listPatternMeetings(weeklyPatterns) : meetings);
   return { ...timetable, term, days, courses, periods, holidays: [...timetable.holidays, ...breaks] };
+}
+
+/** A slot that returns to the file is reused, because a new one would repeat the sessions that hold its attendance. */
+function listReusableSlots(course: Course, range: DateRange): CourseSlot[] {
+  const retiredSlots = course.slots.filter(
+    ({ effectiveUntil }) => effectiveUntil !== null && isDateInRange(effectiveUntil, range),
+  );
+  return [...listCurrentSlots(course), ...retiredSlots];
 }
 
 /** Keeps each slot that the file no longer has only if it holds attendance records, limited to their dates. */
@@ -166,6 +134,7 @@ export function* planCourses(
 ): BatchedTask<TimetableChanges | null> {
   const findCourse = createCourseMatcher(storedTimetable);
   const overridesBySlotId = groupBy(storedTimetable.overrides, (override) => override.slotId);
+  const scope = findFileScope(groups.flatMap(listMeetings), context.range, toLocalDate(context.now));
   const drafts: CourseDraft[] = [];
   const matchedCourses = new Set<Course | undefined>();
   function addDraft(group: ChosenGroup): void {
@@ -173,7 +142,7 @@ export function* planCourses(
     if (match && (isProtected(match) || group.items.length === 0)) return;
     const stored = matchedCourses.has(match) ? undefined : match;
     const overrides = stored?.slots.flatMap((slot) => overridesBySlotId.get(slot.id) ?? []) ?? [];
-    drafts.push(buildCourseDraft(group, stored, { ...storedTimetable, overrides }, context));
+    drafts.push(buildCourseDraft(group, stored, { ...storedTimetable, overrides }, scope, context));
     matchedCourses.add(match);
   }
   yield* scaleProgress(forEachInBatches(groups, addDraft), 0, 0.4);
@@ -193,7 +162,7 @@ export function* planCourses(
   function addCourse(draft: CourseDraft): void {
     const stored = draft.stored && coursesById.get(draft.stored.id);
     const schedule = term
-      ? buildSchedule(draft.patterns, stored ? listCurrentSlots(stored) : [], {
+      ? buildSchedule(draft.patterns, stored ? listReusableSlots(stored, scope.range) : [], {
           ...timetable,
           term,
           createId: context.createId,
@@ -202,7 +171,10 @@ export function* planCourses(
     const slots = [...schedule.slots, ...retireSlots(stored, schedule, timetable)];
     const name = toCourseName(draft.group.name) || context.texts.untitled;
     const base = stored ?? createCourse(timetable.id, draft.group.color, context);
-    const memo = buildCourseMemo(draft, name, context.texts);
+    // A file of exams adds to the memo that the timetable's file gave the class.
+    const keptMemo = scope.hasClasses ? '' : (stored?.memo ?? '');
+    const paragraphs = listCourseParagraphs(draft.group, context.texts).filter((text) => !keptMemo.includes(text));
+    const memo = buildMemo([keptMemo, ...paragraphs]);
     coursesById.set(base.id, { ...base, name, memo, slots, room: schedule.room, importKey: draft.group.courseKey });
     for (const override of schedule.overrides) overrides.push(override);
     for (const { id } of stored?.slots ?? []) {

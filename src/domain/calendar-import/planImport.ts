@@ -4,13 +4,13 @@ import { listGroups } from '../collections';
 import { MAX_TEXT_LENGTH } from '../limits';
 import { ASSIGNMENT_KINDS, PLAN_CATEGORIES, type Assignment, type Holiday, type Plan, type Timetable } from '../model';
 import { getPlanDateRange } from '../plans/plans';
-import type { Instant } from '../times';
 import { DEFAULT_TIMETABLE_FORM_VALUES } from '../timetables/timetableDefaults';
 import { findReferencedCourse } from './groupDeadlines';
 import { createRecordMatchers, getDeadline, isProtected, toRecordTitle } from './matchRecords';
+import { buildMemo, listAssignmentParagraphs, listPlanParagraphs, toPlanLocation } from './memos';
 import { planCourses, type PlanContext, type TimetableChanges } from './planCourses';
 import { needsTimetable } from './preview';
-import { buildMemo, getDescription, getOverflowText, normalizeTitle, shortenLocation, shortenText } from './text';
+import { normalizeTitle, shortenText } from './text';
 import type { ChosenGroup, GroupKind, ImportItem, StoredRecords } from './types';
 import { guessAssignmentKind } from './vocabulary';
 
@@ -18,7 +18,6 @@ export type ImportRequest = PlanContext & {
   groups: ChosenGroup[];
   stored: StoredRecords;
   newTimetableTitle: string;
-  now: Instant;
 };
 
 /** `timetableChanges` is null when no class or holiday is imported. */
@@ -80,7 +79,7 @@ function buildAssignment(
     title,
     kind: ASSIGNMENT_KINDS.find((kind) => kind === event.metadata?.detail) ?? guessAssignmentKind(title),
     deadline: getDeadline(timing),
-    memo: buildMemo([getOverflowText(item.title, title), event.location, event.url, getDescription(event)]),
+    memo: buildMemo(listAssignmentParagraphs(item)),
     seriesId: null,
     importKey: key,
     isUserEdited: false,
@@ -90,20 +89,14 @@ function buildAssignment(
 function buildPlan(item: ImportItem, stored: Plan | undefined, context: PlanContext): Plan {
   const { key, event, timing } = item.occurrence;
   const title = toRecordTitle(item.title) || context.texts.untitled;
-  const location = shortenLocation(event.location, MAX_TEXT_LENGTH.planLocation);
   return {
     id: stored?.id ?? context.createId(),
     reminderOffsetMinutes: stored ? stored.reminderOffsetMinutes : context.preferences.defaultPlanOffsetMinutes,
     title,
     category: PLAN_CATEGORIES.find((category) => category === event.metadata?.detail) ?? 'other',
     timing,
-    location,
-    memo: buildMemo([
-      getOverflowText(item.title, title),
-      getOverflowText(event.location, location),
-      event.url,
-      getDescription(event),
-    ]),
+    location: toPlanLocation(event.location),
+    memo: buildMemo(listPlanParagraphs(item)),
     seriesId: null,
     importKey: key,
     isUserEdited: false,

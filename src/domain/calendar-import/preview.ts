@@ -6,6 +6,7 @@ import { COURSE_COLORS, type Course, type CourseColor, type Timetable } from '..
 import { getPlanDateRange } from '../plans/plans';
 import { listSessions, type Session } from '../sessions';
 import { doTimeRangesOverlap } from '../times';
+import { findLabelChanges, isEarlierImportOf } from './earlierImport';
 import { listMeetings } from './findOverlaps';
 import { findReferencedCourse } from './groupDeadlines';
 import { mergeDuplicates } from './inferPatterns';
@@ -27,6 +28,10 @@ export type GroupPreview = {
   defaultChoice: GroupChoice;
   color: CourseColor;
   storedCourse: Course | undefined;
+  /** True when other groups of the file are stored and this one is not: it is new, or was unticked before. */
+  isAddition: boolean;
+  /** The labels that `storedCourse` lacks. */
+  addedLabels: string[];
   /** The stored records that match the group, and that the import leaves because the student edited them. */
   protectedTitles: string[];
   /** A class of the target timetable that meets at the same time. */
@@ -100,6 +105,11 @@ export function buildGroupPreviews({ groups, range }: CalendarAnalysis, stored: 
   }));
   const usedColors = storedCourses.map((course) => course.color);
 
+  const hasStoredClasses = groups.some((group) => isEarlierImportOf(group, findCourse(group)));
+  const isRepeatedImport =
+    hasStoredClasses ||
+    groups.some(({ items }) => items.some((item) => (findAssignment(item) ?? findPlan(item))?.importKey));
+
   function previewGroup(group: ImportGroup): GroupPreview {
     const storedCourse = group.proposedKind === 'assignment' ? undefined : findCourse(group);
     const assignments = group.items.flatMap((item) => findAssignment(item) ?? []);
@@ -116,16 +126,20 @@ export function buildGroupPreviews({ groups, range }: CalendarAnalysis, stored: 
     const course = kind === 'course' ? storedCourse : undefined;
     const color = course?.color ?? selectCourseColor(usedColors.slice(-COLOR_HISTORY_LENGTH));
     if (kind === 'course' && !course) usedColors.push(color);
+    const isAddition = !isStoredByKind[kind] && (kind === 'course' ? hasStoredClasses : isRepeatedImport);
+    const labelChanges = findLabelChanges(group, course);
     return {
       group,
       defaultChoice: {
-        isSelected: true,
+        isSelected: !(isAddition && kind === 'course'),
         name: course && course.name !== toCourseName(group.name) ? course.name : group.name,
         kind,
-        excludedLabels: [],
+        excludedLabels: labelChanges.excluded,
       },
       color,
       storedCourse: course,
+      isAddition,
+      addedLabels: labelChanges.added,
       protectedTitles: [...(course ? [{ ...course, title: course.name }] : []), ...assignments, ...plans]
         .filter(isProtected)
         .map(({ title }) => title),
@@ -145,17 +159,19 @@ export function getGroupChoice({ group, defaultChoice }: GroupPreview, choices: 
   return { ...defaultChoice, ...choices.get(group.id) };
 }
 
+/** Returns null when `choice` imports nothing. */
+export function toChosenGroup({ group, color }: GroupPreview, choice: GroupChoice): ChosenGroup | null {
+  const { isSelected, name, kind, excludedLabels } = choice;
+  const items =
+    excludedLabels.length === 0
+      ? group.items
+      : group.items.filter(({ meeting }) => !meeting || !excludedLabels.includes(meeting.label));
+  const isEmptied = items.length === 0 && group.items.length > 0;
+  return isSelected && !isEmptied ? { ...group, name: name.trim() || group.name, kind, color, items } : null;
+}
+
 export function listChosenGroups(previews: readonly GroupPreview[], choices: GroupChoices): ChosenGroup[] {
-  return previews.flatMap((preview) => {
-    const { group, color } = preview;
-    const { isSelected, name, kind, excludedLabels } = getGroupChoice(preview, choices);
-    const items =
-      excludedLabels.length === 0
-        ? group.items
-        : group.items.filter(({ meeting }) => !meeting || !excludedLabels.includes(meeting.label));
-    const isEmptied = items.length === 0 && group.items.length > 0;
-    return isSelected && !isEmptied ? { ...group, name: name.trim() || group.name, kind, color, items } : [];
-  });
+  return previews.flatMap((preview) => toChosenGroup(preview, getGroupChoice(preview, choices)) ?? []);
 }
 
 export function needsTimetable(groups: readonly ChosenGroup[]): boolean {

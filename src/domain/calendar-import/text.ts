@@ -1,6 +1,4 @@
-import type { CalendarEvent } from '../calendar-file/types';
 import { listUnique } from '../collections';
-import { MAX_TEXT_LENGTH } from '../limits';
 import { countCodePoints, truncateCodePoints } from '../text';
 
 const PUNCTUATION = /[\s!"$%&'()*,\-./:;<=>?@[\\\]^_`{|}~\u2010-\u2027\u3001\u3002\u3010\u3011]+/g;
@@ -34,8 +32,8 @@ export function shortenText(text: string, maxLength: number): string {
 export function shortenLocation(location: string, maxLength: number): string | null {
   const text = collapseWhitespace(location);
   if (shortenText(text, maxLength) === text) return text || null;
-  const firstPart = /^.{3,}?(?=\s\(|[,;]|\s[-–/]\s)/.exec(text)?.[0] ?? text;
-  return shortenText(firstPart, maxLength);
+  const firstPart = /^.{3,}?(?=\n|\s\(|[,;]|\s[-–/]\s)/.exec(location)?.[0] ?? text;
+  return shortenText(collapseWhitespace(firstPart), maxLength);
 }
 
 /** Converts an HTML description to plain text. Text without an HTML line break is returned unchanged. */
@@ -54,19 +52,4 @@ export function listTextLines(description: string): string[] {
       .split('\n')
       .map((line) => line.trim()),
   );
-}
-
-/** Joins the distinct, non-empty paragraphs. The last ones are cut first when the memo is over its limit. */
-export function buildMemo(paragraphs: readonly string[]): string | null {
-  return shortenText(listUnique(paragraphs).filter(Boolean).join('\n'), MAX_TEXT_LENGTH.memo) || null;
-}
-
-/** Returns `fullText` when `storedText` lost part of it, and an empty string otherwise. */
-export function getOverflowText(fullText: string, storedText: string | null): string {
-  return collapseWhitespace(fullText) === collapseWhitespace(storedText ?? '') ? '' : fullText;
-}
-
-/** An export holds plain text already. */
-export function getDescription({ description, metadata }: CalendarEvent): string {
-  return metadata ? description : convertHtmlToText(description);
 }

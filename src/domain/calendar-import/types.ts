@@ -10,6 +10,8 @@ export type Meeting = TimeRange & {
   date: LocalDate;
   title: string;
   label: string;
+  /** What only this meeting's title says, such as "Lecture 3: Enzymes". */
+  topic: string;
   location: string;
   isExam: boolean;
   isCancelled: boolean;

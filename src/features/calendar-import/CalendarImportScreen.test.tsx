@@ -74,6 +74,28 @@ describe('the preview', () => {
     expect(screen.getByRole('heading', { name: 'Kept as you edited them' })).toBeOnTheScreen();
   });
 
+  test('says that a class is left out of a second import', async () => {
+    const seed = (database) => importCalendar(database, buildCalendar(SAMPLE_EVENTS[0]), { today: '2025-05-12' });
+    await openPreview(buildCalendar(SAMPLE_EVENTS[0], SAMPLE_EVENTS[3]), { seed });
+    expect(screen.getByText('New, or left out last time. Tick it to add it.')).toBeOnTheScreen();
+  });
+
+  test('says that a part of a class is left out of a second import', async () => {
+    const seed = (database) => importCalendar(database, buildCalendar(SAMPLE_EVENTS[0]), { today: '2025-05-12' });
+    await openPreview(buildCalendar(SAMPLE_EVENTS[0], SAMPLE_EVENTS[1]), { seed });
+    expect(screen.getByText('Leaves out Tutorial. Tap to change.')).toBeOnTheScreen();
+  });
+
+  test('lists an imported class that has left the file', async () => {
+    await openPreview(buildCalendar(SAMPLE_EVENTS[0]), { seed: seedSample });
+    expect(screen.getByText('Linear Algebra')).toBeOnTheScreen();
+  });
+
+  test('says that a memo will be cut', async () => {
+    await openPreview(buildCalendar(buildMeeting('Fair', '2025-05-20', undefined, { DESCRIPTION: 'x'.repeat(1001) })));
+    expect(screen.getByText('1 memo is too long and will be cut at 1000 characters')).toBeOnTheScreen();
+  });
+
   test('proposes the timetable of an earlier import', async () => {
     await openPreview(SAMPLE_CALENDAR, { seed: seedSample });
     expect(screen.getByRole('button', { name: 'Add to Imported' })).toBeOnTheScreen();

@@ -3,7 +3,6 @@ import ChevronUp from 'lucide-react-native/icons/chevron-up';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { isProtected } from '../../domain/calendar-import/matchRecords';
 import type { GroupPreview } from '../../domain/calendar-import/preview';
 import type { GroupChoice } from '../../domain/calendar-import/types';
 import { useLocalization } from '../../i18n/I18nProvider';
@@ -16,6 +15,7 @@ import { spacing } from '../../ui/theme/metrics';
 import { useTheme } from '../../ui/theme/ThemeProvider';
 import { describeGroup } from './describeGroup';
 import { GroupEditor } from './GroupEditor';
+import { getMemoWarning, listUpdateNotes } from './groupNotes';
 
 type GroupRowProps = {
   preview: GroupPreview;
@@ -37,7 +37,7 @@ export function GroupRow({
   const { t, format } = useLocalization();
   const today = useToday();
   const { colors, palette } = useTheme();
-  const { group, storedCourse } = preview;
+  const { group } = preview;
 
   const isDeadlineGroup = group.proposedKind === 'assignment';
   const name = isDeadlineGroup
@@ -51,8 +51,7 @@ export function GroupRow({
   }[choice.kind];
   const Chevron = isExpanded ? ChevronUp : ChevronDown;
   const description = describeGroup(group, choice.kind, { t, format, today });
-  const updateNote =
-    storedCourse && t(isProtected(storedCourse) ? 'calendarImport.keptAsEdited' : 'calendarImport.updatesClass');
+  const memoWarning = getMemoWarning({ t, format }, preview, choice);
 
   return (
     <>
@@ -63,9 +62,14 @@ export function GroupRow({
             <Text variant="footnote" tone="secondary" numberOfLines={3}>
               {description}
             </Text>
-            {updateNote && (
-              <Text variant="footnote" tone="accent">
-                {updateNote}
+            {listUpdateNotes({ t, format }, preview, choice).map((note) => (
+              <Text key={note} variant="footnote" tone="accent">
+                {note}
+              </Text>
+            ))}
+            {memoWarning !== null && (
+              <Text variant="footnote" tone="warning">
+                {memoWarning}
               </Text>
             )}
             {overlapWarning !== null && (

@@ -32,7 +32,10 @@ function listNoteRows(heading: string, notes: { title: string; reason: string | 
 }
 
 /** A group stays in the section of its default kind, so that its row does not move while the student edits it. */
-export function listPreviewRows(t: Translate, { analysis, previews, choices }: ImportDraft): PreviewRow[] {
+export function listPreviewRows(
+  t: Translate,
+  { analysis, previews, absentRecords, choices }: ImportDraft,
+): PreviewRow[] {
   const groupRows = SECTION_KINDS.flatMap((groupKind): PreviewRow[] => {
     const sectionPreviews = previews.filter((preview) => preview.defaultChoice.kind === groupKind);
     if (sectionPreviews.length === 0) return [];
@@ -54,9 +57,14 @@ export function listPreviewRows(t: Translate, { analysis, previews, choices }: I
     title: title || t('calendarImport.untitled'),
     reason: t(`calendarImport.skipReasons.${reason}`),
   }));
+  const absentNotes = absentRecords.map(({ kind, title }) => ({
+    title,
+    reason: t('calendarImport.absentRecord', { kind: t(`calendarImport.kinds.${kind}`) }),
+  }));
   return [
     ...groupRows,
     ...listNoteRows(t('calendarImport.sections.protected'), protectedNotes),
     ...listNoteRows(t('calendarImport.sections.skipped'), skippedNotes),
+    ...listNoteRows(t('calendarImport.sections.absent'), absentNotes),
   ];
 }

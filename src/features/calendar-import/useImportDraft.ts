@@ -4,6 +4,7 @@ import { useStore } from '../../commands/StoreProvider';
 import { useDatabaseQuery } from '../../commands/useDatabaseQuery';
 import { listCandidateTimetables, loadStoredRecords } from '../../database/calendarImport';
 import { analyzeCalendar } from '../../domain/calendar-import/analyzeCalendar';
+import { listAbsentRecords, type AbsentRecord } from '../../domain/calendar-import/earlierImport';
 import {
   buildGroupPreviews,
   findGroupSpan,
@@ -38,6 +39,7 @@ export type ImportDraft = {
   newTimetableTitle: string;
   setNewTimetableTitle: (title: string) => void;
   previews: GroupPreview[];
+  absentRecords: AbsentRecord[];
   choices: GroupChoices;
   changeChoices: (groupIds: readonly string[], change: Partial<GroupChoice>) => void;
   chosenGroups: ChosenGroup[];
@@ -68,6 +70,7 @@ export function useImportDraft(initialAnalysis: CalendarAnalysis, runTask: TaskR
     loadStoredRecords(database, timetableId, analysis.range),
   );
   const previews = useMemo(() => buildGroupPreviews(analysis, stored), [analysis, stored]);
+  const absentRecords = useMemo(() => listAbsentRecords(analysis, stored), [analysis, stored]);
   const chosenGroups = useMemo(() => listChosenGroups(previews, choices), [previews, choices]);
 
   async function analyzeRange(newRange: DateRange): Promise<void> {
@@ -100,6 +103,7 @@ export function useImportDraft(initialAnalysis: CalendarAnalysis, runTask: TaskR
     newTimetableTitle,
     setNewTimetableTitle,
     previews,
+    absentRecords,
     choices,
     changeChoices,
     chosenGroups,

@@ -98,6 +98,12 @@ describe('classes', () => {
     expect(getCourse()).toMatchObject({ room: 'Hall 4', memo: location });
   });
 
+  test('a room over the limit is shortened to its first line', () => {
+    const location = 'Science Center\\n1 Long Street\\, Springfield\\, 01234';
+    importEvents([buildWeeklyMeeting('Genetics', MONDAY, undefined, { LOCATION: location })]);
+    expect(getCourse().room).toBe('Science Center');
+  });
+
   test('an excluded component is not imported', () => {
     importEvents([GENETICS, buildWeeklyMeeting('Genetics Lab', '2026-09-08')], {
       choices: new Map([['course:genetics', { excludedLabels: ['Lab'] }]]),

@@ -42,11 +42,50 @@ describe('course names and labels', () => {
     [['Genetics[03]'], { Genetics: [''] }],
     [['Genetics[03]', 'Genetics[04]'], { 'Genetics[03]': [''], 'Genetics[04]': [''] }],
     [['BIO101 Genetics', 'MED101 Genetics'], { 'Genetics (BIO101)': [''], 'Genetics (MED101)': [''] }],
+    [['Lecture\\; BIO2040 Genetics', 'Practical\\; BIO2040 Genetics'], { Genetics: ['Lecture', 'Practical'] }],
+    [['BIO 204-001 Genetics', 'BIO 204-D04 Genetics Discussion'], { Genetics: ['', 'Discussion'] }],
+    [
+      ['BIO 204-L1 Genetics Lab', 'BIO 204-L2 Genetics Lab', 'BIO 204-01 Genetics'],
+      { Genetics: ['Lab L1', 'Lab L2', ''] },
+    ],
+    [['CM - Algèbre', 'TD - Algèbre - Groupe 2'], { Algèbre: ['CM', 'TD Groupe 2'] }],
+    [['Analysis (V)', 'Übung zu Analysis'], { Analysis: ['V', 'Übung'] }],
+    [['WYK - Analiza', 'CW - Analiza'], { Analiza: ['WYK', 'CW'] }],
+    [['Analysis', 'Analysis V'], { Analysis: [''], 'Analysis V': [''] }],
+    [['【月1】線形代数', '2限 線形代数'], { 線形代数: [''] }],
     [['Genetics', '[MOVED] Genetics'], { Genetics: [''] }],
     [['Lecture\\, Hall 4 / BIO2040 - Genetics\\, 01.09.2026-15.12.2026'], { Genetics: ['Lecture'] }],
   ])('%j gives %j', (titles, expected) => {
     const meetings = titles.map((title, index) => buildWeeklyMeeting(title, addDays(MONDAY, index)));
     expect(listLabelsByCourse(...meetings)).toEqual(expected);
+  });
+
+  describe('titles that change every week', () => {
+    const buildMeetings = (titles) => titles.map((title, week) => buildMeeting(title, addDays(MONDAY, 7 * week)));
+
+    test.each([
+      [['Anatomy - Week 1', 'Anatomy - Week 2', 'Anatomy - Week 3'], { Anatomy: [''] }],
+      [['Anatomy Lecture 1: Bones', 'Anatomy Lecture 2: Skin', 'Anatomy Lecture 3'], { Anatomy: ['Lecture'] }],
+      [['LAW201 Torts: Duty', 'LAW201 Torts: Breach', 'LAW201 Torts: Damage'], { Torts: [''] }],
+      [['解剖学（第1回）', '解剖学（第2回）', '解剖学（第3回）'], { 解剖学: [''] }],
+    ])('%j give %j', (titles, expected) => {
+      expect(listLabelsByCourse(...buildMeetings(titles))).toEqual(expected);
+    });
+
+    test('keep their own text as the topic', () => {
+      const { groups } = analyzeEvents(...buildMeetings(['LAW201: Duty', 'LAW201: Breach', 'LAW201: Damage']));
+      expect(groups[0].items.map(({ meeting }) => meeting.topic)).toEqual(['Duty', 'Breach', 'Damage']);
+    });
+  });
+
+  test.each([
+    ['Cancelled: Genetics', { isCancelled: true }],
+    ['【休講】Genetics', { isCancelled: true }],
+    ['Genetics (canceled)', { isCancelled: true }],
+    ['Genetics Final', { isExam: true }],
+  ])('the meeting "%s" of a class has %j', (title, expected) => {
+    const { groups } = analyzeEvents(buildWeeklyMeeting('Genetics', MONDAY), buildMeeting(title, '2026-10-05'));
+    expect(groups[0].items.at(-1).meeting).toMatchObject(expected);
   });
 
   test('a course that has only a code takes the description line that no other course has', () => {
@@ -71,6 +110,7 @@ describe('proposed kinds', () => {
       [buildMeeting('Genetics', MONDAY), buildMeeting('Genetics', '2026-09-21')],
     ],
     ['a single event with a course code', 'course', [buildMeeting('BIO2040 Genetics', MONDAY)]],
+    ['a single event whose code starts a sentence', 'plan', [buildMeeting('BA 2490 to London', MONDAY)]],
     ['a single event', 'plan', [buildMeeting('Careers Workshop', MONDAY)]],
     ['an all-day event', 'plan', [buildAllDayEvent('Public holiday', MONDAY)]],
     [
@@ -86,6 +126,7 @@ describe('proposed kinds', () => {
       ],
     ],
     ['an event without duration', 'assignment', [buildDeadline('Essay')]],
+    ['the opening of a quiz', 'plan', [buildDeadline('Quiz 1 - Available')]],
     ['a date that says it is due', 'assignment', [buildAllDayEvent('Essay due', MONDAY)]],
     ['a timed event that says it is due', 'assignment', [buildMeeting('Essay due', MONDAY)]],
     ['a weekly event about due diligence', 'course', [buildWeeklyMeeting('Due Diligence', MONDAY)]],
@@ -105,6 +146,7 @@ describe('deadlines', () => {
     ['a tag with a code', buildDeadline('Essay [2026Fall-BIO204-17]'), 'BIO204'],
     ['a category', buildDeadline('Essay', { CATEGORIES: 'Genetics' }), 'Genetics'],
     ['a course segment', buildDeadline('Essay / BIO204 - Genetics'), 'Genetics'],
+    ['a location', buildDeadline('Essay', { LOCATION: 'Fall 2026 BIO 204 - Genetics' }), 'BIO 204'],
     ['a leading code', buildDeadline('BIO204: Essay'), 'BIO204'],
   ])('%s names the class', (_, deadline, name) => {
     expect(listDeadlines(deadline)).toMatchObject([{ title: 'Essay', courseReference: { name } }]);
@@ -112,6 +154,10 @@ describe('deadlines', () => {
 
   test('a category that only says "homework" names no class', () => {
     expect(listDeadlines(buildDeadline('Essay', { CATEGORIES: 'Homework' }))[0].courseReference).toBeNull();
+  });
+
+  test('a room that has the form of a code names no class', () => {
+    expect(listDeadlines(buildDeadline('Essay', { LOCATION: 'Room ENG 2001' }))[0].courseReference).toBeNull();
   });
 
   test('a phrase that the feed appends to most titles is removed', () => {

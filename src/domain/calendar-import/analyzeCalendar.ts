@@ -11,7 +11,7 @@ import { findOverlaps } from './findOverlaps';
 import { buildDeadlineItem, findReferencedCourse, isDeadline, removeSharedEndings } from './groupDeadlines';
 import { canBeClassMeeting, groupMeetings, toMeeting } from './groupMeetings';
 import { collapseWhitespace, normalizeTitle } from './text';
-import type { CalendarAnalysis, ImportGroup, ImportItem, Meeting } from './types';
+import type { CalendarAnalysis, ImportGroup, ImportItem, MeetingItem } from './types';
 
 export type AnalysisResult = { kind: 'analyzed'; analysis: CalendarAnalysis } | Refusal;
 
@@ -58,7 +58,7 @@ function* groupOccurrences(
   calendarName: string,
 ): BatchedTask<Pick<CalendarAnalysis, 'groups' | 'skippedEvents'>> {
   const deadlineItems: ImportItem[] = [];
-  const meetingItems: (ImportItem & { meeting: Meeting })[] = [];
+  const meetingItems: MeetingItem[] = [];
   const eventItems: ImportItem[] = [];
   function classifyOccurrence(occurrence: Occurrence): void {
     if (isDeadline(occurrence)) {

@@ -4,19 +4,21 @@ import { rankByFrequency } from '../collections';
 import { findCourseCode, parseTitle } from './parseTitle';
 import { collapseWhitespace, normalizeTitle } from './text';
 import type { CourseReference, ImportItem } from './types';
-import { DEADLINE_PATTERN, EXPLICIT_DEADLINE_PATTERN } from './vocabulary';
+import { DEADLINE_PATTERN, EXPLICIT_DEADLINE_PATTERN, OPENING_PATTERN } from './vocabulary';
 
 const TRAILING_TAG = /\s\[([^[\]]{2,100})\]$/;
 /** Two or more lower-case words at the end, such as "is due". */
 const TRAILING_PHRASE = /(?:\s[a-zà-ÿа-я][^\sA-Z\d]*){2,}$/;
 const MAX_AFFIX_WORD_COUNT = 8;
 const MIN_AFFIX_REPEAT_COUNT = 3;
+const MIN_COURSE_LOCATION_WORD_COUNT = 4;
 const SEGMENT_SEPARATOR = ' - ';
 
 /** A deadline is a to-do, an event without duration, one that says that it is due, or a single date that names a class. */
 export function isDeadline({ event, timing }: Occurrence): boolean {
   if (event.metadata) return event.metadata.kind === 'assignment';
   if (event.isTodo) return true;
+  if (OPENING_PATTERN.test(event.title)) return false;
   if (timing.kind === 'timed') return timing.start === timing.end || EXPLICIT_DEADLINE_PATTERN.test(event.title);
   if (timing.startDate !== timing.endDate) return false;
   return TRAILING_TAG.test(event.title) || DEADLINE_PATTERN.test(event.title) || DEADLINE_PATTERN.test(event.uid);
@@ -28,9 +30,14 @@ function buildReference(text: string): CourseReference | null {
   return { key: normalizeTitle(code ?? text), name: code ?? text };
 }
 
-/** The class is a course code in the title, a tag in brackets, the category or the calendar's own course, in that order. */
+/** Some course sites put the class in LOCATION. A room such as "ENG 2001" has the form of a code, but fewer words. */
+function findLocationCode(location: string): string | null {
+  return location.split(' ').length >= MIN_COURSE_LOCATION_WORD_COUNT ? findCourseCode(location) : null;
+}
+
+/** The class is a tag in brackets, a course code in the title, the category, the location or the calendar's own course, in that order. */
 export function buildDeadlineItem(occurrence: Occurrence, calendarName: string): ImportItem {
-  const { title, category, metadata } = occurrence.event;
+  const { title, category, location, metadata } = occurrence.event;
   const item = { occurrence, title: collapseWhitespace(title), meeting: null };
   if (metadata) {
     const { courseName } = metadata;
@@ -51,7 +58,12 @@ export function buildDeadlineItem(occurrence: Occurrence, calendarName: string):
       courseReference: { key: courseKey, name: isSubjectCourseName ? subject : code },
     };
   }
-  return { ...item, courseReference: buildReference(category || (parseTitle(calendarName, '').code ?? '')) };
+  return {
+    ...item,
+    courseReference: buildReference(
+      category || (findLocationCode(location) ?? parseTitle(calendarName, '').code ?? ''),
+    ),
+  };
 }
 
 /** Returns the longest ending, from a separator onward, that more than half of `texts` share; or an empty string. */

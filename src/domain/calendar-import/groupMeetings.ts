@@ -5,12 +5,12 @@ import { listGroups, listUnique } from '../collections';
 import { getWeekday } from '../dates';
 import { MILLISECONDS_PER_MINUTE, toLocalDate, toTimeOfDay } from '../times';
 import { nameCourses, type CourseNaming } from './nameCourses';
+import { mergeTopicLabels } from './mergeTopicLabels';
 import { parseTitle, type ParsedTitle } from './parseTitle';
 import { normalizeTitle } from './text';
-import type { ImportGroup, ImportItem, Meeting } from './types';
-import { COMPONENT_PATTERN, EXAM_PATTERN } from './vocabulary';
+import type { ImportGroup, ImportItem, Meeting, MeetingItem } from './types';
+import { CANCELLATION_TAG, COMPONENT_PATTERN, EXAM_PATTERN } from './vocabulary';
 
-type MeetingItem = ImportItem & { meeting: Meeting };
 type Candidate = { key: string; items: MeetingItem[]; titlesByText: Map<string, ParsedTitle> };
 
 const MAX_MEETING_DURATION = 12 * 60 * MILLISECONDS_PER_MINUTE;
@@ -24,7 +24,8 @@ export function toMeeting({ event, timing }: Occurrence): Meeting | null {
   const startTime = toTimeOfDay(timing.start);
   const endTime = toTimeOfDay(timing.end);
   if (endTime <= startTime || toLocalDate(timing.end) !== date) return null;
-  const { title, location, isCancelled } = event;
+  const { title, location, metadata } = event;
+  const isCancelled = event.isCancelled || (!metadata && CANCELLATION_TAG.test(title));
   return { date, startTime, endTime, title, location, isCancelled, label: '', topic: '', isExam: false };
 }
 
@@ -56,7 +57,9 @@ function isClass({ items, titlesByText }: Candidate): boolean {
   const titles = [...titlesByText.values()];
   const namesComponent = ({ subject, component, isComponentAmbiguous }: ParsedTitle): boolean =>
     subject !== '' && COMPONENT_PATTERN.test(component) && (!isComponentAmbiguous || titles.length > 1);
-  if (titles.some((title) => title.code !== null || namesComponent(title))) return true;
+  // Lower-case text after a code continues a sentence, as in "BA 2490 to London".
+  const hasCourseCode = ({ code, subject }: ParsedTitle): boolean => code !== null && !/^[a-z]/.test(subject);
+  if (titles.some((title) => hasCourseCode(title) || namesComponent(title))) return true;
   const meetings = items.map((item) => item.meeting);
   const weeklyGroups = listGroups(meetings, ({ date, startTime }) => `${getWeekday(date)} ${startTime}`);
   if (weeklyGroups.some((group) => group.some(({ date }) => date !== group[0].date))) return true;
@@ -89,7 +92,7 @@ function buildCourseGroup({ key, items, titlesByText }: Candidate, naming: Cours
     name: exportedName || naming?.name || key,
     code,
     proposedKind: 'course',
-    items: labelledItems,
+    items: exportedName ? labelledItems : mergeTopicLabels(labelledItems),
   };
 }
 

@@ -1,6 +1,7 @@
 /** Chooses a readable name for each course, and a label for each of its titles. */
 import { groupBy } from '../collections';
-import { findCourseCode, isComponentOnly, removeSection, type ParsedTitle } from './parseTitle';
+import { findCourseCode, removeSection, type ParsedTitle } from './parseTitle';
+import { isComponentOnly } from './splitComponent';
 import { listTextLines, trimSeparators } from './text';
 import { COMPONENT_PATTERN } from './vocabulary';
 
@@ -22,7 +23,7 @@ const TRAILING_TAG = /\s*[[(](?:#\w+|\d+)[\])]$/;
 const TRAILING_IDENTIFIER = /\s+(?=[A-Z-]*\d)[A-Z][A-Z\d-]{7,}$/;
 const PARENTHESIZED_TAIL = /\s*\(([^()]*)\).*$/;
 
-function findCommonPrefix(texts: readonly string[]): string {
+export function findCommonPrefix(texts: readonly string[]): string {
   const [firstWords = [], ...otherWordLists] = texts.map((text) => text.split(' '));
   const differenceIndex = firstWords.findIndex((word, index) => otherWordLists.some((words) => words[index] !== word));
   return trimSeparators((differenceIndex === -1 ? firstWords : firstWords.slice(0, differenceIndex)).join(' '));
@@ -81,12 +82,26 @@ function isActivityPhrase(text: string): boolean {
   return COMPONENT_PATTERN.test(text) && text.split(' ').length <= MAX_COMPONENT_WORD_COUNT;
 }
 
+/** "PC Lab" alone is an activity, but "Genetics Lab" beside "Genetics Lecture" holds a name. */
+function hasOnlyActivities({ titles }: CourseEvidence): boolean {
+  const hasSeveralComponents = titles.some(({ component }) => component !== titles[0]?.component);
+  return !hasSeveralComponents && titles.every((title) => isActivityPhrase(title.text));
+}
+
 /** True when the text after the code is the name for most coded courses, and not a component or a group. */
 function doTitlesHoldNames(codedCourses: readonly CourseEvidence[]): boolean {
-  const namedCourses = codedCourses.filter(
-    (course) => findSharedSubject(course) !== '' && !course.titles.every((title) => isActivityPhrase(title.text)),
-  );
+  const namedCourses = codedCourses.filter((course) => findSharedSubject(course) !== '' && !hasOnlyActivities(course));
   return 2 * namedCourses.length >= codedCourses.length;
+}
+
+/** Adds the section to each label that several sections of the course share. */
+function addSections({ titles }: CourseEvidence, getLabel: CourseNaming['getLabel']): CourseNaming['getLabel'] {
+  const titlesByLabel = groupBy(titles, getLabel);
+  return (title) => {
+    const label = getLabel(title);
+    const isShared = titlesByLabel.get(label)?.some(({ section }) => section && section !== title.section);
+    return isShared && title.section ? `${label} ${title.section}`.trim() : label;
+  };
 }
 
 export function nameCourses(courses: readonly CourseEvidence[]): Map<string, CourseNaming> {
@@ -108,7 +123,10 @@ export function nameCourses(courses: readonly CourseEvidence[]): Map<string, Cou
     namings.map(({ course, name, getLabel }) => {
       const code = course.titles[0]?.code;
       const distinctName = code ? `${name} (${code})` : findSharedSubject(course) || name;
-      return [course.key, { name: namingsByName.get(name)?.length === 1 ? name : distinctName, getLabel }];
+      return [
+        course.key,
+        { name: namingsByName.get(name)?.length === 1 ? name : distinctName, getLabel: addSections(course, getLabel) },
+      ];
     }),
   );
 }

@@ -1,16 +1,13 @@
 /** Finds the course and the component (lecture, lab, exam) in the title of one event. */
+import { splitComponent, type TitleParts } from './splitComponent';
 import { collapseWhitespace, normalizeTitle, trimSeparators } from './text';
-import { CANCELLATION_PATTERN, COMPONENT_PATTERN, COMPONENT_SOURCE, EXAM_PATTERN } from './vocabulary';
+import { CANCELLATION_PATTERN, CANCELLATION_TAG, COMPONENT_PATTERN, EXAM_PATTERN } from './vocabulary';
 
-export type ParsedTitle = {
+export type ParsedTitle = TitleParts & {
   /** Equal for all titles of one course. */
   courseKey: string;
   code: string | null;
-  /** The title without its code and component. */
-  subject: string;
-  component: string;
-  /** True when only a space separates the component, so it may be part of the name, as in "Fuel Laboratory". */
-  isComponentAmbiguous: boolean;
+  section?: string;
   /** The title without its status tag and course segment. */
   text: string;
   room: string;
@@ -23,12 +20,10 @@ const LEADING_CODE = new RegExp(`^[[(]?(${CODE_SOURCE})[\\])]?(.*)$`);
 const EMBEDDED_CODE = new RegExp(`(?:^|[^A-Za-z\\d])(${CODE_SOURCE})`);
 const COURSE_SEGMENT = new RegExp(`^(.+) / (${CODE_SOURCE}) [-–] (.+?)(?:, [\\d./ \\-–]+)?$`);
 const STATUS_TAG = /^[[【][^\]】\d]*[\]】]\s*(?=\S)/;
-const ONLY_COMPONENT = new RegExp(`^${COMPONENT_SOURCE}$`, 'i');
-const TRAILING_COMPONENT = new RegExp(
-  `^(.+?)(?:[\\s:\\-–]+(${COMPONENT_SOURCE})|\\s*[([（](${COMPONENT_SOURCE})[)\\]）])$`,
-  'i',
-);
-const LEADING_COMPONENT = new RegExp(`^[([]?(${COMPONENT_SOURCE})[)\\]]?[\\s:\\-–]+(.+)$`, 'i');
+/** The weekday and period before a Japanese title: "【月2】", "3限". */
+const PERIOD_TAG = /^[[【]?(?:[月火水木金土日](?:曜日?)? ?[\d０-９]限?|[\d０-９]限目?)[\]】 ]+(?=\S)/;
+/** The section that follows a code, as in "ECON 101-002" and "ECON 101-D04". */
+const SECTION = /^-([A-Z]{0,2}\d{1,3}[A-Z]?)(?=[\s:,]|$)/;
 
 /** Bounds the cost of the patterns above; no real course title is longer. */
 const MAX_PARSED_LENGTH = 300;
@@ -40,23 +35,6 @@ export function findCourseCode(text: string): string | null {
 /** "CS-150_A" gives "CS-150". */
 export function removeSection(code: string): string {
   return code.replace(/_[A-Z]$/, '');
-}
-
-export function isComponentOnly(text: string): boolean {
-  return ONLY_COMPONENT.test(text);
-}
-
-function splitComponent(text: string): Pick<ParsedTitle, 'subject' | 'component' | 'isComponentAmbiguous'> {
-  if (isComponentOnly(text)) return { subject: '', component: text, isComponentAmbiguous: false };
-  const trailing = TRAILING_COMPONENT.exec(text);
-  const leading = trailing ? null : LEADING_COMPONENT.exec(text);
-  const subject = trimSeparators(trailing?.[1] ?? leading?.[2] ?? text);
-  const component = trailing?.[2] ?? trailing?.[3] ?? leading?.[1] ?? '';
-  return {
-    subject,
-    component,
-    isComponentAmbiguous: component !== '' && text.length === `${subject} ${component}`.length,
-  };
 }
 
 /** "Lecture, Room 4 / MATH101 - Calculus, 01.09.2026-15.12.2026": the event comes first, and its course last. */
@@ -83,8 +61,9 @@ function parseCourseSegment(title: string): ParsedTitle | null {
 function parseLeadingCode(title: string): ParsedTitle | null {
   const [, code, remainder = ''] = LEADING_CODE.exec(title) ?? [];
   if (!code) return null;
-  const text = trimSeparators(remainder.replace(removeSection(code), ''));
-  return { courseKey: normalizeTitle(code), code, ...splitComponent(text), text, room: '' };
+  const text = trimSeparators(remainder.replace(SECTION, '').replace(removeSection(code), ''));
+  const section = SECTION.exec(remainder)?.[1];
+  return { courseKey: normalizeTitle(code), code, section, ...splitComponent(text), text, room: '' };
 }
 
 /** A calendar that is named after a course calls its meetings just "Lecture" or "Final exam". */
@@ -94,11 +73,21 @@ function parseCalendarComponent(title: string, calendarName: string): ParsedTitl
   return course && { ...course, component: title, isComponentAmbiguous: false, text: title };
 }
 
+function removeTags(title: string): string {
+  return (
+    collapseWhitespace(title.replace(CANCELLATION_TAG, '')).replace(STATUS_TAG, '').replace(PERIOD_TAG, '') || title
+  );
+}
+
 export function parseTitle(rawTitle: string, calendarName: string): ParsedTitle {
-  const title = collapseWhitespace(rawTitle).slice(0, MAX_PARSED_LENGTH).replace(STATUS_TAG, '');
+  const title = removeTags(collapseWhitespace(rawTitle).slice(0, MAX_PARSED_LENGTH));
   const codedTitle =
     parseCourseSegment(title) ?? parseLeadingCode(title) ?? parseCalendarComponent(title, calendarName);
   if (codedTitle) return codedTitle;
   const parts = splitComponent(title);
+  // "Lecture; MATH101 Calculus"
+  const codedSubject = parseLeadingCode(parts.subject);
+  if (codedSubject)
+    return { ...codedSubject, component: parts.component, text: `${codedSubject.text} ${parts.component}`.trim() };
   return { courseKey: normalizeTitle(parts.subject || title), code: null, ...parts, text: title, room: '' };
 }

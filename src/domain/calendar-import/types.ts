@@ -28,6 +28,8 @@ export type ImportItem = {
   courseReference: CourseReference | null;
 };
 
+export type MeetingItem = ImportItem & { meeting: Meeting };
+
 /** Events that the student accepts, renames or converts together. */
 export type ImportGroup = {
   id: string;

@@ -1,18 +1,13 @@
 import type { TestApp } from './renderApp';
+import { observeConnection } from './sqlite/observeConnection';
 
 export async function observeReads(services: TestApp['services'], onRead: () => void) {
   const connection = await services.openDatabase();
-  services.openDatabase.mockResolvedValue({
-    ...connection,
-    prepareSync(source) {
-      const statement = connection.prepareSync(source);
-      return {
-        ...statement,
-        executeForRawResultSync(parameters) {
-          onRead();
-          return statement.executeForRawResultSync(parameters);
-        },
-      };
-    },
-  });
+  services.openDatabase.mockResolvedValue(
+    observeConnection(connection, {
+      beforeExecute(source) {
+        if (source.startsWith('select')) onRead();
+      },
+    }),
+  );
 }

@@ -11,7 +11,7 @@ import { listRepeatDeadlines } from '../domain/assignments/assignmentRepeats';
 import type { Assignment } from '../domain/model';
 import type { SeriesScope } from '../domain/series';
 import type { Instant } from '../domain/times';
-import { findAssignment, selectAssignments, upsertAssignments } from './assignments';
+import { deleteAssignments, findAssignment, selectAssignments, upsertAssignments } from './assignments';
 import { createId } from './createId';
 import type { Database } from './database';
 import { assignments, courses } from './schema';
@@ -51,7 +51,7 @@ export function deleteAssignment(database: Database, assignmentId: string, scope
   const assignment = findAssignment(database, assignmentId);
   if (assignment === null) return [];
   const records = [assignment, ...(scope === 'following' ? listFollowingAssignments(database, assignment) : [])];
-  for (const { id } of records) database.delete(assignments).where(eq(assignments.id, id)).run();
+  deleteAssignments(database, records);
   return records;
 }
 

@@ -1,12 +1,12 @@
 /** The queries of Tasks and Home. They read past assignments by pages, so their cost does not grow with the history. */
-import { and, count, desc, eq, gte, isNotNull, isNull, lt, type SQL } from 'drizzle-orm';
+import { and, desc, eq, gte, isNotNull, isNull, lt, type SQL } from 'drizzle-orm';
 
 import type { AssignmentStatusFilter } from '../domain/assignments/assignmentGroups';
 import { toSingleDateRange, type DateRange, type LocalDate } from '../domain/dates';
 import type { AssignmentWithCourse } from '../domain/model';
 import { toInstantRange } from '../domain/times';
 import { buildAssignmentQuery, selectAssignments } from './assignments';
-import type { Database } from './database';
+import { countRows, type Database } from './database';
 import { assignments } from './schema';
 
 export type AssignmentListQuery = {
@@ -35,10 +35,6 @@ const isIncomplete = isNull(assignments.doneAt);
 const isDone = isNotNull(assignments.doneAt);
 const CONDITION_BY_STATUS = { incomplete: isIncomplete, done: isDone, all: undefined };
 
-function countAssignments(database: Database, condition: SQL | undefined): number {
-  return database.select({ rowCount: count() }).from(assignments).where(condition).get()?.rowCount ?? 0;
-}
-
 function selectLatest(database: Database, condition: SQL | undefined, limit: number): AssignmentWithCourse[] {
   return buildAssignmentQuery(database).where(condition).orderBy(desc(assignments.deadline)).limit(limit).all();
 }
@@ -49,7 +45,7 @@ function loadOverdueAssignments(database: Database, isPast: SQL | undefined, lim
   const overdue = selectLatest(database, isOverdue, limit).reverse();
   return {
     assignments: overdue,
-    omittedOverdueCount: overdue.length < limit ? 0 : countAssignments(database, isOverdue) - limit,
+    omittedOverdueCount: overdue.length < limit ? 0 : countRows(database, assignments, isOverdue) - limit,
   };
 }
 
@@ -87,7 +83,7 @@ export function loadDueAssignments(database: Database, range: DateRange, overdue
 /** Counts the incomplete assignments that are overdue or due on `today`. */
 export function countDueAssignments(database: Database, today: LocalDate): number {
   const { end } = toInstantRange(toSingleDateRange(today));
-  return countAssignments(database, and(isIncomplete, lt(assignments.deadline, end)));
+  return countRows(database, assignments, and(isIncomplete, lt(assignments.deadline, end)));
 }
 
 export function hasAssignments(database: Database): boolean {

@@ -37,6 +37,10 @@ export function listCourseAssignments(database: Database, courseId: string): Ass
   return selectAssignments(database, eq(assignments.courseId, courseId));
 }
 
+export function deleteAssignments(database: Database, records: readonly Assignment[]): void {
+  for (const { id } of records) database.delete(assignments).where(eq(assignments.id, id)).run();
+}
+
 export function upsertAssignments(database: Database, records: readonly Assignment[]): void {
   const rows = records.map((assignment) => ({
     ...assignment,

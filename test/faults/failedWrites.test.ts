@@ -13,8 +13,8 @@ import { createTemporaryPath } from '../sqlite/createTemporaryPath';
 import { createTestDatabase } from '../sqlite/createTestDatabase';
 import { dumpTables } from '../sqlite/dumpTables';
 import { fillDisk, freeDisk } from '../sqlite/fillDisk';
+import { observeConnection } from '../sqlite/observeConnection';
 import { openSqliteConnection } from '../sqlite/openSqliteConnection';
-import { observeConnection } from './observeConnection';
 import { buildCommand, COMMAND_NAMES, pickCommand, type CommandName } from './randomCommands';
 
 const MAX_SEED = 50;

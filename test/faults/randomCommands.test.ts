@@ -11,9 +11,9 @@ import { SAMPLE_NOW } from '../backup/insertSampleRecords';
 import { listActualDeliveries, listExpectedDeliveries, readAllRecords } from '../reminders/expectedReminders';
 import { ReminderHarness } from '../reminders/ReminderHarness';
 import { SeededRandom } from '../SeededRandom';
+import { observeConnection } from '../sqlite/observeConnection';
 import { openSqliteConnection } from '../sqlite/openSqliteConnection';
 import { listAllSessions, listRowViolations } from './invariants';
-import { observeConnection } from './observeConnection';
 import { COMMAND_NAMES, pickCommand } from './randomCommands';
 import { SCHEDULE_COMMAND_FACTORIES } from './timetableCommandFactories';
 

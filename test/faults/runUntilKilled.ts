@@ -1,6 +1,6 @@
 /** The child process of the process-kill tests. It sends itself SIGKILL after the chosen statement has run. */
+import { observeConnection } from '../sqlite/observeConnection';
 import { openSqliteConnection } from '../sqlite/openSqliteConnection';
-import { observeConnection } from './observeConnection';
 import { OPERATIONS, type OperationName } from './operations';
 
 const [filePath, operationName, statementPrefix = '', executionCount] = process.argv.slice(2);

@@ -58,7 +58,6 @@ type AppParamList = RootStackParamList & TabStackParamList;
 export type ScreenProps<RouteName extends keyof AppParamList> = NativeStackScreenProps<AppParamList, RouteName>;
 
 declare global {
-  // eslint-disable-next-line @typescript-eslint/no-namespace -- React Navigation types useNavigation through this namespace.
   namespace ReactNavigation {
     // eslint-disable-next-line @typescript-eslint/no-empty-object-type -- declaration merging requires an interface.
     interface RootParamList extends AppParamList {}

@@ -1,11 +1,11 @@
 import { screen } from '@testing-library/react-native';
-import { loadSampleData } from '../../dev/sample-data/loadSampleData';
 import type { RootStackParamList, TabStackParamList } from '../../src/routes';
-import { createBackupText } from '../backup/backupFiles';
-import { SAMPLE_CALENDAR } from '../calendars';
-import { buildIncomingFile } from '../fakes/FakeFiles';
-import { renderApp, type TestApp } from '../renderApp';
-import { listAccessibilityViolations } from './listAccessibilityViolations';
+import { listAccessibilityViolations } from '../../test/accessibility/listAccessibilityViolations';
+import { createBackupText } from '../../test/backup/backupFiles';
+import { SAMPLE_CALENDAR } from '../../test/calendars';
+import { buildIncomingFile } from '../../test/fakes/FakeFiles';
+import { renderApp, type TestApp } from '../../test/renderApp';
+import { loadSampleData } from './loadSampleData';
 
 type RouteName = Exclude<keyof RootStackParamList | keyof TabStackParamList, 'Tabs'>;
 

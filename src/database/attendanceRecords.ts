@@ -47,3 +47,15 @@ export function deleteAttendanceRecord(
     )
     .run();
 }
+
+export function moveAttendanceRecord(
+  database: Database,
+  { slotId, scheduledDate }: SessionKey,
+  newSlotId: string,
+): void {
+  database
+    .update(attendanceRecords)
+    .set({ slotId: newSlotId })
+    .where(and(eq(attendanceRecords.slotId, slotId), eq(attendanceRecords.scheduledDate, scheduledDate)))
+    .run();
+}

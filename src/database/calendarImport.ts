@@ -7,6 +7,7 @@ import type { StoredRecords } from '../domain/calendar-import/types';
 import { doDateRangesOverlap, type DateRange } from '../domain/dates';
 import type { ImportState, Timetable } from '../domain/model';
 import { listAssignmentsInRange, selectAssignments, upsertAssignments } from './assignments';
+import { moveAttendanceRecord } from './attendanceRecords';
 import { deleteSlot, upsertCourse } from './courses';
 import type { Database } from './database';
 import { listPlansInRange, selectPlans, upsertPlans } from './plans';
@@ -39,14 +40,16 @@ export function loadStoredRecords(database: Database, timetableId: string | null
 
 function applyTimetableChanges(
   database: Database,
-  { timetable, replacedSlotIds, deletedSlotIds }: TimetableChanges,
+  { timetable, replacedSlotIds, deletedSlotIds, attendanceMoves }: TimetableChanges,
 ): void {
   upsertTimetableSettings(database, { ...timetable, isActive: true });
-  for (const slotId of deletedSlotIds) deleteSlot(database, slotId);
   for (const slotId of replacedSlotIds)
     database.delete(sessionOverrides).where(eq(sessionOverrides.slotId, slotId)).run();
   for (const course of timetable.courses) upsertCourse(database, course);
   upsertSessionOverrides(database, timetable.overrides);
+  // Deleting a slot deletes its records, so they move first.
+  for (const move of attendanceMoves) moveAttendanceRecord(database, move, move.newSlotId);
+  for (const slotId of deletedSlotIds) deleteSlot(database, slotId);
 }
 
 /** A timetable that receives classes or holidays becomes the active one. Run it as a command, in one transaction. */

@@ -110,6 +110,27 @@ describe('importing again', () => {
     expect(listSessionDates()).toContain(MONDAYS[1]);
   });
 
+  test('attendance follows a session that moves to another hour while the later ones stay', () => {
+    recordFirstSession();
+    importEvents([buildMeeting('Genetics', MONDAY, '13:00-14:30'), buildWeeklyMeeting('Genetics', MONDAYS[1])]);
+    expect(listAllSessions()[0]).toMatchObject({ startTime: '13:00', attendanceStatus: 'attended' });
+  });
+
+  test('a retired slot keeps only the sessions that have records', () => {
+    const record = recordFirstSession();
+    upsertAttendanceRecords(database, [{ ...record, scheduledDate: MONDAYS[2] }], 0);
+    importEvents([buildWeeklyMeeting('Genetics', '2026-09-08')]);
+    expect(listSessionDates().filter((date) => MONDAYS.includes(date))).toEqual([MONDAY, MONDAYS[2]]);
+  });
+
+  test('a slot that shrinks to one date and then leaves the file keeps only its recorded session', () => {
+    recordFirstSession();
+    const range = { from: MONDAY, to: '2026-12-31' };
+    importEvents([buildMeeting('Genetics', MONDAYS[1]), buildWeeklyMeeting('Genetics', '2026-09-08')], { range });
+    importEvents([buildWeeklyMeeting('Genetics', '2026-09-08')], { range });
+    expect(listSessionDates().filter((date) => MONDAYS.includes(date))).toEqual([MONDAY]);
+  });
+
   test('a class that returns to its weekday has one session on the date of its record', () => {
     recordFirstSession();
     importEvents([buildWeeklyMeeting('Genetics', '2026-09-08')]);

@@ -1,6 +1,6 @@
 /** Turns the patterns of one course into slots and overrides, reusing the stored slots that they match. */
 import { rankByFrequency } from '../collections';
-import { isDateInRange, type DateRange } from '../dates';
+import { isDateInRange, type DateRange, type LocalDate } from '../dates';
 import { MAX_TEXT_LENGTH } from '../limits';
 import type { CourseSlot, SessionOverride, SlotRecurrence, Timetable } from '../model';
 import { resolveSlotTime } from '../periods';
@@ -12,7 +12,12 @@ import { shortenLocation, shortenText } from './text';
 
 export type SlotContext = Pick<Timetable, 'periods' | 'holidays'> & { term: DateRange; createId: () => string };
 
-export type CourseSchedule = { room: string | null; slots: CourseSlot[]; overrides: SessionOverride[] };
+export type CourseSchedule = {
+  room: string | null;
+  slots: CourseSlot[];
+  overrides: SessionOverride[];
+  datesBySlotId: Map<string, Set<LocalDate>>;
+};
 
 export function toRoom(location: string): string | null {
   return shortenLocation(location, MAX_TEXT_LENGTH.room);
@@ -108,5 +113,6 @@ export function buildSchedule(
       recurrence: buildRecurrence(pattern, context),
     })),
     overrides: entries.flatMap(({ pattern, id, slotRoom }) => buildOverrides(pattern, id, slotRoom)),
+    datesBySlotId: new Map(entries.map(({ pattern, id }) => [id, new Set(pattern.meetings.map(({ date }) => date))])),
   };
 }

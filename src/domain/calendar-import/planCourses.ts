@@ -2,11 +2,10 @@
 import { forEachInBatches, scaleProgress, type BatchedTask } from '../calendar-file/batchedTask';
 import { groupBy, listUnique } from '../collections';
 import { getDefaultCourseReminder } from '../courses/courses';
-import { findDateSpan, isDateInRange, type DateRange } from '../dates';
+import { findDateSpan, type DateRange } from '../dates';
 import { MAX_TERM_WEEK_COUNT } from '../limits';
-import type { Course, CourseColor, CourseSlot, Holiday, Preferences, SessionOverride, Timetable } from '../model';
+import type { Course, CourseColor, Holiday, Preferences, SessionOverride, Timetable } from '../model';
 import { isDefaultPeriod } from '../periods';
-import { isSlotRetired, listCurrentSlots } from '../courses/slots';
 import { countTermWeeks, findHoliday } from '../terms';
 import { toLocalDate, type Instant } from '../times';
 import { buildSchedule, type CourseSchedule } from './buildSlots';
@@ -14,6 +13,7 @@ import { listMeetings } from './findOverlaps';
 import { inferPatterns, isWeeklyPattern, mergeDuplicates, type MeetingPattern } from './inferPatterns';
 import { inferPeriods } from './inferPeriods';
 import { inferBreaks, keepCourseDates } from './inferTerm';
+import { keepAttendance, listReusableSlots, type AttendanceMove } from './keepAttendance';
 import { findFileScope, listKeptMeetings, type FileScope } from './keptMeetings';
 import { createCourseMatcher, isProtected, toCourseName } from './matchRecords';
 import { buildMemo, listCourseParagraphs } from './memos';
@@ -28,7 +28,12 @@ export type PlanContext = {
 };
 
 /** `timetable.courses` holds every course. The overrides of `replacedSlotIds` are replaced by `timetable.overrides`. */
-export type TimetableChanges = { timetable: Timetable; replacedSlotIds: string[]; deletedSlotIds: string[] };
+export type TimetableChanges = {
+  timetable: Timetable;
+  replacedSlotIds: string[];
+  deletedSlotIds: string[];
+  attendanceMoves: AttendanceMove[];
+};
 
 type CourseDraft = {
   group: ChosenGroup;
@@ -36,7 +41,7 @@ type CourseDraft = {
   patterns: MeetingPattern[];
 };
 
-const EMPTY_SCHEDULE: CourseSchedule = { room: null, slots: [], overrides: [] };
+const EMPTY_SCHEDULE: CourseSchedule = { room: null, slots: [], overrides: [], datesBySlotId: new Map() };
 
 function buildCourseDraft(
   group: ChosenGroup,
@@ -89,34 +94,6 @@ function fitTimetable(
   return { ...timetable, term, days, courses, periods, holidays: [...timetable.holidays, ...breaks] };
 }
 
-/** A slot that returns to the file is reused, because a new one would repeat the sessions that hold its attendance. */
-function listReusableSlots(course: Course, range: DateRange): CourseSlot[] {
-  const retiredSlots = course.slots.filter(
-    ({ effectiveUntil }) => effectiveUntil !== null && isDateInRange(effectiveUntil, range),
-  );
-  return [...listCurrentSlots(course), ...retiredSlots];
-}
-
-/** Keeps each slot that the file no longer has only if it holds attendance records, limited to their dates. */
-function retireSlots(
-  stored: Course | undefined,
-  schedule: CourseSchedule,
-  { attendanceRecords }: Timetable,
-): CourseSlot[] {
-  const scheduledIds = new Set(schedule.slots.map((slot) => slot.id));
-  return (stored?.slots ?? [])
-    .filter((slot) => !scheduledIds.has(slot.id))
-    .flatMap((slot) => {
-      if (isSlotRetired(slot)) return slot;
-      const span = findDateSpan(
-        attendanceRecords.filter((record) => record.slotId === slot.id).map((record) => record.scheduledDate),
-      );
-      return span
-        ? { ...slot, room: slot.room ?? stored?.room ?? null, effectiveFrom: span.from, effectiveUntil: span.to }
-        : [];
-    });
-}
-
 function createCourse(
   timetableId: string,
   color: CourseColor,
@@ -158,6 +135,8 @@ export function* planCourses(
   const overrides: SessionOverride[] = [];
   const replacedSlotIds: string[] = [];
   const deletedSlotIds: string[] = [];
+  const attendanceMoves: AttendanceMove[] = [];
+  const recordsBySlotId = groupBy(timetable.attendanceRecords, (record) => record.slotId);
 
   function addCourse(draft: CourseDraft): void {
     const stored = draft.stored && coursesById.get(draft.stored.id);
@@ -168,7 +147,10 @@ export function* planCourses(
           createId: context.createId,
         })
       : EMPTY_SCHEDULE;
-    const slots = [...schedule.slots, ...retireSlots(stored, schedule, timetable)];
+    const records = stored?.slots.flatMap(({ id }) => recordsBySlotId.get(id) ?? []) ?? [];
+    const attendance = stored && term ? keepAttendance(stored, schedule, records, term) : null;
+    attendanceMoves.push(...(attendance?.moves ?? []));
+    const slots = [...schedule.slots, ...(attendance?.retiredSlots ?? [])];
     const name = toCourseName(draft.group.name) || context.texts.untitled;
     const base = stored ?? createCourse(timetable.id, draft.group.color, context);
     // A file of exams adds to the memo that the timetable's file gave the class.
@@ -187,5 +169,6 @@ export function* planCourses(
     timetable: { ...timetable, courses: [...coursesById.values()], overrides },
     replacedSlotIds,
     deletedSlotIds,
+    attendanceMoves,
   };
 }

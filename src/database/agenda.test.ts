@@ -70,6 +70,18 @@ describe('an exam after the end of its term', () => {
   });
 });
 
+test('an exam is listed once when a copy of its timetable is active for a later term', () => {
+  for (const term of [
+    { from: '2025-04-07', to: '2025-07-25' },
+    { from: '2025-10-01', to: '2026-01-30' },
+  ]) {
+    const exam = buildSlot({ isExam: true, recurrence: { kind: 'oneDate', date: '2025-07-23' } });
+    insertTimetable(database, buildTimetable({ term, courses: [buildCourse({ slots: [exam] })] }));
+  }
+
+  expect(loadDay('2025-07-23').sessions).toHaveLength(1);
+});
+
 test.each([
   ['2025-05-12', 0],
   ['2025-05-13', 1],

@@ -40,13 +40,20 @@ export function selectCalendarTimetables(
   return candidates.filter((timetable) => timetable.isActive || shownTimetables.has(timetable));
 }
 
-/** The active timetable contributes all of its sessions; another contributes on the dates that the calendar shows it. */
+/**
+ * Each date has the sessions of the timetable that the calendar shows on it. The active timetable adds its one-date
+ * sessions outside its own term, except those that it inherited as a copy of the shown timetable.
+ */
 export function listCalendarSessions(timetables: readonly Timetable[], range: DateRange): Session[] {
-  return timetables
-    .flatMap((timetable) =>
-      listSessions(timetable, range).filter(
-        (session) => timetable.isActive || findCalendarTimetable(timetables, session.date) === timetable,
-      ),
-    )
-    .sort(compareSessions);
+  const shownSessions: Session[] = [];
+  const additionalSessions: Session[] = [];
+  for (const timetable of timetables) {
+    for (const session of listSessions(timetable, range)) {
+      if (findCalendarTimetable(timetables, session.date) === timetable) shownSessions.push(session);
+      else if (timetable.isActive) additionalSessions.push(session);
+    }
+  }
+  const isCopy = (session: Session): boolean =>
+    shownSessions.some((shownSession) => compareSessions(shownSession, session) === 0);
+  return [...shownSessions, ...additionalSessions.filter((session) => !isCopy(session))].sort(compareSessions);
 }

@@ -1,5 +1,6 @@
 /** Resolves a TZID from the file's VTIMEZONE, or through Intl when the file has none. */
 import ICAL from 'ical.js';
+import { findIana } from 'windows-iana';
 import { MILLISECONDS_PER_DAY } from '../dates';
 import type { Instant } from '../times';
 import { createPropertyParser, getText, UnreadableEventError } from './contentLines';
@@ -7,7 +8,6 @@ import { getStartOfDay, MILLISECONDS_PER_SECOND, readDateValues } from './dateVa
 import { expandRule } from './expandRule';
 import { readRule } from './parseRule';
 import type { RecurrenceRule, TimeZone, WallClock } from './types';
-import WINDOWS_TIME_ZONES from './windowsTimeZones.json';
 
 /** Returns the UTC offset in milliseconds. */
 type GetOffset = (instant: Instant) => number;
@@ -23,8 +23,8 @@ type Observance = {
 
 const OBSERVANCE_PROPERTIES = ['dtstart', 'rdate', 'rrule', 'tzoffsetfrom', 'tzoffsetto'];
 const OFFSET_PATTERN = /^[+-]\d\d:\d\d/;
-/** The Windows zone names that Outlook writes, with their IANA names from Unicode CLDR's `windowsZones` table. */
-const IANA_NAMES_BY_WINDOWS_NAME = new Map(Object.entries(WINDOWS_TIME_ZONES));
+/** The territory code that selects a Windows zone's primary IANA zone. */
+const WORLD_TERRITORY = '001';
 /** The part of a globally unique TZID before its IANA name, as in "/mozilla.org/20050126_1/Europe/Paris". */
 const VENDOR_PREFIX = /^\/(?:.*?\/)??(?=(?:Africa|America|Asia|Atlantic|Australia|Etc|Europe|Indian|Pacific)\/)/;
 const ONSET_LOOKBACK = 400 * MILLISECONDS_PER_DAY;
@@ -124,7 +124,7 @@ function getIntlOffset(formatter: Intl.DateTimeFormat, instant: Instant): number
 export function createIntlZone(timeZoneId: string): TimeZone | null {
   try {
     const formatter = new Intl.DateTimeFormat('en-US', {
-      timeZone: IANA_NAMES_BY_WINDOWS_NAME.get(timeZoneId) ?? timeZoneId.replace(VENDOR_PREFIX, ''),
+      timeZone: findIana(timeZoneId, WORLD_TERRITORY)[0] ?? timeZoneId.replace(VENDOR_PREFIX, ''),
       hour12: false,
       year: 'numeric',
       month: 'numeric',

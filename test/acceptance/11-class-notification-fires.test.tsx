@@ -4,7 +4,7 @@ import { renderApp } from '../renderApp';
 
 describe('11. Class notification fires', () => {
   /** Statistics starts at 10:40 in B201. */
-  async function listNotificationsAt(time: string) {
+  async function listDeliveredNotifications(time: string) {
     const courses = [buildCourse({ notifyEnabled: false, notifyIncludeRoom: false })];
     const app = await renderApp({
       now: '2025-05-12T08:00',
@@ -21,10 +21,12 @@ describe('11. Class notification fires', () => {
   }
 
   test('5 minutes before the slot, the notification text includes the class name and room', async () => {
-    expect(await listNotificationsAt('10:35')).toMatchObject([{ title: 'Statistics', body: 'Starts at 10:40 · B201' }]);
+    expect(await listDeliveredNotifications('10:35')).toMatchObject([
+      { title: 'Statistics', body: 'Starts at 10:40 · B201' },
+    ]);
   });
 
   test('6 minutes before the slot, there is no notification yet', async () => {
-    expect(await listNotificationsAt('10:34')).toEqual([]);
+    expect(await listDeliveredNotifications('10:34')).toEqual([]);
   });
 });

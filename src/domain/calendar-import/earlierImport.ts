@@ -27,7 +27,7 @@ function hasClassSlots(course: Course): boolean {
 }
 
 /** A class that came from a feed of deadlines or exams does not show that a timetable file was imported, nor the reverse. */
-export function isEarlierImportOf(group: ImportGroup, course: Course | undefined): boolean {
+export function isEarlierImport(group: ImportGroup, course: Course | undefined): boolean {
   if (!course || !isImported(course)) return false;
   return group.items.length > 0 ? hasClassSlots(course) : course.slots.length === 0;
 }
@@ -67,9 +67,7 @@ export function listAbsentRecords({ groups, range }: CalendarAnalysis, stored: S
   const matchedItems = items.flatMap((item) => findAssignment(item) ?? findPlan(item) ?? []);
   const matches = new Set<ImportState | undefined>([...groups.map(findCourse), ...matchedItems]);
   const isAbsent = (record: ImportState): boolean => isImported(record) && !matches.has(record);
-  const hasStoredClasses = groups.some(
-    (group) => group.items.length > 0 && isEarlierImportOf(group, findCourse(group)),
-  );
+  const hasStoredClasses = groups.some((group) => group.items.length > 0 && isEarlierImport(group, findCourse(group)));
   const isRepeated = hasStoredClasses || matchedItems.some(isImported);
 
   const courses = hasStoredClasses ? (stored.timetable?.courses ?? []).filter(isAbsent).filter(hasClassSlots) : [];

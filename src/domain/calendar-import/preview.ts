@@ -6,7 +6,7 @@ import { COURSE_COLORS, type Course, type CourseColor, type Timetable } from '..
 import { getPlanDateRange } from '../plans/plans';
 import { listSessions, type Session } from '../sessions';
 import { doTimeRangesOverlap } from '../times';
-import { findLabelChanges, isEarlierImportOf } from './earlierImport';
+import { findLabelChanges, isEarlierImport } from './earlierImport';
 import { listMeetings } from './findOverlaps';
 import { findReferencedCourse } from './groupDeadlines';
 import { mergeDuplicates } from './inferPatterns';
@@ -105,7 +105,7 @@ export function buildGroupPreviews({ groups, range }: CalendarAnalysis, stored: 
   }));
   const usedColors = storedCourses.map((course) => course.color);
 
-  const hasStoredClasses = groups.some((group) => isEarlierImportOf(group, findCourse(group)));
+  const hasStoredClasses = groups.some((group) => isEarlierImport(group, findCourse(group)));
   const isRepeatedImport =
     hasStoredClasses ||
     groups.some(({ items }) => items.some((item) => (findAssignment(item) ?? findPlan(item))?.importKey));

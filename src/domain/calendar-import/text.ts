@@ -17,8 +17,13 @@ export function trimSeparators(text: string): string {
 
 /** Ignores case, character width and punctuation, and separates digits from letters: "CS-101" equals "cs101". */
 export function normalizeTitle(title: string): string {
-  const words = title.normalize('NFKC').toLowerCase().replace(/\d+/g, ' $& ').replace(PUNCTUATION, ' ').trim();
-  return words || title;
+  const normalizedTitle = title
+    .normalize('NFKC')
+    .toLowerCase()
+    .replace(/\d+/g, ' $& ')
+    .replace(PUNCTUATION, ' ')
+    .trim();
+  return normalizedTitle || title;
 }
 
 /** `maxLength` counts code points, and includes the ellipsis. */

@@ -1,11 +1,11 @@
 import { screen } from '@testing-library/react-native';
 import type { RootStackParamList, TabStackParamList } from '../../src/routes';
-import { listAccessibilityViolations } from '../../test/accessibility/listAccessibilityViolations';
-import { createBackupText } from '../../test/backup/backupFiles';
-import { SAMPLE_CALENDAR } from '../../test/calendars';
-import { buildIncomingFile } from '../../test/fakes/FakeFiles';
-import { renderApp, type TestApp } from '../../test/renderApp';
-import { loadSampleData } from './loadSampleData';
+import { createBackupText } from '../backup/backupFiles';
+import { SAMPLE_CALENDAR } from '../calendars';
+import { buildIncomingFile } from '../fakes/FakeFiles';
+import { renderApp, type TestApp } from '../renderApp';
+import { listAccessibilityViolations } from './listAccessibilityViolations';
+import { seedSemester } from './seedSemester';
 
 type RouteName = Exclude<keyof RootStackParamList | keyof TabStackParamList, 'Tabs'>;
 
@@ -61,10 +61,7 @@ const STEPS_BY_STATE: Record<string, Step[]> = {
 test.each(Object.entries({ ...STEPS_BY_ROUTE, ...STEPS_BY_STATE }))(
   '%s has no accessibility violation',
   async (_name, steps) => {
-    const app = await renderApp({
-      now: NOW,
-      seed: (database) => loadSampleData(database, 'semester', new Date(NOW).getTime()),
-    });
+    const app = await renderApp({ now: NOW, seed: seedSemester });
 
     for (const step of steps) {
       await (typeof step === 'function' ? step(app) : app.press(step));

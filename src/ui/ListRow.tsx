@@ -9,6 +9,10 @@ import { Text } from './Text';
 import { spacing } from './theme/metrics';
 import type { TintName } from './theme/theme';
 import { useTheme } from './theme/ThemeProvider';
+import { useHasLargeText } from './useHasLargeText';
+
+/** A value this short, such as a count, stays beside the title at every text size. */
+const MAX_INLINE_VALUE_LENGTH = 4;
 
 export type ListRowProps = RowProps &
   Omit<RowTextProps, 'tone'> & {
@@ -39,6 +43,12 @@ export function ListRow({
   ...rowProps
 }: ListRowProps): ReactElement {
   const { colors } = useTheme();
+  const isValueBelowTitle = useHasLargeText() && value !== undefined && value.length > MAX_INLINE_VALUE_LENGTH;
+  const valueText = value !== undefined && (
+    <Text tone="secondary" numberOfLines={2} style={!isValueBelowTitle && styles.value}>
+      {value}
+    </Text>
+  );
   return (
     <Row {...rowProps}>
       {leading}
@@ -50,12 +60,10 @@ export function ListRow({
         tone={tone}
         subtitleTone={subtitleTone}
         isStruckThrough={isStruckThrough}
-      />
-      {value !== undefined && (
-        <Text tone="secondary" numberOfLines={2} style={styles.value}>
-          {value}
-        </Text>
-      )}
+      >
+        {isValueBelowTitle && valueText}
+      </RowText>
+      {!isValueBelowTitle && valueText}
       {trailing}
       {hasChevron && <ChevronRight size={18} color={colors.textSecondary} style={styles.chevron} />}
     </Row>

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Text, type TextTone } from './Text';
 
@@ -17,7 +17,8 @@ export function RowText({
   tone = 'primary',
   subtitleTone = 'secondary',
   isStruckThrough,
-}: RowTextProps): ReactElement {
+  children,
+}: RowTextProps & { children?: ReactNode }): ReactElement {
   return (
     <View style={styles.container}>
       <Text
@@ -35,6 +36,7 @@ export function RowText({
             </Text>
           )
         : subtitle}
+      {children}
     </View>
   );
 }

@@ -15,7 +15,7 @@ export const settings: JapaneseCatalog<typeof english> = {
   neverBackedUp: '未作成',
   deleteAll: {
     action: 'すべてのデータを削除',
-    title: 'すべてのデータを削除しますか？',
+    title: '全データを削除しますか？',
     message: '時間割、課題、予定、出欠の記録、設定がすべて削除されます。元に戻すことはできません。',
     confirm: 'すべて削除',
     done: 'すべてのデータを削除しました',

@@ -3,6 +3,7 @@ import { getSessionEnd, getSessionStart, type Session } from '../../domain/sessi
 import { MILLISECONDS_PER_MINUTE, toLocalDate, type Instant } from '../../domain/times';
 import type { Localization } from '../../i18n/createLocalization';
 import { joinDetails } from '../../i18n/joinDetails';
+import { preventLineBreaks } from '../../i18n/preventLineBreaks';
 import { describePeriods, describeSlotKind } from '../courses/describeSlot';
 
 type SessionTiming = {
@@ -30,7 +31,7 @@ export function describeSessionTiming(localization: Localization, session: Sessi
   const today = toLocalDate(now);
   const dayCount = countDaysBetween(today, session.date);
   const buildHeading = (prefix: string): string =>
-    joinDetails([prefix, describeSlotName(localization, session), format.timeRange(session)]);
+    joinDetails([prefix, describeSlotName(localization, session), preventLineBreaks(format.timeRange(session))]);
 
   if (start <= now) {
     const remainingText = t('home.endsIn', { duration: format.duration(countMinutesUntil(end, now)) });

@@ -26,6 +26,11 @@ const DAMAGED_CALENDAR = buildCalendar(
   buildEvent({ SUMMARY: 'Guest talk', DTSTART: '20250407T090000', DTEND: '20250407T080000' }),
 );
 
+const UPDATED_CALENDAR = buildCalendar(
+  ...SAMPLE_EVENTS.slice(0, -2),
+  buildWeeklyMeeting('Ethics', '2025-04-11', '15:00-16:30', { DESCRIPTION: 'Reading list. '.repeat(100) }),
+);
+
 async function openPreview(page: Page, text = SAMPLE_CALENDAR): Promise<void> {
   await openFile(page, FILE_NAME, text);
   await page.getByRole('button', { name: FILE_NAME }).waitFor();
@@ -55,6 +60,14 @@ export const scenarios: Scenario[] = [
     steps: (page) => openPreview(page),
   },
   { name: 'result', steps: importSample },
+  {
+    name: 'updated-file',
+    options: { height: 1200 },
+    steps: async (page, t) => {
+      await importSample(page, t);
+      await openPreview(page, UPDATED_CALENDAR);
+    },
+  },
   {
     name: 'progress',
     steps: async (page) => {

@@ -38,7 +38,7 @@ async function setUp(settings: Partial<Timetable> = {}) {
   return {
     database,
     loadTimetable,
-    updateCourse: (changes: Partial<Course>) => saveCourse(database, { ...COURSE, ...changes }, 'updateCourse', NOW),
+    updateCourse: (changes: Partial<Course>) => saveCourse(database, { ...COURSE, ...changes }, 'update', NOW),
     listDates: () => listSessions(loadTimetable(), term).map(({ date }) => date),
     listHistory: () =>
       listSessionHistory(loadTimetable(), TODAY).map(({ date, attendanceStatus }) => [date, attendanceStatus]),

@@ -1,5 +1,5 @@
 import { useScrollToTop } from '@react-navigation/native';
-import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import type { FlashListRef } from '@shopify/flash-list';
 import History from 'lucide-react-native/icons/history';
 import { useRef, type ReactElement } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
@@ -8,6 +8,7 @@ import type { AssignmentStatusFilter } from '../../domain/assignments/assignment
 import { useTranslation } from '../../i18n/I18nProvider';
 import { CardSegment } from '../../ui/Card';
 import { ListRow } from '../../ui/ListRow';
+import { RecyclingList } from '../../ui/RecyclingList';
 import { SectionHeader } from '../../ui/Section';
 import { useContentStyle } from '../../ui/useContentStyle';
 import type { AssignmentListItem } from './listItems';
@@ -57,7 +58,7 @@ export function AssignmentList({ status, courseId, emptyState }: AssignmentListP
     return <ScrollView contentContainerStyle={[styles.emptyContent, contentStyle]}>{emptyState}</ScrollView>;
   }
   return (
-    <FlashList
+    <RecyclingList
       ref={listRef}
       data={items}
       renderItem={renderItem}

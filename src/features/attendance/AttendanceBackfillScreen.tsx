@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import CheckCheck from 'lucide-react-native/icons/check-check';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
@@ -13,6 +12,7 @@ import { CardSegment } from '../../ui/Card';
 import { ColorBar } from '../../ui/ColorBar';
 import { EmptyState } from '../../ui/EmptyState';
 import { ListRow } from '../../ui/ListRow';
+import { RecyclingList } from '../../ui/RecyclingList';
 import { Screen } from '../../ui/Screen';
 import { Text } from '../../ui/Text';
 import { spacing } from '../../ui/theme/metrics';
@@ -46,7 +46,7 @@ export function AttendanceBackfillScreen({ route, navigation }: ScreenProps<'Att
       isScrollable={false}
       footer={unrecordedCount > 0 && <Button label={t('attendance.backfill.markAll')} onPress={markAllAttended} />}
     >
-      <FlashList
+      <RecyclingList
         data={sessions}
         keyExtractor={getSessionId}
         contentContainerStyle={contentStyle}

@@ -1,5 +1,4 @@
 import { useIsFocused } from '@react-navigation/native';
-import { FlashList } from '@shopify/flash-list';
 import { useEffect, useLayoutEffect, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -11,6 +10,7 @@ import type { ScreenProps } from '../../routes';
 import { useToday } from '../../services/NowProvider';
 import { CardSegment } from '../../ui/Card';
 import { HeaderButton } from '../../ui/HeaderButton';
+import { RecyclingList } from '../../ui/RecyclingList';
 import { Screen } from '../../ui/Screen';
 import { Section, SectionHeader } from '../../ui/Section';
 import { spacing } from '../../ui/theme/metrics';
@@ -59,7 +59,7 @@ function CourseDetailList({ timetable, course }: { timetable: Timetable; course:
 
   return (
     <Screen isScrollable={false}>
-      <FlashList
+      <RecyclingList
         data={history}
         keyExtractor={getSessionId}
         contentContainerStyle={contentStyle}

@@ -1,4 +1,4 @@
-import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import type { FlashListRef } from '@shopify/flash-list';
 import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
 import { useLayoutEffect, useRef, type ReactElement } from 'react';
 import { View } from 'react-native';
@@ -9,6 +9,7 @@ import { toSingleDateRange, type LocalDate } from '../../domain/dates';
 import { listDayItems, type DayItem } from '../../domain/agenda/dayItems';
 import { useTranslation } from '../../i18n/I18nProvider';
 import { ListRow } from '../../ui/ListRow';
+import { RecyclingList } from '../../ui/RecyclingList';
 import { createThemedStyles } from '../../ui/theme/createThemedStyles';
 import { FAB_CLEARANCE, radius, spacing } from '../../ui/theme/metrics';
 import { SessionRow } from '../sessions/SessionRow';
@@ -35,7 +36,7 @@ export function DayPanel({ date, onAddPlan }: { date: LocalDate; onAddPlan: () =
 
   return (
     <View style={styles.panel}>
-      <FlashList
+      <RecyclingList
         ref={listRef}
         data={listDayItems(agenda, date)}
         keyExtractor={(item) => item.id}

@@ -72,7 +72,9 @@ export const scenarios: Scenario[] = [
   {
     name: 'form-class-menu',
     options: duringClass,
-    steps: buildSteps(openNewAssignment, (page, t) => press(page, new RegExp(`^${t('assignments.form.course')}\\W`))),
+    steps: buildSteps(openNewAssignment, (page, t) =>
+      press(page, new RegExp(`^${t('assignments.form.course')}.*Statistics`)),
+    ),
   },
   {
     name: 'form-custom-reminder-and-repeat',

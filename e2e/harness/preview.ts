@@ -60,10 +60,10 @@ export async function startPreview(devServerUrl?: string): Promise<Preview> {
     return page;
   }
 
-  async function close(): Promise<void> {
+  async function closePreview(): Promise<void> {
     await browser.close();
     server.close();
   }
 
-  return { createPage, loadApp, openPage, close };
+  return { createPage, loadApp, openPage, close: closePreview };
 }

@@ -61,11 +61,11 @@ function refuseInvalidJson(text: string): ReadBackupResult {
 
 /** Adds the rows of `tableName` to `tables`, which must already hold its parent table. */
 function decodeTable(
-  document: BackupDocument,
+  backupDocument: BackupDocument,
   tableName: TableName,
   tables: UncheckedTables,
 ): BackupProblem | undefined {
-  const { columns, rows } = document.tables[tableName];
+  const { columns, rows } = backupDocument.tables[tableName];
   if (JSON.stringify(columns) !== JSON.stringify(listColumnNames(tableName))) {
     return { kind: 'invalidValue', tableName, rowIndex: null };
   }

@@ -40,7 +40,7 @@ function sampleEventDays(event: CalendarEvent, todayNumber: number): number[] {
   const windows = event.rule ? [firstWindow, currentWindow] : [firstWindow];
   return resolveStarts(
     event,
-    windows.flatMap((window) => listRuleStarts(event, window)),
+    windows.flatMap((expansionWindow) => listRuleStarts(event, expansionWindow)),
   ).map((start) => {
     const offset = event.start.isDate ? 0 : new Date(start).getTimezoneOffset() * MILLISECONDS_PER_MINUTE;
     return Math.floor((start - offset) / MILLISECONDS_PER_DAY);

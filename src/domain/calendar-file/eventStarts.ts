@@ -24,10 +24,10 @@ function getLastRuleStart(until: DateValue, eventStart: DateValue): StartValue {
 }
 
 /** Returns DTSTART alone, whatever the window, for an event without a rule. */
-export function listRuleStarts({ start, rule }: CalendarEvent, window: ExpansionWindow): WallClock[] {
+export function listRuleStarts({ start, rule }: CalendarEvent, expansionWindow: ExpansionWindow): WallClock[] {
   if (!rule) return [start.wallClock];
-  const to = Math.min(window.to, (rule.until?.wallClock ?? Infinity) + ZONE_MARGIN);
-  return expandRule(rule, start.wallClock, { ...window, to });
+  const to = Math.min(expansionWindow.to, (rule.until?.wallClock ?? Infinity) + ZONE_MARGIN);
+  return expandRule(rule, start.wallClock, { ...expansionWindow, to });
 }
 
 /** Converts `ruleStarts` from the event's zone, then applies UNTIL, RDATE and EXDATE. */
@@ -46,15 +46,15 @@ export function resolveStarts(event: CalendarEvent, ruleStarts: WallClock[]): St
   return starts.filter((value) => !exclusions.has(value));
 }
 
-/** Applies EXRULE as well. Returns null when either rule reaches `window.maxCount`. */
-export function listStarts(event: CalendarEvent, window: ExpansionWindow): StartValue[] | null {
-  const ruleStarts = listRuleStarts(event, window);
-  if (ruleStarts.length === window.maxCount) return null;
+/** Applies EXRULE as well. Returns null when either rule reaches `expansionWindow.maxCount`. */
+export function listStarts(event: CalendarEvent, expansionWindow: ExpansionWindow): StartValue[] | null {
+  const ruleStarts = listRuleStarts(event, expansionWindow);
+  if (ruleStarts.length === expansionWindow.maxCount) return null;
   const starts = resolveStarts(event, ruleStarts);
   if (!event.exclusionRule) return starts;
   const excludedStarts = listStarts(
     { ...event, rule: event.exclusionRule, exclusionRule: null, additionalStarts: [], excludedStarts: [] },
-    window,
+    expansionWindow,
   );
   const exclusions = new Set(excludedStarts);
   return excludedStarts && starts.filter((value) => !exclusions.has(value));

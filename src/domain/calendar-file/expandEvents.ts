@@ -25,7 +25,7 @@ export function* expandEvents(events: readonly CalendarEvent[], range: DateRange
     start: toDayNumber(range.from) * MILLISECONDS_PER_DAY,
     end: (toDayNumber(range.to) + 1) * MILLISECONDS_PER_DAY,
   };
-  const window = {
+  const expansionWindow = {
     from: dateBounds.start - ZONE_MARGIN,
     to: dateBounds.end + ZONE_MARGIN,
     maxCount: MAX_OCCURRENCE_COUNT + 1,
@@ -37,7 +37,7 @@ export function* expandEvents(events: readonly CalendarEvent[], range: DateRange
 
   for (const event of events) {
     const bounds = event.start.isDate ? dateBounds : instantBounds;
-    const starts = listKeyedStarts(event, seriesByUid.get(event.uid) ?? EMPTY_SERIES, window)?.filter(
+    const starts = listKeyedStarts(event, seriesByUid.get(event.uid) ?? EMPTY_SERIES, expansionWindow)?.filter(
       ({ value }) => value >= bounds.start && value < bounds.end,
     );
     if (!starts || occurrences.length + starts.length > MAX_OCCURRENCE_COUNT) return TOO_MANY_OCCURRENCES;

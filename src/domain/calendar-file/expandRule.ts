@@ -108,26 +108,26 @@ function listTimesOfDay({ byHour, byMinute }: RecurrenceRule, start: WallClock):
   );
 }
 
-function expandFixedStep(step: number, count: number, start: WallClock, window: ExpansionWindow): WallClock[] {
+function expandFixedStep(step: number, count: number, start: WallClock, expansionWindow: ExpansionWindow): WallClock[] {
   const starts: WallClock[] = [];
-  const endIndex = Math.min(count, (window.to - start) / step);
-  const firstIndex = Math.max(0, Math.ceil((window.from - start) / step));
-  for (let index = firstIndex; index < endIndex && starts.length < window.maxCount; index += 1) {
+  const endIndex = Math.min(count, (expansionWindow.to - start) / step);
+  const firstIndex = Math.max(0, Math.ceil((expansionWindow.from - start) / step));
+  for (let index = firstIndex; index < endIndex && starts.length < expansionWindow.maxCount; index += 1) {
     starts.push(start + index * step);
   }
   return starts;
 }
 
-function expandCycles(rule: RecurrenceRule, start: WallClock, window: ExpansionWindow): WallClock[] {
+function expandCycles(rule: RecurrenceRule, start: WallClock, expansionWindow: ExpansionWindow): WallClock[] {
   const starts: WallClock[] = [];
   const timesOfDay = listTimesOfDay(rule, start);
   const getCycleAt = (wallClock: WallClock): number =>
     getCycleNumber(rule, Math.floor(wallClock / MILLISECONDS_PER_DAY));
-  const lastCycle = getCycleAt(window.to);
+  const lastCycle = getCycleAt(expansionWindow.to);
   let cycle = getCycleAt(start);
   // COUNT includes the occurrences before the window, so only a rule without it can skip cycles.
-  if (rule.count === null && window.from > start) {
-    cycle += Math.floor((getCycleAt(window.from) - cycle) / rule.interval) * rule.interval;
+  if (rule.count === null && expansionWindow.from > start) {
+    cycle += Math.floor((getCycleAt(expansionWindow.from) - cycle) / rule.interval) * rule.interval;
   }
   let remainingCount = rule.count ?? Infinity;
   for (; cycle <= lastCycle; cycle += rule.interval) {
@@ -135,19 +135,20 @@ function expandCycles(rule: RecurrenceRule, start: WallClock, window: ExpansionW
       for (const timeOfDay of timesOfDay) {
         const candidate = day * MILLISECONDS_PER_DAY + timeOfDay;
         if (candidate < start) continue;
-        if (remainingCount === 0 || candidate >= window.to || starts.length === window.maxCount) return starts;
+        if (remainingCount === 0 || candidate >= expansionWindow.to || starts.length === expansionWindow.maxCount)
+          return starts;
         remainingCount -= 1;
-        if (candidate >= window.from) starts.push(candidate);
+        if (candidate >= expansionWindow.from) starts.push(candidate);
       }
     }
   }
   return starts;
 }
 
-/** Lists the starts inside `window` in ascending order. The caller applies UNTIL, which needs the time zone. */
-export function expandRule(rule: RecurrenceRule, start: WallClock, window: ExpansionWindow): WallClock[] {
-  if (window.to <= window.from) return [];
+/** Lists the starts inside `expansionWindow` in ascending order. The caller applies UNTIL, which needs the time zone. */
+export function expandRule(rule: RecurrenceRule, start: WallClock, expansionWindow: ExpansionWindow): WallClock[] {
+  if (expansionWindow.to <= expansionWindow.from) return [];
   const step = SUB_DAILY_STEPS[rule.frequency];
-  if (step) return expandFixedStep(step * rule.interval, rule.count ?? Infinity, start, window);
-  return expandCycles(applyDefaults(rule, start), start, window);
+  if (step) return expandFixedStep(step * rule.interval, rule.count ?? Infinity, start, expansionWindow);
+  return expandCycles(applyDefaults(rule, start), start, expansionWindow);
 }

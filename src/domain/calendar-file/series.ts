@@ -42,13 +42,13 @@ function listSegmentStarts(
   event: CalendarEvent,
   { singleIds, futureIds }: Series,
   from: StartValue,
-  window: ExpansionWindow,
+  expansionWindow: ExpansionWindow,
 ): StartValue[] | null {
-  if (singleIds.length + futureIds.length === 0) return listStarts(event, window);
+  if (singleIds.length + futureIds.length === 0) return listStarts(event, expansionWindow);
   const end = futureIds
     .map((id) => toStartValue(id, event.start))
     .reduce((earliest, value) => (value > from ? Math.min(earliest, value) : earliest), Infinity);
-  const starts = listStarts({ ...event, excludedStarts: [...event.excludedStarts, ...singleIds] }, window);
+  const starts = listStarts({ ...event, excludedStarts: [...event.excludedStarts, ...singleIds] }, expansionWindow);
   return starts && starts.filter((value) => value >= from && value < end);
 }
 
@@ -62,16 +62,16 @@ function listShiftedStarts(
   recurrenceId: DateValue,
   master: CalendarEvent,
   series: Series,
-  window: ExpansionWindow,
+  expansionWindow: ExpansionWindow,
 ): KeyedStart[] | null {
   const masterZone = getStartZone(master.start);
   const zone = master.start.isDate === override.start.isDate ? masterZone : getStartZone(override.start);
   const from = toStartValue(recurrenceId, master.start);
   const shift = toWallClock(toStartValue(override.start, override.start), zone) - toWallClock(from, masterZone);
   const starts = listSegmentStarts(master, series, from, {
-    ...window,
-    from: window.from - shift,
-    to: window.to - shift,
+    ...expansionWindow,
+    from: expansionWindow.from - shift,
+    to: expansionWindow.to - shift,
   });
   return (
     starts &&
@@ -82,18 +82,22 @@ function listShiftedStarts(
   );
 }
 
-/** Lists the starts that take their details from `event`. Returns null when a rule reaches `window.maxCount`. */
-export function listKeyedStarts(event: CalendarEvent, series: Series, window: ExpansionWindow): KeyedStart[] | null {
+/** Lists the starts that take their details from `event`. Returns null when a rule reaches `expansionWindow.maxCount`. */
+export function listKeyedStarts(
+  event: CalendarEvent,
+  series: Series,
+  expansionWindow: ExpansionWindow,
+): KeyedStart[] | null {
   const addKeys = (source: CalendarEvent, starts: StartValue[] | null): KeyedStart[] | null =>
     starts && starts.map((value) => ({ key: buildKey(source, value, series), value }));
   const { recurrenceId } = event;
   const [master] = series.masters;
-  if (!recurrenceId) return addKeys(event, listSegmentStarts(event, series, -Infinity, window));
-  if (!master) return addKeys(event, listStarts(event, window));
+  if (!recurrenceId) return addKeys(event, listSegmentStarts(event, series, -Infinity, expansionWindow));
+  if (!master) return addKeys(event, listStarts(event, expansionWindow));
   if (!event.overridesFuture) {
     // Some producers copy the master's rules into an override, which still replaces one occurrence.
     const single = { ...event, rule: null, exclusionRule: null, additionalStarts: [], excludedStarts: [] };
-    return addKeys(single, listStarts(single, window));
+    return addKeys(single, listStarts(single, expansionWindow));
   }
-  return listShiftedStarts(event, recurrenceId, master, series, window);
+  return listShiftedStarts(event, recurrenceId, master, series, expansionWindow);
 }
